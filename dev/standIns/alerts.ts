@@ -1,0 +1,5 @@
+import type { AlertsService } from '../../src/services/alerts';
+
+export function createPreviewAlerts(): AlertsService {
+  return {};
+}

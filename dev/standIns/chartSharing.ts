@@ -1,0 +1,5 @@
+import type { ChartSharingService } from '../../src/services/chartSharing';
+
+export function createPreviewChartSharing(): ChartSharingService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WatchLinkService } from '../../src/services/watchLink';
+
+export function createPreviewWatchLink(): WatchLinkService {
+  return {};
+}

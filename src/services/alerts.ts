@@ -1,0 +1,1 @@
+export type AlertsService = Record<string, never>;

@@ -1,0 +1,1 @@
+export type ChartSharingService = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { AlertsService } from '../alerts';
+
+export function createDeviceAlerts(): AlertsService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ChartSharingService } from '../chartSharing';
+
+export function createDeviceChartSharing(): ChartSharingService {
+  return {};
+}

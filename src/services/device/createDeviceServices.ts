@@ -1,0 +1,41 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Services } from '../types';
+import { createDeviceAlerts } from './alerts';
+import { deviceAppState } from './appState';
+import { deviceBiometrics } from './biometrics';
+import { deviceBrowserSignIn } from './browserSignIn';
+import { createDeviceChartSharing } from './chartSharing';
+import { startCrashReporter } from './crashReporter';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { getDeviceInfo } from './deviceInfo';
+import { deviceLinks } from './links';
+import { createDeviceMedia } from './media';
+import { createDeviceNetwork } from './network';
+import { deviceSecureStore } from './secureStore';
+import { createDeviceWatchLink } from './watchLink';
+
+export function createDeviceServices(): Services {
+  return {
+    crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+    settings: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '', allowsHttpServer: __DEV__ },
+    deviceInfo: getDeviceInfo(),
+    fetch: (request) => fetch(request),
+    createSocket: (url, protocols) => new WebSocket(url, protocols),
+    secureStore: deviceSecureStore,
+    storage: AsyncStorage,
+    network: createDeviceNetwork(),
+    appState: deviceAppState,
+    links: deviceLinks,
+    biometrics: deviceBiometrics,
+    browserSignIn: deviceBrowserSignIn,
+    DateTimePicker: DeviceDateTimePicker,
+    // The library types its ref as gesture-handler's TextInput, which wraps React Native's.
+    SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
+    alerts: createDeviceAlerts(),
+    chartSharing: createDeviceChartSharing(),
+    media: createDeviceMedia(),
+    watchLink: createDeviceWatchLink(),
+  };
+}

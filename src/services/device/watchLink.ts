@@ -1,0 +1,5 @@
+import type { WatchLinkService } from '../watchLink';
+
+export function createDeviceWatchLink(): WatchLinkService {
+  return {};
+}

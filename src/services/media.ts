@@ -1,0 +1,1 @@
+export type MediaService = Record<string, never>;

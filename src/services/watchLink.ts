@@ -1,0 +1,1 @@
+export type WatchLinkService = Record<string, never>;

@@ -1,0 +1,5 @@
+import type { MediaService } from '../../src/services/media';
+
+export function createFakeMedia() {
+  return {} satisfies MediaService;
+}
