@@ -1,0 +1,3417 @@
+# Generated from resources/ by `npm run generate`. Do not edit.
+openapi: 3.0.3
+info:
+  title: Nocturn API
+  version: 1.0.0
+security:
+  - bearerAuth: []
+paths:
+  /incidents/ack:
+    post:
+      operationId: acknowledgeIncidents
+      summary: Acknowledge up to 100 incidents, with a result for each
+      x-watch: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AcknowledgeRequest"
+      responses:
+        "200":
+          description: One result per distinct id, in request order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AcknowledgeResponse"
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/{id}/actions:
+    post:
+      operationId: performIncidentAction
+      summary: Unacknowledge, add a message to, close or change the severity of an incident
+      description: A refusal has status 403, 404 or 409 and an `ActionResultCode` as its code.
+      x-watch: true
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/IncidentActionRequest"
+      responses:
+        "200":
+          description: The incident after the action.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Incident"
+        default:
+          $ref: "#/components/responses/Problem"
+  /instance:
+    get:
+      operationId: getInstance
+      summary: Identify the server before credentials are sent
+      security: []
+      responses:
+        "200":
+          description: The server is a Nocturn server.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Instance"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/login:
+    post:
+      operationId: signInWithPassword
+      summary: Sign in with a password
+      description: Fails with 401 invalid_credentials, 403 no_authorised_company, 403 corporate_sign_in_required or 429.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordSignInRequest"
+      responses:
+        "200":
+          description: The session's tokens, or a two-step challenge.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/totp:
+    post:
+      operationId: signInWithTotp
+      summary: Finish a sign-in with a two-step code or a recovery code
+      description: Fails with 400 invalid_code (try again), or 401 totp_challenge_expired after 5 minutes or 5 wrong codes
+        (start again).
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TotpSignInRequest"
+      responses:
+        "200":
+          description: The session's tokens.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/refresh:
+    post:
+      operationId: refreshTokens
+      summary: Exchange a refresh token for new tokens
+      description: The previous refresh token returns the same successor; an older one revokes the session. Fails with 401, or
+        403 no_authorised_company.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshRequest"
+      responses:
+        "200":
+          description: The new tokens.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TokenPair"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: End the current session and its watch
+      x-watch: true
+      responses:
+        "204":
+          description: The session has ended.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/step-up:
+    post:
+      operationId: createStepUpToken
+      summary: Confirm a security action
+      description: Send exactly one proof. A wrong one fails with 403 confirmation_failed.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StepUpRequest"
+      responses:
+        "200":
+          description: A token for this session, valid for 5 minutes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StepUpResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a password reset link
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetRequest"
+      responses:
+        "202":
+          description: The same answer for a known and an unknown address.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/password-reset/confirm:
+    post:
+      operationId: resetPassword
+      summary: Set a password with a reset link and end every session
+      description: Fails with 410 link_expired when the link is unknown, used or expired.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetConfirmation"
+      responses:
+        "204":
+          description: The password is set. The user signs in next.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/corporate:
+    post:
+      operationId: startCorporateSignIn
+      summary: Start a sign-in at the company's OIDC provider
+      description: Fails with 400 corporate_sign_in_unavailable when the address has no provider.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CorporateSignInStart"
+      responses:
+        "200":
+          description: The address to open in the system browser.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorporateFlow"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/corporate/callback:
+    get:
+      operationId: returnFromCorporateSignIn
+      summary: Redirect the browser from the provider to the app
+      security: []
+      parameters:
+        - name: code
+          in: query
+          schema:
+            type: string
+            maxLength: 8000
+        - name: state
+          in: query
+          schema:
+            type: string
+            maxLength: 200
+        - name: error
+          in: query
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        "302":
+          description: Redirects to nocturn://auth/corporate with code and state, or error.
+          headers:
+            Location:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/corporate/exchange:
+    post:
+      operationId: finishCorporateSignIn
+      summary: Exchange the provider's code for a session
+      description: Fails with 403 corporate_sign_in_failed, invitation_pending or no_authorised_company.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CorporateSignInRequest"
+      responses:
+        "200":
+          description: The session's tokens, or a two-step challenge.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/step-up/corporate:
+    post:
+      operationId: startCorporateStepUp
+      summary: Start a new corporate sign-in as a security confirmation
+      description: Finish it at /auth/step-up. That also links the identity of a member who has none yet.
+      responses:
+        "200":
+          description: The address to open in the system browser.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CorporateFlow"
+        default:
+          $ref: "#/components/responses/Problem"
+  /company/sign-in:
+    get:
+      operationId: getSignInSettings
+      summary: Get the company's sign-in settings
+      x-permission: admin_members
+      responses:
+        "200":
+          description: The settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInSettings"
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      operationId: updateSignInSettings
+      summary: Change the company's sign-in settings
+      description: Fails with 409 lockout_prevented unless the admin is known to be able to sign in afterwards.
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/StepUpToken"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SignInSettingsRequest"
+      responses:
+        "200":
+          description: The new settings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInSettings"
+        default:
+          $ref: "#/components/responses/Problem"
+  /dashboard:
+    get:
+      operationId: getDashboard
+      summary: Summarise the open, unsuppressed incidents that the caller may view
+      responses:
+        "200":
+          description: The dashboard.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Dashboard"
+        default:
+          $ref: "#/components/responses/Problem"
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Report that this is a running Nocturn server
+      security: []
+      responses:
+        "200":
+          description: The process is running.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+        default:
+          $ref: "#/components/responses/Problem"
+  /readyz:
+    get:
+      operationId: getReplicaReadiness
+      summary: Report whether this replica can serve requests
+      description: Answers 503 without PostgreSQL. The replica keeps working without Redis, and reports it.
+      security: []
+      responses:
+        "200":
+          description: PostgreSQL is reachable.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReplicaReadiness"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/overview:
+    get:
+      operationId: getServerOverview
+      summary: Count a server's hosts and list the caller's followed and recent ones
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The overview.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ServerOverview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/hosts:
+    get:
+      operationId: searchHosts
+      summary: Search monitored hosts by name or IP address
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/SearchQuery"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Hosts, ordered by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HostPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/hosts/{hostId}:
+    get:
+      operationId: getHost
+      summary: Get a host; 404 when Zabbix no longer has it
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/HostId"
+      responses:
+        "200":
+          description: The host.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Host"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/hosts/{hostId}/followers:
+    get:
+      operationId: listHostFollowers
+      summary: List a host's followers, without calling Zabbix
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/HostId"
+      responses:
+        "200":
+          description: Followers who may view the server, the caller first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HostFollowers"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/hosts/{hostId}/follow:
+    put:
+      operationId: followHost
+      summary: Follow a host
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/HostId"
+      responses:
+        "204":
+          description: The caller follows the host.
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: unfollowHost
+      summary: Stop following a host
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/HostId"
+      responses:
+        "204":
+          description: The caller does not follow the host.
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/hosts/{hostId}/visit:
+    put:
+      operationId: recordHostVisit
+      summary: Move a host to the top of the caller's recent hosts
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/HostId"
+      responses:
+        "204":
+          description: The visit is recorded.
+        default:
+          $ref: "#/components/responses/Problem"
+  /incident-filter-options:
+    get:
+      operationId: listFilterOptions
+      summary: Search the host groups, hosts or triggers that a filter can name
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/FilterOptionKind"
+        - name: text
+          in: query
+          schema:
+            $ref: "#/components/schemas/IncidentFilterText"
+        - $ref: "#/components/parameters/FilterSourceIds"
+        - name: keys
+          in: query
+          description: Returns only these options, to show the names of a stored filter.
+          schema:
+            type: array
+            maxItems: 200
+            items:
+              type: string
+              maxLength: 300
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of options, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FilterOptionPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents:
+    get:
+      operationId: listIncidents
+      summary: List the incidents that match a filter, by severity and then newest first
+      x-watch: true
+      parameters:
+        - $ref: "#/components/parameters/FilterStatus"
+        - $ref: "#/components/parameters/FilterAcknowledged"
+        - $ref: "#/components/parameters/FilterSeverities"
+        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterHostGroups"
+        - $ref: "#/components/parameters/FilterHosts"
+        - $ref: "#/components/parameters/FilterTriggers"
+        - $ref: "#/components/parameters/FilterText"
+        - $ref: "#/components/parameters/FilterTags"
+        - $ref: "#/components/parameters/FilterPeriodSeconds"
+        - $ref: "#/components/parameters/FilterFrom"
+        - $ref: "#/components/parameters/FilterTo"
+        - $ref: "#/components/parameters/FilterIncludeSuppressed"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of incidents.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IncidentPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/count:
+    get:
+      operationId: countIncidents
+      summary: Count the incidents that match a filter
+      x-watch: true
+      parameters:
+        - $ref: "#/components/parameters/FilterStatus"
+        - $ref: "#/components/parameters/FilterAcknowledged"
+        - $ref: "#/components/parameters/FilterSeverities"
+        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterHostGroups"
+        - $ref: "#/components/parameters/FilterHosts"
+        - $ref: "#/components/parameters/FilterTriggers"
+        - $ref: "#/components/parameters/FilterText"
+        - $ref: "#/components/parameters/FilterTags"
+        - $ref: "#/components/parameters/FilterPeriodSeconds"
+        - $ref: "#/components/parameters/FilterFrom"
+        - $ref: "#/components/parameters/FilterTo"
+        - $ref: "#/components/parameters/FilterIncludeSuppressed"
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IncidentCounts"
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/ids:
+    get:
+      operationId: listIncidentIds
+      summary: List the ids of the incidents that match a filter, to act on all of them
+      parameters:
+        - $ref: "#/components/parameters/FilterStatus"
+        - $ref: "#/components/parameters/FilterAcknowledged"
+        - $ref: "#/components/parameters/FilterSeverities"
+        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterHostGroups"
+        - $ref: "#/components/parameters/FilterHosts"
+        - $ref: "#/components/parameters/FilterTriggers"
+        - $ref: "#/components/parameters/FilterText"
+        - $ref: "#/components/parameters/FilterTags"
+        - $ref: "#/components/parameters/FilterPeriodSeconds"
+        - $ref: "#/components/parameters/FilterFrom"
+        - $ref: "#/components/parameters/FilterTo"
+        - $ref: "#/components/parameters/FilterIncludeSuppressed"
+      responses:
+        "200":
+          description: At most 10,000 ids, in list order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IncidentIdList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/{id}:
+    get:
+      operationId: getIncident
+      summary: Get one incident, also when it is hidden
+      x-watch: true
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The incident.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Incident"
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/{id}/history:
+    get:
+      operationId: listIncidentHistory
+      summary: List the actions taken on an incident, newest first
+      x-watch: true
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of history entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HistoryEntryPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: List the invitations that have not been accepted
+      x-permission: admin_members
+      responses:
+        "200":
+          description: Every open invitation, expired ones included, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createInvitation
+      summary: Invite a person, replacing an earlier invitation of the address
+      description: Fails with 409 already_member or mail_not_configured, or with 400 when a link is requested for an address
+        outside the company's domain.
+      x-permission: admin_members
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationRequest"
+      responses:
+        "201":
+          description: The invitation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CreatedInvitation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /invitations/{id}:
+    delete:
+      operationId: revokeInvitation
+      summary: Revoke an invitation
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The link no longer works.
+        default:
+          $ref: "#/components/responses/Problem"
+  /invitations/preview:
+    post:
+      operationId: previewInvitation
+      summary: Read an invitation without using it
+      description: Fails with 410 link_expired when the link is unknown, used or expired.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationToken"
+      responses:
+        "200":
+          description: The invitation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationPreview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /invitations/accept:
+    post:
+      operationId: acceptInvitation
+      summary: Create an account from an invitation
+      description: Fails with 410 link_expired or 409 email_taken.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationAcceptance"
+      responses:
+        "200":
+          description: The account exists. The user signs in next.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationPreview"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/items:
+    get:
+      operationId: searchItems
+      summary: Search monitored items by their name, their key or the name of their host
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/SearchQuery"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Items with their latest values.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/hosts/{hostId}/items:
+    get:
+      operationId: listHostItems
+      summary: List or search a host's monitored items
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/HostId"
+        - $ref: "#/components/parameters/SearchQuery"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Items with their latest values.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/items/{itemId}:
+    get:
+      operationId: getItem
+      summary: Get an item; 404 when Zabbix no longer has it
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/ItemId"
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Item"
+        default:
+          $ref: "#/components/responses/Problem"
+  /links/invitation/{token}:
+    get:
+      operationId: getInvitationPage
+      summary: Lead to nocturn://invitation/{token}?server=URL
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[A-Za-z0-9_-]{1,200}$
+      responses:
+        "200":
+          $ref: "#/components/responses/LinkPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /links/password-reset/{token}:
+    get:
+      operationId: getPasswordResetPage
+      summary: Lead to nocturn://password-reset/{token}?server=URL
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[A-Za-z0-9_-]{1,200}$
+      responses:
+        "200":
+          $ref: "#/components/responses/LinkPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /links/incidents/{id}:
+    get:
+      operationId: getIncidentPage
+      summary: Lead to nocturn://incidents/{id}
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          $ref: "#/components/responses/LinkPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /links/servers/{id}/hosts/{hostId}:
+    get:
+      operationId: getHostPage
+      summary: Lead to nocturn://servers/{id}/hosts/{hostId}
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: hostId
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[0-9]{1,20}$
+      responses:
+        "200":
+          $ref: "#/components/responses/LinkPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /links/servers/{id}/items/{itemId}:
+    get:
+      operationId: getChartPage
+      summary: Lead to nocturn://servers/{id}/items/{itemId}, keeping from and to
+      security: []
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: itemId
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[0-9]{1,20}$
+        - name: from
+          in: query
+          schema:
+            type: string
+            maxLength: 40
+        - name: to
+          in: query
+          schema:
+            type: string
+            maxLength: 40
+      responses:
+        "200":
+          $ref: "#/components/responses/LinkPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me:
+    get:
+      operationId: getMe
+      summary: Get the signed-in member
+      responses:
+        "200":
+          description: The member, with their company and permissions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateMe
+      summary: Change the display name
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateMeRequest"
+      responses:
+        "200":
+          description: The updated member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Set the password and end the member's other sessions
+      parameters:
+        - $ref: "#/components/parameters/StepUpToken"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangePasswordRequest"
+      responses:
+        "204":
+          description: The password is set.
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/confirmation-secret:
+    post:
+      operationId: rotateConfirmationSecret
+      summary: Replace this session's secret for biometric confirmation
+      parameters:
+        - $ref: "#/components/parameters/StepUpToken"
+      responses:
+        "200":
+          description: The new secret.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConfirmationSecret"
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/totp:
+    post:
+      operationId: startTotpEnrollment
+      summary: Create a key for an authenticator app
+      parameters:
+        - $ref: "#/components/parameters/StepUpToken"
+      responses:
+        "200":
+          description: The key. Two-step sign-in stays off until it is confirmed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TotpEnrollment"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: disableTotp
+      summary: Turn two-step sign-in off
+      parameters:
+        - $ref: "#/components/parameters/StepUpToken"
+      responses:
+        "204":
+          description: Two-step sign-in is off.
+        default:
+          $ref: "#/components/responses/Problem"
+  /me/totp/confirm:
+    post:
+      operationId: confirmTotpEnrollment
+      summary: Turn two-step sign-in on with a first code
+      description: A wrong code fails with 400 invalid_code.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TotpConfirmation"
+      responses:
+        "200":
+          description: Ten single-use recovery codes, shown once.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecoveryCodes"
+        default:
+          $ref: "#/components/responses/Problem"
+  /colleagues:
+    get:
+      operationId: listColleagues
+      summary: List the company's members, as every member sees them
+      responses:
+        "200":
+          description: Every active member by name, the caller included.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ColleagueList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /members:
+    get:
+      operationId: listMembers
+      summary: Search the company's members
+      x-permission: admin_members
+      parameters:
+        - name: search
+          in: query
+          schema:
+            type: string
+            maxLength: 200
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of members whose name or address contains the search text, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /members/{id}:
+    get:
+      operationId: getMember
+      summary: Get a member
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateMember
+      summary: Change a member's role, permissions or teams
+      description: Fails with 409 last_admin. The member's open apps receive access.changed.
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateMemberRequest"
+      responses:
+        "200":
+          description: The updated member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: removeMember
+      summary: Remove a member and end their sessions
+      description: Fails with 409 last_admin.
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The member is removed.
+        default:
+          $ref: "#/components/responses/Problem"
+  /members/{id}/totp:
+    delete:
+      operationId: resetMemberTotp
+      summary: Turn another member's two-step sign-in off
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: Two-step sign-in is off.
+        default:
+          $ref: "#/components/responses/Problem"
+  /roles:
+    get:
+      operationId: listRolePresets
+      summary: List the permissions that each role starts with
+      x-permission: admin_members
+      responses:
+        "200":
+          description: The three presets.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RolePresetList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /audit-log:
+    get:
+      operationId: listAuditEntries
+      summary: List admin and security actions
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of entries, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditEntryList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/items/{itemId}/series:
+    get:
+      operationId: getItemSeries
+      summary: Get a numeric item's history, reduced to at most 500 points
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/ItemId"
+        - $ref: "#/components/parameters/RangePeriod"
+        - $ref: "#/components/parameters/RangeFrom"
+        - $ref: "#/components/parameters/RangeTo"
+      responses:
+        "200":
+          description: The series.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Series"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/items/{itemId}/values:
+    get:
+      operationId: listItemValues
+      summary: List an item's newest raw values in a range
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/ItemId"
+        - $ref: "#/components/parameters/RangePeriod"
+        - $ref: "#/components/parameters/RangeFrom"
+        - $ref: "#/components/parameters/RangeTo"
+      responses:
+        "200":
+          description: At most 500 values, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemValues"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/sparklines:
+    get:
+      operationId: listSparklines
+      summary: Get the last hour of several numeric items
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: itemIds
+          in: query
+          required: true
+          schema:
+            type: array
+            minItems: 1
+            maxItems: 50
+            items:
+              $ref: "#/components/schemas/ZabbixId"
+      responses:
+        "200":
+          description: One entry for each item that has values.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Sparklines"
+        default:
+          $ref: "#/components/responses/Problem"
+  /sessions:
+    get:
+      operationId: listSessions
+      summary: List the member's signed-in devices
+      responses:
+        "200":
+          description: Every active session, the current one first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SessionList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /sessions/{id}:
+    delete:
+      operationId: revokeSession
+      summary: Sign a device out
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/StepUpToken"
+      responses:
+        "204":
+          description: The session and its watch have ended.
+        default:
+          $ref: "#/components/responses/Problem"
+  /teams:
+    get:
+      operationId: listTeams
+      summary: List the company's teams
+      responses:
+        "200":
+          description: Every team, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createTeam
+      summary: Create a team
+      x-permission: admin_members
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TeamRequest"
+      responses:
+        "201":
+          description: The team.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Team"
+        default:
+          $ref: "#/components/responses/Problem"
+  /teams/{id}:
+    put:
+      operationId: updateTeam
+      summary: Rename a team or replace its members
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TeamRequest"
+      responses:
+        "200":
+          description: The updated team.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Team"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteTeam
+      summary: Delete a team
+      x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: What was shared with the team is now visible to its owner only.
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/triggers:
+    get:
+      operationId: searchTriggers
+      summary: Search monitored triggers by their name or the name of their host
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/SearchQuery"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Triggers, those in the problem state first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TriggerPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/hosts/{hostId}/triggers:
+    get:
+      operationId: listHostTriggers
+      summary: List or search a host's monitored triggers
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/HostId"
+        - $ref: "#/components/parameters/SearchQuery"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: Triggers, those in the problem state first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TriggerPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/triggers/{triggerId}:
+    get:
+      operationId: getTrigger
+      summary: Get a trigger; 404 when Zabbix no longer has it
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/TriggerId"
+      responses:
+        "200":
+          description: The trigger.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Trigger"
+        default:
+          $ref: "#/components/responses/Problem"
+  /views:
+    get:
+      operationId: listViews
+      summary: List the caller's own and shared views with their active counts
+      responses:
+        "200":
+          description: Every view, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedViewList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createView
+      summary: Save a filter as a view
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SavedViewInput"
+      responses:
+        "201":
+          description: The view.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedView"
+        default:
+          $ref: "#/components/responses/Problem"
+  /views/{id}:
+    put:
+      operationId: updateView
+      summary: Replace the name, filter and scope of one's own view
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SavedViewInput"
+      responses:
+        "200":
+          description: The view.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedView"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteView
+      summary: Delete one's own view
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The view is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+components:
+  schemas:
+    ActionClientId:
+      description: Chosen by the client per action; a replay with the same value applies once.
+      type: string
+      minLength: 1
+      maxLength: 64
+    ActionMessage:
+      type: string
+      maxLength: 2000
+    AcknowledgeRequest:
+      type: object
+      required:
+        - ids
+      properties:
+        ids:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+        message:
+          $ref: "#/components/schemas/ActionMessage"
+        close:
+          type: boolean
+          description: Also close each incident whose trigger allows it.
+        clientId:
+          $ref: "#/components/schemas/ActionClientId"
+    ActionResultCode:
+      type: string
+      enum:
+        - not_found
+        - forbidden
+        - already_resolved
+        - close_not_allowed
+    AcknowledgeResult:
+      description: "`ok` tells whether the incident was acknowledged. With `close_not_allowed` it was, but stays open. With
+        `already_resolved` the message is kept."
+      type: object
+      required:
+        - id
+        - ok
+        - reason
+      properties:
+        id:
+          type: string
+          format: uuid
+        ok:
+          type: boolean
+        code:
+          $ref: "#/components/schemas/ActionResultCode"
+        reason:
+          type: string
+          nullable: true
+          description: Text for the user.
+    AcknowledgeResponse:
+      type: object
+      required:
+        - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: "#/components/schemas/AcknowledgeResult"
+    IncidentActionKind:
+      type: string
+      enum:
+        - unack
+        - message
+        - close
+        - severity_change
+    IncidentActionRequest:
+      description: The action `message` requires `message`; `severity_change` requires `severity`.
+      type: object
+      required:
+        - action
+      properties:
+        action:
+          $ref: "#/components/schemas/IncidentActionKind"
+        message:
+          $ref: "#/components/schemas/ActionMessage"
+        severity:
+          $ref: "#/components/schemas/Severity"
+        clientId:
+          $ref: "#/components/schemas/ActionClientId"
+    IncidentActionFailedEvent:
+      description: Data of the socket event `incident.action_failed`, sent to the author of an action that Zabbix refused and
+        that was reverted.
+      type: object
+      required:
+        - incidentId
+        - incidentName
+        - action
+        - reason
+      properties:
+        incidentId:
+          type: string
+          format: uuid
+        incidentName:
+          type: string
+        action:
+          $ref: "#/components/schemas/HistoryAction"
+        reason:
+          type: string
+    Instance:
+      type: object
+      required:
+        - product
+        - mailConfigured
+      properties:
+        product:
+          type: string
+          enum:
+            - nocturn
+        mailConfigured:
+          type: boolean
+          description: False when the server cannot mail invitations and password resets.
+    PasswordSignInRequest:
+      type: object
+      required:
+        - email
+        - password
+        - deviceName
+        - platform
+      properties:
+        email:
+          type: string
+          maxLength: 320
+        password:
+          type: string
+          maxLength: 200
+        deviceName:
+          type: string
+          maxLength: 200
+        platform:
+          type: string
+          maxLength: 40
+          description: Shown in the device list, for example ios, ipados or android.
+    SignInResult:
+      type: object
+      description: Holds either totpToken or the other three properties.
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        confirmationSecret:
+          type: string
+          description: Kept behind biometrics on the device, and exchanged at /auth/step-up.
+        totpToken:
+          type: string
+          description: Accepted by /auth/totp only.
+    TotpSignInRequest:
+      type: object
+      required:
+        - totpToken
+        - code
+      properties:
+        totpToken:
+          type: string
+          maxLength: 2000
+        code:
+          type: string
+          maxLength: 40
+          description: Six digits or a recovery code. Case, spaces and hyphens are ignored.
+    RefreshRequest:
+      type: object
+      required:
+        - refreshToken
+      properties:
+        refreshToken:
+          type: string
+          maxLength: 2000
+    TokenPair:
+      type: object
+      required:
+        - accessToken
+        - refreshToken
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+    StepUpRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          maxLength: 200
+        confirmationSecret:
+          type: string
+          maxLength: 2000
+        corporate:
+          $ref: "#/components/schemas/CorporateProof"
+    StepUpResult:
+      type: object
+      required:
+        - stepUpToken
+      properties:
+        stepUpToken:
+          type: string
+    PasswordResetRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          maxLength: 320
+    PasswordResetConfirmation:
+      type: object
+      required:
+        - token
+        - password
+      properties:
+        token:
+          type: string
+          maxLength: 2000
+        password:
+          type: string
+          maxLength: 200
+          description: At least 10 characters and at most 72 bytes.
+    Problem:
+      description: RFC 9457 problem details.
+      type: object
+      required:
+        - status
+        - code
+        - title
+        - detail
+      properties:
+        status:
+          type: integer
+        code:
+          type: string
+          description: A stable identifier of the cause.
+        title:
+          type: string
+        detail:
+          type: string
+          description: An explanation that can be shown to the user.
+        field:
+          type: string
+          description: The request field that was rejected.
+    AllowedSignIn:
+      type: string
+      enum:
+        - local
+        - corporate
+        - both
+    CorporateSignInStart:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          maxLength: 320
+    CorporateFlow:
+      type: object
+      required:
+        - authorizationUrl
+        - flowToken
+      properties:
+        authorizationUrl:
+          type: string
+        flowToken:
+          type: string
+          description: Stays in the app, and is valid for 10 minutes.
+    CorporateProof:
+      type: object
+      required:
+        - flowToken
+        - code
+        - state
+      properties:
+        flowToken:
+          type: string
+          maxLength: 2000
+        code:
+          type: string
+          maxLength: 8000
+        state:
+          type: string
+          maxLength: 200
+    CorporateSignInRequest:
+      type: object
+      required:
+        - corporate
+        - deviceName
+        - platform
+      properties:
+        corporate:
+          $ref: "#/components/schemas/CorporateProof"
+        deviceName:
+          type: string
+          maxLength: 200
+        platform:
+          type: string
+          maxLength: 40
+          description: Shown in the device list, for example ios, ipados or android.
+    SignInSettings:
+      type: object
+      required:
+        - allowedSignIn
+        - issuer
+        - clientId
+        - hasClientSecret
+        - redirectUri
+        - verified
+      properties:
+        allowedSignIn:
+          $ref: "#/components/schemas/AllowedSignIn"
+        issuer:
+          type: string
+        clientId:
+          type: string
+        hasClientSecret:
+          type: boolean
+        redirectUri:
+          type: string
+          description: The address to register at the provider.
+        verified:
+          type: boolean
+          description: True once a corporate sign-in has succeeded with these settings.
+    SignInSettingsRequest:
+      type: object
+      description: An omitted property keeps its value. A new issuer erases the stored secret.
+      required:
+        - allowedSignIn
+      properties:
+        allowedSignIn:
+          $ref: "#/components/schemas/AllowedSignIn"
+        issuer:
+          type: string
+          maxLength: 500
+        clientId:
+          type: string
+          maxLength: 500
+        clientSecret:
+          type: string
+          maxLength: 2000
+    Dashboard:
+      type: object
+      required:
+        - totalCount
+        - unacknowledgedCount
+        - severityCounts
+        - hostGroups
+        - activity
+        - views
+      properties:
+        totalCount:
+          type: integer
+        unacknowledgedCount:
+          type: integer
+        severityCounts:
+          $ref: "#/components/schemas/SeverityCounts"
+        worstIncident:
+          $ref: "#/components/schemas/Incident"
+        hostGroups:
+          description: The 10 host groups with the most incidents.
+          type: array
+          items:
+            $ref: "#/components/schemas/HostGroupCounts"
+        activity:
+          description: 24 hours, oldest first; the last one is the current hour.
+          type: array
+          items:
+            $ref: "#/components/schemas/HourlyActivity"
+        views:
+          type: array
+          items:
+            $ref: "#/components/schemas/SavedView"
+    HostGroupCounts:
+      type: object
+      required:
+        - name
+        - totalCount
+        - severityCounts
+      properties:
+        name:
+          type: string
+        totalCount:
+          type: integer
+        severityCounts:
+          $ref: "#/components/schemas/SeverityCounts"
+    HourlyActivity:
+      type: object
+      required:
+        - startsAt
+        - openedCount
+        - openedHighCount
+        - resolvedCount
+      properties:
+        startsAt:
+          type: string
+          format: date-time
+        openedCount:
+          type: integer
+        openedHighCount:
+          type: integer
+          description: The High and Disaster part of openedCount.
+        resolvedCount:
+          type: integer
+    Health:
+      type: object
+      required:
+        - service
+      properties:
+        service:
+          type: string
+          description: Always "nocturn".
+    ReplicaReadiness:
+      type: object
+      required:
+        - redisReachable
+      properties:
+        redisReachable:
+          type: boolean
+    ZabbixId:
+      type: string
+      pattern: ^[1-9][0-9]{0,17}$
+      maxLength: 18
+    Host:
+      type: object
+      required:
+        - id
+        - name
+        - address
+        - groups
+        - availability
+        - isMonitored
+        - isInMaintenance
+        - problemCount
+        - highestSeverity
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        address:
+          type: string
+          description: IP address or DNS name; empty without an interface.
+        groups:
+          type: array
+          items:
+            type: string
+        availability:
+          type: string
+          enum:
+            - available
+            - unavailable
+            - unknown
+        isMonitored:
+          type: boolean
+        isInMaintenance:
+          type: boolean
+        problemCount:
+          type: integer
+        highestSeverity:
+          type: integer
+          nullable: true
+          description: Null without a problem.
+    HostPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - isTruncated
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Host"
+        nextCursor:
+          type: string
+          nullable: true
+        totalCount:
+          type: integer
+        isTruncated:
+          type: boolean
+          description: More matched than totalCount; narrow the query.
+    ServerOverview:
+      type: object
+      required:
+        - hostCount
+        - followedHosts
+        - recentHosts
+      properties:
+        hostCount:
+          type: integer
+        followedHosts:
+          type: array
+          items:
+            $ref: "#/components/schemas/Host"
+        recentHosts:
+          type: array
+          description: Newest first, without the followed hosts.
+          items:
+            $ref: "#/components/schemas/Host"
+    HostFollower:
+      type: object
+      required:
+        - userId
+        - displayName
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+    HostFollowers:
+      type: object
+      required:
+        - items
+        - isFollowing
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HostFollower"
+        isFollowing:
+          type: boolean
+    IncidentFilter:
+      description: Selects incidents. Every given field must match; an absent or empty field matches any. The list routes take
+        the same fields as query parameters.
+      type: object
+      properties:
+        status:
+          $ref: "#/components/schemas/IncidentFilterStatus"
+        acknowledged:
+          $ref: "#/components/schemas/IncidentFilterAcknowledged"
+        severities:
+          $ref: "#/components/schemas/IncidentFilterSeverities"
+        sourceIds:
+          $ref: "#/components/schemas/IncidentFilterSourceIds"
+        hostGroups:
+          $ref: "#/components/schemas/IncidentFilterHostGroups"
+        hosts:
+          $ref: "#/components/schemas/IncidentFilterObjectKeys"
+        triggers:
+          $ref: "#/components/schemas/IncidentFilterObjectKeys"
+        text:
+          $ref: "#/components/schemas/IncidentFilterText"
+        tags:
+          $ref: "#/components/schemas/IncidentFilterTags"
+        periodSeconds:
+          $ref: "#/components/schemas/IncidentFilterPeriodSeconds"
+        from:
+          $ref: "#/components/schemas/IncidentFilterTime"
+        to:
+          $ref: "#/components/schemas/IncidentFilterTime"
+        includeSuppressed:
+          $ref: "#/components/schemas/IncidentFilterIncludeSuppressed"
+    IncidentFilterStatus:
+      description: Absent means `any`.
+      type: string
+      enum:
+        - problem
+        - resolved
+        - any
+    IncidentFilterAcknowledged:
+      type: boolean
+    IncidentFilterSeverities:
+      type: array
+      maxItems: 6
+      items:
+        $ref: "#/components/schemas/Severity"
+    IncidentFilterSourceIds:
+      type: array
+      maxItems: 200
+      items:
+        type: string
+        format: uuid
+    IncidentFilterHostGroups:
+      description: Host group names.
+      type: array
+      maxItems: 200
+      items:
+        type: string
+        maxLength: 255
+    IncidentFilterObjectKeys:
+      description: Hosts or triggers as `SOURCE_ID:ID`, since a Zabbix id is unique only in its server.
+      type: array
+      maxItems: 200
+      items:
+        type: string
+        maxLength: 300
+        pattern: ^[0-9a-f-]{36}:.+$
+    IncidentFilterText:
+      description: Words that must all occur in the name, hosts, groups or tags; ignores case and accents.
+      type: string
+      maxLength: 200
+    IncidentFilterTags:
+      description: Comma-separated `key`, `key=value` or `key:value` terms that must all match; ignores case.
+      type: string
+      maxLength: 500
+    IncidentFilterPeriodSeconds:
+      description: The incident started at most this long ago.
+      type: integer
+      minimum: 1
+      maximum: 315360000
+    IncidentFilterTime:
+      description: A bound of the start time; `from` is inclusive and `to` is exclusive.
+      type: string
+      format: date-time
+    IncidentFilterIncludeSuppressed:
+      description: Also match incidents in maintenance.
+      type: boolean
+    FilterOptionKind:
+      type: string
+      enum:
+        - host_group
+        - host
+        - trigger
+    FilterOption:
+      type: object
+      required:
+        - key
+        - name
+        - detail
+      properties:
+        key:
+          type: string
+          description: The value to put in the filter.
+        name:
+          type: string
+        detail:
+          type: string
+          description: The source of a host or the host of a trigger.
+    FilterOptionPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/FilterOption"
+        nextCursor:
+          type: string
+          nullable: true
+    Severity:
+      description: 0 not classified, 1 information, 2 warning, 3 average, 4 high, 5 disaster.
+      type: integer
+      minimum: 0
+      maximum: 5
+    SeverityCounts:
+      description: Incident counts, indexed by severity.
+      type: array
+      minItems: 6
+      maxItems: 6
+      items:
+        type: integer
+    IncidentStatus:
+      type: string
+      enum:
+        - problem
+        - resolved
+    IncidentSource:
+      type: string
+      enum:
+        - monitor
+        - webhook
+    IncidentHiddenReason:
+      description: "Why the incident is not listed or counted. `hidden`: Zabbix hides it because its host or trigger is
+        disabled or depends on another problem. `removed`: Zabbix no longer returns it."
+      type: string
+      enum:
+        - hidden
+        - removed
+    IncidentHost:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          description: The Zabbix host id; for a webhook the host name.
+        name:
+          type: string
+    IncidentTag:
+      type: object
+      required:
+        - key
+        - value
+      properties:
+        key:
+          type: string
+        value:
+          type: string
+    IncidentLink:
+      type: object
+      required:
+        - title
+        - url
+      properties:
+        title:
+          type: string
+        url:
+          type: string
+          description: Always http or https.
+    Incident:
+      type: object
+      required:
+        - id
+        - source
+        - sourceId
+        - sourceName
+        - externalEventId
+        - name
+        - description
+        - severity
+        - initialSeverity
+        - hostName
+        - hosts
+        - hostGroups
+        - tags
+        - links
+        - details
+        - status
+        - acknowledged
+        - suppressed
+        - isStale
+        - startedAt
+        - canAcknowledge
+        - canClose
+      properties:
+        id:
+          type: string
+          format: uuid
+        source:
+          $ref: "#/components/schemas/IncidentSource"
+        sourceId:
+          type: string
+          format: uuid
+        sourceName:
+          type: string
+        serverId:
+          type: string
+          format: uuid
+          description: Equals sourceId; absent for a webhook.
+        externalEventId:
+          type: string
+          description: The Zabbix event id or the dedup key.
+        name:
+          type: string
+        description:
+          type: string
+        severity:
+          $ref: "#/components/schemas/Severity"
+        initialSeverity:
+          $ref: "#/components/schemas/Severity"
+        hostId:
+          type: string
+          description: The first host; absent for a webhook.
+        hostName:
+          type: string
+        hosts:
+          type: array
+          items:
+            $ref: "#/components/schemas/IncidentHost"
+        hostGroups:
+          type: array
+          items:
+            type: string
+        triggerId:
+          type: string
+        tags:
+          type: array
+          items:
+            $ref: "#/components/schemas/IncidentTag"
+        links:
+          type: array
+          items:
+            $ref: "#/components/schemas/IncidentLink"
+        details:
+          description: Annotations and custom details of a webhook sender.
+          type: array
+          items:
+            $ref: "#/components/schemas/IncidentTag"
+        status:
+          $ref: "#/components/schemas/IncidentStatus"
+        acknowledged:
+          type: boolean
+        acknowledgedAt:
+          type: string
+          format: date-time
+          description: The first acknowledgment.
+        suppressed:
+          type: boolean
+          description: The host is in maintenance.
+        hiddenReason:
+          $ref: "#/components/schemas/IncidentHiddenReason"
+        isStale:
+          type: boolean
+          description: An open webhook incident with no update for 24 h.
+        startedAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+        warRoomId:
+          type: string
+          format: uuid
+        canAcknowledge:
+          description: The caller has `ack` for the source, which every action requires.
+          type: boolean
+        canClose:
+          description: The caller can act, the incident is open and its trigger allows manual close.
+          type: boolean
+    IncidentPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Incident"
+        nextCursor:
+          type: string
+          nullable: true
+    IncidentCounts:
+      type: object
+      required:
+        - totalCount
+        - unacknowledgedCount
+        - severityCounts
+      properties:
+        totalCount:
+          type: integer
+        unacknowledgedCount:
+          type: integer
+        severityCounts:
+          $ref: "#/components/schemas/SeverityCounts"
+    IncidentIdList:
+      type: object
+      required:
+        - ids
+        - isTruncated
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        isTruncated:
+          type: boolean
+          description: More than 10000 incidents match.
+    HistoryAction:
+      type: string
+      enum:
+        - ack
+        - unack
+        - message
+        - close
+        - severity_change
+    HistorySyncStatus:
+      description: "`pending`: not yet in Zabbix. `failed`: Zabbix refused the action and it was reverted. `synced`: nothing
+        is left to write."
+      type: string
+      enum:
+        - pending
+        - synced
+        - failed
+    HistoryEntry:
+      type: object
+      required:
+        - id
+        - incidentId
+        - authorName
+        - isFromSource
+        - action
+        - message
+        - at
+        - syncStatus
+      properties:
+        id:
+          type: string
+          format: uuid
+        incidentId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+          description: Absent when isFromSource is true.
+        authorName:
+          type: string
+        isFromSource:
+          type: boolean
+          description: The action was made in Zabbix or by a sender.
+        clientId:
+          type: string
+        action:
+          $ref: "#/components/schemas/HistoryAction"
+        message:
+          type: string
+        oldSeverity:
+          $ref: "#/components/schemas/Severity"
+        newSeverity:
+          $ref: "#/components/schemas/Severity"
+        at:
+          type: string
+          format: date-time
+        syncStatus:
+          $ref: "#/components/schemas/HistorySyncStatus"
+        failureReason:
+          type: string
+    HistoryEntryPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HistoryEntry"
+        nextCursor:
+          type: string
+          nullable: true
+    IncidentState:
+      description: The fields of an incident that a list row shows and that can change.
+      type: object
+      required:
+        - id
+        - isNew
+        - name
+        - hostName
+        - severity
+        - status
+        - acknowledged
+        - suppressed
+        - startedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        isNew:
+          type: boolean
+        name:
+          type: string
+        hostName:
+          type: string
+        severity:
+          $ref: "#/components/schemas/Severity"
+        status:
+          $ref: "#/components/schemas/IncidentStatus"
+        acknowledged:
+          type: boolean
+        suppressed:
+          type: boolean
+        hiddenReason:
+          $ref: "#/components/schemas/IncidentHiddenReason"
+        startedAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+        warRoomId:
+          type: string
+          format: uuid
+    IncidentUpdateEvent:
+      description: Data of the socket event `incident.update`; incidents or their history changed.
+      type: object
+      required:
+        - sourceId
+        - incidents
+        - isTruncated
+      properties:
+        sourceId:
+          type: string
+          format: uuid
+        incidents:
+          type: array
+          items:
+            $ref: "#/components/schemas/IncidentState"
+        isTruncated:
+          description: More than 200 incidents changed; `incidents` is empty and the client refetches.
+          type: boolean
+    Invitation:
+      type: object
+      required:
+        - id
+        - email
+        - role
+        - createdAt
+        - expiresAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+    InvitationList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Invitation"
+        nextCursor:
+          type: string
+          nullable: true
+    InvitationRequest:
+      type: object
+      description: Omitted permissions are the role's preset.
+      required:
+        - email
+        - role
+        - delivery
+      properties:
+        email:
+          type: string
+          maxLength: 320
+        role:
+          $ref: "#/components/schemas/Role"
+        delivery:
+          type: string
+          enum:
+            - mail
+            - link
+        permissions:
+          type: array
+          maxItems: 6
+          items:
+            $ref: "#/components/schemas/Permission"
+        teamIds:
+          type: array
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+    CreatedInvitation:
+      type: object
+      required:
+        - invitation
+      properties:
+        invitation:
+          $ref: "#/components/schemas/Invitation"
+        link:
+          type: string
+          description: Present for the delivery link, and never returned again.
+    InvitationToken:
+      type: object
+      required:
+        - token
+      properties:
+        token:
+          type: string
+          maxLength: 2000
+    InvitationPreview:
+      type: object
+      required:
+        - email
+        - companyName
+        - role
+        - allowedSignIn
+      properties:
+        email:
+          type: string
+        companyName:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        allowedSignIn:
+          $ref: "#/components/schemas/AllowedSignIn"
+    InvitationAcceptance:
+      type: object
+      description: The password is required for a local company, and refused for a corporate one.
+      required:
+        - token
+        - displayName
+      properties:
+        token:
+          type: string
+          maxLength: 2000
+        displayName:
+          type: string
+          maxLength: 100
+        password:
+          type: string
+          maxLength: 200
+          description: At least 10 characters and at most 72 bytes.
+    Item:
+      type: object
+      required:
+        - id
+        - hostId
+        - hostName
+        - name
+        - key
+        - units
+        - valueType
+        - lastValue
+        - lastValueAt
+        - error
+        - hasProblem
+        - valueMappings
+      properties:
+        id:
+          type: string
+        hostId:
+          type: string
+        hostName:
+          type: string
+        name:
+          type: string
+        key:
+          type: string
+        units:
+          type: string
+        valueType:
+          type: string
+          enum:
+            - float
+            - character
+            - log
+            - unsigned
+            - text
+            - other
+        lastValue:
+          type: string
+          nullable: true
+          description: As Zabbix stores it, since a JSON number cannot hold every 64-bit integer.
+        lastValueAt:
+          type: string
+          format: date-time
+          nullable: true
+        error:
+          type: string
+          nullable: true
+          description: Why the item is unsupported; otherwise null.
+        hasProblem:
+          type: boolean
+          description: A trigger of the item is in the problem state.
+        valueMappings:
+          type: array
+          items:
+            $ref: "#/components/schemas/ValueMapping"
+    ValueMapping:
+      type: object
+      required:
+        - type
+        - value
+        - label
+      properties:
+        type:
+          type: string
+          enum:
+            - equal
+            - atLeast
+            - atMost
+            - range
+            - pattern
+            - default
+        value:
+          type: string
+        label:
+          type: string
+    ItemPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - isTruncated
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Item"
+        nextCursor:
+          type: string
+          nullable: true
+        totalCount:
+          type: integer
+        isTruncated:
+          type: boolean
+          description: More matched than totalCount; narrow the query.
+    Role:
+      type: string
+      enum:
+        - operator
+        - lead
+        - admin
+    PermissionKey:
+      type: string
+      enum:
+        - view
+        - ack
+        - share_company
+        - call_team
+        - admin_integrations
+        - admin_members
+    SharingScope:
+      type: string
+      enum:
+        - private
+        - team
+        - company
+    Permission:
+      type: object
+      description: Only view and ack can be limited to sourceIds. An empty list means no source.
+      required:
+        - key
+        - allSources
+        - sourceIds
+      properties:
+        key:
+          $ref: "#/components/schemas/PermissionKey"
+        allSources:
+          type: boolean
+        sourceIds:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+    Company:
+      type: object
+      required:
+        - id
+        - name
+        - allowedSignIn
+        - emailDomain
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        allowedSignIn:
+          $ref: "#/components/schemas/AllowedSignIn"
+        emailDomain:
+          type: string
+          description: Invitation links can be copied for addresses in this domain only.
+    Me:
+      type: object
+      required:
+        - id
+        - sessionId
+        - email
+        - displayName
+        - role
+        - company
+        - permissions
+        - teamIds
+        - totpEnabled
+        - hasPassword
+        - corporateLinked
+      properties:
+        id:
+          type: string
+          format: uuid
+        sessionId:
+          type: string
+          format: uuid
+        email:
+          type: string
+        displayName:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        company:
+          $ref: "#/components/schemas/Company"
+        permissions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Permission"
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        totpEnabled:
+          type: boolean
+        hasPassword:
+          type: boolean
+          description: True when the member has a password and the company allows passwords.
+        corporateLinked:
+          type: boolean
+    UpdateMeRequest:
+      type: object
+      required:
+        - displayName
+      properties:
+        displayName:
+          type: string
+          maxLength: 100
+    ChangePasswordRequest:
+      type: object
+      required:
+        - password
+      properties:
+        password:
+          type: string
+          maxLength: 200
+          description: At least 10 characters and at most 72 bytes.
+    ConfirmationSecret:
+      type: object
+      required:
+        - confirmationSecret
+      properties:
+        confirmationSecret:
+          type: string
+    TotpEnrollment:
+      type: object
+      required:
+        - secret
+        - otpauthUrl
+      properties:
+        secret:
+          type: string
+        otpauthUrl:
+          type: string
+    TotpConfirmation:
+      type: object
+      required:
+        - code
+      properties:
+        code:
+          type: string
+          maxLength: 40
+    RecoveryCodes:
+      type: object
+      required:
+        - recoveryCodes
+      properties:
+        recoveryCodes:
+          type: array
+          items:
+            type: string
+    Colleague:
+      type: object
+      required:
+        - id
+        - displayName
+        - email
+        - role
+        - teamIds
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+    ColleagueList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Colleague"
+        nextCursor:
+          type: string
+          nullable: true
+    Member:
+      type: object
+      required:
+        - id
+        - displayName
+        - email
+        - role
+        - permissions
+        - teamIds
+        - totpEnabled
+        - corporateLinked
+        - lastSeenAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        permissions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Permission"
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        totpEnabled:
+          type: boolean
+        corporateLinked:
+          type: boolean
+        lastSeenAt:
+          type: string
+          format: date-time
+          nullable: true
+    MemberList:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+        nextCursor:
+          type: string
+          nullable: true
+        totalCount:
+          type: integer
+    UpdateMemberRequest:
+      type: object
+      description: An omitted property keeps its value, but a new role without permissions applies its preset.
+      properties:
+        role:
+          $ref: "#/components/schemas/Role"
+        permissions:
+          type: array
+          maxItems: 6
+          items:
+            $ref: "#/components/schemas/Permission"
+        teamIds:
+          type: array
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+    RolePreset:
+      type: object
+      required:
+        - role
+        - permissions
+      properties:
+        role:
+          $ref: "#/components/schemas/Role"
+        permissions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Permission"
+    RolePresetList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RolePreset"
+        nextCursor:
+          type: string
+          nullable: true
+    AuditEntry:
+      type: object
+      required:
+        - id
+        - actorName
+        - action
+        - summary
+        - at
+      properties:
+        id:
+          type: string
+        actorName:
+          type: string
+          nullable: true
+          description: Null for a command run on the server.
+        action:
+          type: string
+          description: A stable code, such as member.removed.
+        summary:
+          type: string
+          description: The sentence to show.
+        at:
+          type: string
+          format: date-time
+    AuditEntryList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditEntry"
+        nextCursor:
+          type: string
+          nullable: true
+    ChartPeriod:
+      type: string
+      enum:
+        - 1h
+        - 6h
+        - 24h
+        - 7d
+        - 30d
+    Series:
+      type: object
+      required:
+        - from
+        - to
+        - points
+        - statistics
+        - thresholds
+        - isTruncated
+      properties:
+        from:
+          type: string
+          format: date-time
+        to:
+          type: string
+          format: date-time
+        points:
+          type: array
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/SeriesPoint"
+        statistics:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/SeriesStatistics"
+        thresholds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Threshold"
+        isTruncated:
+          type: boolean
+          description: The oldest values exceeded the read limit.
+    SeriesPoint:
+      type: object
+      required:
+        - at
+        - min
+        - avg
+        - max
+        - isAfterGap
+      properties:
+        at:
+          type: string
+          format: date-time
+        min:
+          type: number
+          format: double
+        avg:
+          type: number
+          format: double
+        max:
+          type: number
+          format: double
+        isAfterGap:
+          type: boolean
+          description: Values are missing before this point.
+    SeriesStatistics:
+      type: object
+      required:
+        - min
+        - avg
+        - max
+      properties:
+        min:
+          type: number
+          format: double
+        avg:
+          type: number
+          format: double
+        max:
+          type: number
+          format: double
+    Threshold:
+      type: object
+      required:
+        - triggerId
+        - severity
+        - operator
+        - value
+      properties:
+        triggerId:
+          type: string
+        severity:
+          type: integer
+        operator:
+          type: string
+          description: The side of the value on which the trigger fires.
+          enum:
+            - above
+            - atLeast
+            - below
+            - atMost
+        value:
+          type: number
+          format: double
+    ItemValue:
+      type: object
+      required:
+        - at
+        - value
+      properties:
+        at:
+          type: string
+          format: date-time
+        value:
+          type: string
+    ItemValues:
+      type: object
+      required:
+        - from
+        - to
+        - items
+        - isTruncated
+      properties:
+        from:
+          type: string
+          format: date-time
+        to:
+          type: string
+          format: date-time
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ItemValue"
+        isTruncated:
+          type: boolean
+          description: The range holds older values too.
+    Sparkline:
+      type: object
+      required:
+        - itemId
+        - values
+      properties:
+        itemId:
+          type: string
+        values:
+          type: array
+          items:
+            type: number
+            format: double
+    Sparklines:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Sparkline"
+    Session:
+      type: object
+      required:
+        - id
+        - deviceName
+        - platform
+        - createdAt
+        - lastSeenAt
+        - isCurrent
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+        platform:
+          type: string
+          description: As sent at sign-in; watchos for a watch.
+        createdAt:
+          type: string
+          format: date-time
+        lastSeenAt:
+          type: string
+          format: date-time
+        isCurrent:
+          type: boolean
+    SessionList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Session"
+        nextCursor:
+          type: string
+          nullable: true
+    SessionRevokedEvent:
+      type: object
+      description: The data of the socket event session.revoked.
+      required:
+        - reason
+      properties:
+        reason:
+          type: string
+          enum:
+            - revoked
+            - password_changed
+            - no_authorised_company
+    Team:
+      type: object
+      required:
+        - id
+        - name
+        - memberIds
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+    TeamList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Team"
+        nextCursor:
+          type: string
+          nullable: true
+    TeamRequest:
+      type: object
+      description: Omitted memberIds keep the current members.
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        memberIds:
+          type: array
+          maxItems: 5000
+          items:
+            type: string
+            format: uuid
+    Trigger:
+      type: object
+      required:
+        - id
+        - name
+        - severity
+        - state
+        - changedAt
+        - expression
+        - hostId
+        - hostName
+        - metricItemId
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        severity:
+          type: integer
+        state:
+          type: string
+          enum:
+            - ok
+            - problem
+            - unknown
+            - disabled
+        changedAt:
+          type: string
+          format: date-time
+          nullable: true
+        expression:
+          type: string
+        hostId:
+          type: string
+        hostName:
+          type: string
+        metricItemId:
+          type: string
+          nullable: true
+          description: The numeric item to chart, preferably one with a threshold; null without one.
+    TriggerPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - isTruncated
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Trigger"
+        nextCursor:
+          type: string
+          nullable: true
+        totalCount:
+          type: integer
+        isTruncated:
+          type: boolean
+          description: More matched than totalCount; narrow the query.
+    SavedViewScope:
+      description: The scopes `team` and `company` require `share_company`.
+      type: string
+      enum:
+        - private
+        - team
+        - company
+    SavedViewInput:
+      type: object
+      required:
+        - name
+        - filter
+        - scope
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        filter:
+          $ref: "#/components/schemas/IncidentFilter"
+        scope:
+          $ref: "#/components/schemas/SavedViewScope"
+        teamId:
+          type: string
+          format: uuid
+          description: Required for the scope `team`.
+    SavedView:
+      type: object
+      required:
+        - id
+        - ownerId
+        - ownerName
+        - isOwner
+        - name
+        - filter
+        - scope
+        - activeCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        isOwner:
+          type: boolean
+        name:
+          type: string
+        filter:
+          $ref: "#/components/schemas/IncidentFilter"
+        scope:
+          $ref: "#/components/schemas/SavedViewScope"
+        teamId:
+          type: string
+          format: uuid
+        activeCount:
+          description: Open incidents that match the filter and that the caller may view.
+          type: integer
+        highestSeverity:
+          $ref: "#/components/schemas/Severity"
+    SavedViewList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SavedView"
+        nextCursor:
+          type: string
+          nullable: true
+  parameters:
+    StepUpToken:
+      name: X-Step-Up-Token
+      in: header
+      description: From /auth/step-up. Without a valid one the operation fails with 403 step_up_required.
+      schema:
+        type: string
+        maxLength: 2000
+    Id:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    Limit:
+      name: limit
+      in: query
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 200
+        default: 50
+    Cursor:
+      name: cursor
+      in: query
+      description: The nextCursor of the previous page.
+      schema:
+        type: string
+        maxLength: 512
+    HostId:
+      name: hostId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/ZabbixId"
+    SearchQuery:
+      name: query
+      in: query
+      description: Words that must occur in this order, in any letter case.
+      schema:
+        type: string
+        maxLength: 200
+    FilterStatus:
+      name: status
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterStatus"
+    FilterAcknowledged:
+      name: acknowledged
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterAcknowledged"
+    FilterSeverities:
+      name: severities
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterSeverities"
+    FilterSourceIds:
+      name: sourceIds
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterSourceIds"
+    FilterHostGroups:
+      name: hostGroups
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterHostGroups"
+    FilterHosts:
+      name: hosts
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterObjectKeys"
+    FilterTriggers:
+      name: triggers
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterObjectKeys"
+    FilterText:
+      name: text
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterText"
+    FilterTags:
+      name: tags
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterTags"
+    FilterPeriodSeconds:
+      name: periodSeconds
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterPeriodSeconds"
+    FilterFrom:
+      name: from
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterTime"
+    FilterTo:
+      name: to
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterTime"
+    FilterIncludeSuppressed:
+      name: includeSuppressed
+      in: query
+      schema:
+        $ref: "#/components/schemas/IncidentFilterIncludeSuppressed"
+    ItemId:
+      name: itemId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/ZabbixId"
+    RangePeriod:
+      name: period
+      in: query
+      description: A range that ends now. Ignored when `from` is given; the default is 1h.
+      schema:
+        $ref: "#/components/schemas/ChartPeriod"
+    RangeFrom:
+      name: from
+      in: query
+      description: The start of a range of at most 90 days.
+      schema:
+        type: string
+        format: date-time
+    RangeTo:
+      name: to
+      in: query
+      description: The end of the range; the default is now.
+      schema:
+        type: string
+        format: date-time
+    TriggerId:
+      name: triggerId
+      in: path
+      required: true
+      schema:
+        $ref: "#/components/schemas/ZabbixId"
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  responses:
+    Problem:
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema:
+            $ref: "#/components/schemas/Problem"
+    LinkPage:
+      description: A page that opens the app. It is built from the address alone, so it reveals nothing.
+      content:
+        text/html: {}

@@ -1,0 +1,45 @@
+package database
+
+import (
+	"database/sql/driver"
+	"sync"
+
+	"github.com/jackc/pgx/v5/pgtype"
+)
+
+// Array is a PostgreSQL array. GORM expands a plain slice into a list of parameters,
+// so array columns, ANY(?) and unnest(?) need this type.
+type Array[T any] []T
+
+// typeMaps holds pgtype maps, which cache scan plans and are not safe for concurrent use.
+var typeMaps = sync.Pool{New: func() any { return pgtype.NewMap() }}
+
+// Value passes the elements to pgx as one parameter. A nil Array is empty, not NULL.
+func (a Array[T]) Value() (driver.Value, error) {
+	if a == nil {
+		return []T{}, nil
+	}
+	return []T(a), nil
+}
+
+// Scan reads an array column.
+func (a *Array[T]) Scan(source any) error {
+	typeMap := typeMaps.Get().(*pgtype.Map)
+	defer typeMaps.Put(typeMap)
+	elements := (*[]T)(a)
+	if _, isKnownType := typeMap.TypeForValue(elements); isKnownType {
+		return typeMap.SQLScanner(elements).Scan(source)
+	}
+	// UUIDs and named string types scan from the text of each element.
+	text, _ := source.(string)
+	if text == "" {
+		*a = nil
+		return nil
+	}
+	return typeMap.Scan(pgtype.TextArrayOID, pgtype.TextFormatCode, []byte(text), elements)
+}
+
+// GormDataType makes GORM map the field to a column.
+func (Array[T]) GormDataType() string {
+	return "array"
+}

@@ -1,0 +1,54 @@
+// Package database opens and migrates PostgreSQL, and holds the helpers that queries share.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+const connectTimeout = 5 * time.Second
+
+// Open returns a pool of at most connectionLimit connections to databaseURL.
+func Open(ctx context.Context, databaseURL string, connectionLimit int) (*sql.DB, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connectionConfig.ConnectTimeout = connectTimeout
+	// JIT compilation takes longer than any of these queries.
+	connectionConfig.RuntimeParams["jit"] = "off"
+	connectionConfig.RuntimeParams["timezone"] = "UTC"
+
+	pool := stdlib.OpenDB(*connectionConfig)
+	pool.SetMaxOpenConns(connectionLimit)
+	pool.SetMaxIdleConns(connectionLimit)
+	if err := pool.PingContext(ctx); err != nil {
+		_ = pool.Close()
+		return nil, fmt.Errorf("connect to PostgreSQL (DATABASE_URL): %w", err)
+	}
+	return pool, nil
+}
+
+// NewORM returns a GORM handle on pool that takes its timestamps from now.
+// A write opens no implicit transaction: group writes with Transaction.
+func NewORM(pool *sql.DB, now func() time.Time) (*gorm.DB, error) {
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		// GORM's logger prints bound values. Callers return errors, which are logged once.
+		Logger:                 logger.Discard,
+		NowFunc:                now,
+		SkipDefaultTransaction: true,
+		TranslateError:         true,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("initialize GORM: %w", err)
+	}
+	return db, nil
+}
