@@ -844,6 +844,91 @@ paths:
           $ref: "#/components/responses/LinkPage"
         default:
           $ref: "#/components/responses/Problem"
+  /listeners:
+    get:
+      operationId: listListeners
+      summary: List the caller's own listeners and those shared with them
+      x-watch: true
+      responses:
+        "200":
+          description: Every listener, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListenerList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createListener
+      summary: Create a listener, switched on for its owner
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ListenerInput"
+      responses:
+        "201":
+          description: The listener.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Listener"
+        default:
+          $ref: "#/components/responses/Problem"
+  /listeners/{id}:
+    put:
+      operationId: updateListener
+      summary: Replace the settings of one's own listener
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ListenerInput"
+      responses:
+        "200":
+          description: The listener.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Listener"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteListener
+      summary: Delete one's own listener
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The listener is deleted.
+        default:
+          $ref: "#/components/responses/Problem"
+  /listeners/{id}/subscription:
+    patch:
+      operationId: updateListenerSubscription
+      summary: Switch a listener on or off, pause it or override its urgency, for the caller only
+      x-watch: true
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ListenerSubscriptionChange"
+      responses:
+        "200":
+          description: The listener.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Listener"
+        default:
+          $ref: "#/components/responses/Problem"
   /me:
     get:
       operationId: getMe
@@ -1078,6 +1163,165 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/AuditEntryList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /mutes:
+    get:
+      operationId: listMutes
+      summary: List the caller's current mutes
+      responses:
+        "200":
+          description: Every mute, the one that ends first at the top.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MuteList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createMute
+      summary: Mute an incident, its trigger or its host for the caller
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MuteInput"
+      responses:
+        "201":
+          description: The mute. It replaces an earlier mute of the same target.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Mute"
+        default:
+          $ref: "#/components/responses/Problem"
+  /mutes/{id}:
+    delete:
+      operationId: endMute
+      summary: End a mute early
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The mute has ended. Its open, unacknowledged incidents notify.
+        default:
+          $ref: "#/components/responses/Problem"
+  /push-device:
+    put:
+      operationId: registerPushDevice
+      summary: Register the push token of the caller's session
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushDeviceInput"
+      responses:
+        "204":
+          description: The token receives pushes while the session is active.
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: unregisterPushDevice
+      summary: Remove the push token of the caller's session
+      responses:
+        "204":
+          description: The session has no token.
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications/test:
+    post:
+      operationId: sendTestNotification
+      summary: Send the caller a test through the queue and the push gateway
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TestNotificationInput"
+      responses:
+        "204":
+          description: The test is queued.
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications/{id}/receipt:
+    put:
+      operationId: confirmNotificationReceipt
+      summary: Report that a notification reached the phone by push
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The time is recorded.
+        default:
+          $ref: "#/components/responses/Problem"
+  /notifications/unanswered:
+    get:
+      operationId: getUnansweredAlerts
+      summary: Count the open, unacknowledged incidents that alerted the caller
+      parameters:
+        - name: incidentIds
+          in: query
+          description: The incidents whose notifications the phone shows.
+          schema:
+            type: array
+            maxItems: 100
+            items:
+              type: string
+              format: uuid
+      responses:
+        "200":
+          description: The badge count, and the notifications to clear.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnansweredAlerts"
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/{id}/deliveries:
+    get:
+      operationId: getDeliveryLog
+      summary: List who was notified of an incident, and why the caller was not
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of notifications, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DeliveryLog"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alert-readiness:
+    get:
+      operationId: getAlertReadiness
+      summary: Check the server's part of the path from an incident to the caller's phone
+      responses:
+        "200":
+          description: The state of each part.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AlertReadiness"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alert-readiness/team:
+    get:
+      operationId: listTeamReadiness
+      summary: List whether the members of the caller's teams can be reached
+      description: A caller with `admin_members` gets the whole company.
+      x-permission: call_team
+      responses:
+        "200":
+          description: Every member except the caller, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberReadinessList"
         default:
           $ref: "#/components/responses/Problem"
   /servers/{id}/items/{itemId}/series:
@@ -2548,6 +2792,247 @@ components:
         isTruncated:
           type: boolean
           description: More matched than totalCount; narrow the query.
+    Urgency:
+      type: string
+      enum:
+        - low
+        - normal
+        - high
+        - critical
+    Tone:
+      type: string
+      enum:
+        - drop
+        - chime
+        - ripple
+        - pulse
+        - beacon
+        - siren
+    ListenerState:
+      description: Whether the listener alerts the caller at this moment.
+      type: string
+      enum:
+        - listening
+        - off
+        - paused
+        - outside_hours
+    ListenerRule:
+      description: A subset of the incident filter. An absent or empty field matches any.
+      type: object
+      required:
+        - minSeverity
+      properties:
+        minSeverity:
+          $ref: "#/components/schemas/Severity"
+        sourceIds:
+          $ref: "#/components/schemas/IncidentFilterSourceIds"
+        hostGroups:
+          $ref: "#/components/schemas/IncidentFilterHostGroups"
+        hosts:
+          $ref: "#/components/schemas/IncidentFilterObjectKeys"
+        tags:
+          $ref: "#/components/schemas/IncidentFilterTags"
+    ActiveHours:
+      description: A wall-clock window that starts on each of `weekdays`. It ends on the next day when `endMinute` is not
+        after `startMinute`.
+      type: object
+      required:
+        - timeZone
+        - weekdays
+        - startMinute
+        - endMinute
+      properties:
+        timeZone:
+          type: string
+          maxLength: 64
+          description: An IANA name such as Europe/Oslo.
+        weekdays:
+          description: 0 is Sunday.
+          type: array
+          minItems: 1
+          maxItems: 7
+          items:
+            type: integer
+            minimum: 0
+            maximum: 6
+        startMinute:
+          type: integer
+          minimum: 0
+          maximum: 1439
+        endMinute:
+          type: integer
+          minimum: 0
+          maximum: 1439
+    ListenerReminders:
+      type: object
+      required:
+        - intervalMinutes
+        - count
+      properties:
+        intervalMinutes:
+          type: integer
+          minimum: 1
+          maximum: 1440
+        count:
+          type: integer
+          minimum: 1
+          maximum: 10
+    EscalationStep:
+      description: Names either `userId` or `teamId`. Anyone but the owner requires `call_team`.
+      type: object
+      required:
+        - delayMinutes
+      properties:
+        delayMinutes:
+          description: Counted from the previous step, the last reminder or the first notification.
+          type: integer
+          minimum: 1
+          maximum: 1440
+        userId:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+    ListenerInput:
+      type: object
+      required:
+        - name
+        - rule
+        - urgency
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        rule:
+          $ref: "#/components/schemas/ListenerRule"
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        tone:
+          $ref: "#/components/schemas/Tone"
+        notifyOnResolve:
+          type: boolean
+        bundleStorms:
+          type: boolean
+        scope:
+          $ref: "#/components/schemas/SharingScope"
+        teamId:
+          type: string
+          format: uuid
+          description: Required for the scope `team`.
+        activeHours:
+          $ref: "#/components/schemas/ActiveHours"
+        reminders:
+          $ref: "#/components/schemas/ListenerReminders"
+        escalationSteps:
+          type: array
+          maxItems: 3
+          items:
+            $ref: "#/components/schemas/EscalationStep"
+    ListenerSubscriptionChange:
+      description: An absent field keeps its value.
+      type: object
+      properties:
+        active:
+          type: boolean
+          description: Either value also ends a pause.
+        pausedUntil:
+          description: At most 30 days ahead. The listener is on again from then.
+          type: string
+          format: date-time
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+    Listener:
+      type: object
+      required:
+        - id
+        - ownerId
+        - ownerName
+        - isOwner
+        - name
+        - rule
+        - ruleSummary
+        - urgency
+        - tone
+        - notifyOnResolve
+        - bundleStorms
+        - scope
+        - escalationSteps
+        - active
+        - state
+        - effectiveUrgency
+        - effectiveTone
+        - subscriberNames
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        isOwner:
+          type: boolean
+        name:
+          type: string
+        rule:
+          $ref: "#/components/schemas/ListenerRule"
+        ruleSummary:
+          type: string
+          description: For example "High and up · Databases".
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        tone:
+          $ref: "#/components/schemas/Tone"
+        notifyOnResolve:
+          type: boolean
+        bundleStorms:
+          type: boolean
+        scope:
+          $ref: "#/components/schemas/SharingScope"
+        teamId:
+          type: string
+          format: uuid
+        activeHours:
+          $ref: "#/components/schemas/ActiveHours"
+        reminders:
+          $ref: "#/components/schemas/ListenerReminders"
+        escalationSteps:
+          type: array
+          items:
+            $ref: "#/components/schemas/EscalationStep"
+        active:
+          type: boolean
+          description: The caller has it switched on and not paused.
+        state:
+          $ref: "#/components/schemas/ListenerState"
+        pausedUntil:
+          type: string
+          format: date-time
+        effectiveUrgency:
+          $ref: "#/components/schemas/Urgency"
+        effectiveTone:
+          $ref: "#/components/schemas/Tone"
+        subscriberNames:
+          description: The colleagues who have it switched on. Empty unless the caller is the owner.
+          type: array
+          items:
+            type: string
+    ListenerList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Listener"
+        nextCursor:
+          type: string
+          nullable: true
     Role:
       type: string
       enum:
@@ -2868,6 +3353,325 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/AuditEntry"
+        nextCursor:
+          type: string
+          nullable: true
+    MuteKind:
+      type: string
+      enum:
+        - incident
+        - trigger
+        - host
+    MuteInput:
+      type: object
+      required:
+        - incidentId
+        - kind
+        - endsAt
+      properties:
+        incidentId:
+          type: string
+          format: uuid
+          description: Supplies the trigger or host.
+        kind:
+          $ref: "#/components/schemas/MuteKind"
+        endsAt:
+          type: string
+          format: date-time
+          description: At most 30 days ahead.
+    Mute:
+      type: object
+      required:
+        - id
+        - kind
+        - targetKey
+        - label
+        - endsAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/MuteKind"
+        targetKey:
+          type: string
+          description: The incident id, or `SOURCE_ID:ID` as in a filter.
+        label:
+          type: string
+        endsAt:
+          type: string
+          format: date-time
+    MuteList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Mute"
+        nextCursor:
+          type: string
+          nullable: true
+    PushDeviceInput:
+      type: object
+      required:
+        - platform
+        - token
+      properties:
+        platform:
+          type: string
+          enum:
+            - ios
+            - android
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+    TestNotificationInput:
+      type: object
+      required:
+        - urgency
+        - tone
+      properties:
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        tone:
+          $ref: "#/components/schemas/Tone"
+    UnansweredAlerts:
+      type: object
+      required:
+        - count
+        - answeredIncidentIds
+      properties:
+        count:
+          type: integer
+        answeredIncidentIds:
+          description: Those of `incidentIds` that no longer need an answer from the caller.
+          type: array
+          items:
+            type: string
+            format: uuid
+    NotificationKind:
+      type: string
+      enum:
+        - incident
+        - reminder
+        - escalation
+        - mute_end
+        - resolution
+        - storm_summary
+        - gap_start
+        - gap_end
+        - mention
+        - direct_message
+        - call_out
+        - test
+    NotificationEvent:
+      description: Data of the socket event `notification.new`, and `data.body` of a push.
+      type: object
+      required:
+        - notificationId
+        - kind
+        - title
+        - body
+        - urgency
+        - tone
+        - canAcknowledge
+      properties:
+        notificationId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        title:
+          type: string
+        body:
+          type: string
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        tone:
+          $ref: "#/components/schemas/Tone"
+        incidentId:
+          type: string
+          format: uuid
+        conversationId:
+          type: string
+          format: uuid
+        bundledCount:
+          type: integer
+          description: The notifications that a storm summary replaces.
+        canAcknowledge:
+          type: boolean
+    DeliveryStatus:
+      description: "`pending`: queued or being retried. `bundled`: counted in a storm summary. `no_access`: the recipient may
+        not view the source. `obsolete`: the incident no longer needed it. `failed`: neither push nor e-mail succeeded."
+      type: string
+      enum:
+        - pending
+        - sent
+        - bundled
+        - muted
+        - no_access
+        - obsolete
+        - failed
+    Delivery:
+      type: object
+      required:
+        - id
+        - userId
+        - userName
+        - kind
+        - listenerName
+        - urgency
+        - status
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        listenerName:
+          type: string
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        status:
+          $ref: "#/components/schemas/DeliveryStatus"
+        createdAt:
+          type: string
+          format: date-time
+        pushedAt:
+          type: string
+          format: date-time
+        mailedAt:
+          type: string
+          format: date-time
+        pushFailure:
+          $ref: "#/components/schemas/PushFailure"
+    PushFailure:
+      description: Why the last attempt to push did not succeed.
+      type: string
+      enum:
+        - no_relay
+        - no_device
+        - relay_error
+    NotAlertedCause:
+      description: "`not_evaluated`: a listener matches now, but did not when the rules ran, or the incident came with the
+        first import."
+      type: string
+      enum:
+        - no_listener
+        - no_match
+        - listener_off
+        - listener_paused
+        - outside_hours
+        - muted
+        - suppressed
+        - not_evaluated
+    NotAlertedReason:
+      type: object
+      required:
+        - cause
+      properties:
+        cause:
+          $ref: "#/components/schemas/NotAlertedCause"
+        listenerName:
+          type: string
+    DeliveryLog:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - notifiedUserCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Delivery"
+        nextCursor:
+          type: string
+          nullable: true
+        notifiedUserCount:
+          type: integer
+          description: Users who were sent at least one.
+        notAlertedReason:
+          $ref: "#/components/schemas/NotAlertedReason"
+        nextFollowUpAt:
+          description: The time of the next reminder or escalation.
+          type: string
+          format: date-time
+    RelayStatus:
+      description: "`failing`: the last push to the caller failed and is being retried."
+      type: string
+      enum:
+        - ok
+        - failing
+        - not_configured
+    TestResult:
+      type: object
+      required:
+        - sentAt
+      properties:
+        sentAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+    AlertReadiness:
+      type: object
+      required:
+        - relayStatus
+        - isMailConfigured
+        - isDeviceRegistered
+      properties:
+        relayStatus:
+          $ref: "#/components/schemas/RelayStatus"
+        isMailConfigured:
+          type: boolean
+        isDeviceRegistered:
+          type: boolean
+          description: The caller's session has a push token.
+        lastTest:
+          $ref: "#/components/schemas/TestResult"
+    MemberReadiness:
+      type: object
+      required:
+        - userId
+        - displayName
+        - hasPushDevice
+        - hasActiveListener
+        - canViewSources
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        hasPushDevice:
+          type: boolean
+        hasActiveListener:
+          type: boolean
+          description: A listener is switched on and not paused.
+        canViewSources:
+          type: boolean
+    MemberReadinessList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MemberReadiness"
         nextCursor:
           type: string
           nullable: true
