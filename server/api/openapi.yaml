@@ -3988,13 +3988,6 @@ components:
         isTruncated:
           type: boolean
           description: More matched than totalCount; narrow the query.
-    SavedViewScope:
-      description: The scopes `team` and `company` require `share_company`.
-      type: string
-      enum:
-        - private
-        - team
-        - company
     SavedViewInput:
       type: object
       required:
@@ -4009,7 +4002,7 @@ components:
         filter:
           $ref: "#/components/schemas/IncidentFilter"
         scope:
-          $ref: "#/components/schemas/SavedViewScope"
+          $ref: "#/components/schemas/SharingScope"
         teamId:
           type: string
           format: uuid
@@ -4041,7 +4034,7 @@ components:
         filter:
           $ref: "#/components/schemas/IncidentFilter"
         scope:
-          $ref: "#/components/schemas/SavedViewScope"
+          $ref: "#/components/schemas/SharingScope"
         teamId:
           type: string
           format: uuid

@@ -54,17 +54,13 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:
-    SavedViewScope:
-      description: The scopes `team` and `company` require `share_company`.
-      type: string
-      enum: [private, team, company]
     SavedViewInput:
       type: object
       required: [name, filter, scope]
       properties:
         name: { type: string, minLength: 1, maxLength: 60 }
         filter: { $ref: '#/components/schemas/IncidentFilter' }
-        scope: { $ref: '#/components/schemas/SavedViewScope' }
+        scope: { $ref: '#/components/schemas/SharingScope' }
         teamId: { type: string, format: uuid, description: Required for the scope `team`. }
     SavedView:
       type: object
@@ -76,7 +72,7 @@ components:
         isOwner: { type: boolean }
         name: { type: string }
         filter: { $ref: '#/components/schemas/IncidentFilter' }
-        scope: { $ref: '#/components/schemas/SavedViewScope' }
+        scope: { $ref: '#/components/schemas/SharingScope' }
         teamId: { type: string, format: uuid }
         activeCount:
           description: Open incidents that match the filter and that the caller may view.

@@ -1,0 +1,82 @@
+package incident
+
+import (
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"nocturn/server/internal/database"
+)
+
+// Apply adds the filter's conditions to a query on incidents. It does not check access.
+func (f Filter) Apply(query *gorm.DB, now time.Time) *gorm.DB {
+	query = f.applyCounterFields(query).Where(f.getStatusCondition()).Where("incidents.hidden_reason = ''")
+	if !f.IncludeSuppressed {
+		query = query.Where("NOT incidents.suppressed")
+	}
+	query = whereAnyObject(query, f.Hosts, "incidents.host_ids && ?")
+	query = whereAnyObject(query, f.Triggers, "incidents.trigger_id <> '' AND incidents.trigger_id = ANY(?)")
+	query = whereAllWords(query, "incidents.search_text", f.Text)
+	if terms := parseTagTerms(f.Tags); len(terms) > 0 {
+		query = query.Where("incidents.tag_terms @> ?", database.Array[string](terms))
+	}
+	if earliestStart := f.getEarliestStart(now); earliestStart != nil {
+		query = query.Where("incidents.started_at >= ?", *earliestStart)
+	}
+	if f.To != nil {
+		query = query.Where("incidents.started_at < ?", *f.To)
+	}
+	return query
+}
+
+// applyCounterFields adds the conditions on the columns that incident_count_deltas has too.
+func (f Filter) applyCounterFields(query *gorm.DB) *gorm.DB {
+	if f.Acknowledged != nil {
+		query = query.Where("incidents.acknowledged = ?", *f.Acknowledged)
+	}
+	if len(f.Severities) > 0 {
+		query = query.Where("incidents.severity IN ?", f.Severities)
+	}
+	if len(f.SourceIDs) > 0 {
+		query = query.Where("incidents.source_id = ANY(?)", database.Array[uuid.UUID](f.SourceIDs))
+	}
+	if len(f.HostGroups) > 0 {
+		query = query.Where("incidents.host_groups && ?", database.Array[string](f.HostGroups))
+	}
+	return query
+}
+
+// getStatusCondition names each status as a literal, which the partial indexes require.
+func (f Filter) getStatusCondition() string {
+	switch f.Status {
+	case StatusProblem:
+		return "incidents.status = 'problem'"
+	case StatusResolved:
+		return "incidents.status = 'resolved'"
+	default:
+		return "(incidents.status = 'problem' OR incidents.status = 'resolved')"
+	}
+}
+
+// whereAnyObject requires idCondition, whose parameter is an array of ids, in any source of keys.
+func whereAnyObject(query *gorm.DB, keys []ObjectKey, idCondition string) *gorm.DB {
+	if len(keys) == 0 {
+		return query
+	}
+	var conditions []string
+	var arguments []any
+	for _, group := range groupBySource(keys) {
+		conditions = append(conditions, "(incidents.source_id = ? AND "+idCondition+")")
+		arguments = append(arguments, group.sourceID, database.Array[string](group.objectIDs))
+	}
+	return query.Where("("+strings.Join(conditions, " OR ")+")", arguments...)
+}
+
+func whereAllWords(query *gorm.DB, column, text string) *gorm.DB {
+	for _, word := range splitSearchWords(text) {
+		query = query.Where(column+" LIKE ?", "%"+database.EscapeLike(word)+"%")
+	}
+	return query
+}
