@@ -191,6 +191,106 @@ paths:
           description: The password is set. The user signs in next.
         default:
           $ref: "#/components/responses/Problem"
+  /servers/{id}/connector:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: createConnectorEnrolment
+      summary: Create the single-use token with which a connector enrols for a server in connector mode
+      description: An enrolled connector keeps working until another enrols with this token.
+      x-permission: admin_integrations
+      responses:
+        "201":
+          description: The token, shown once
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConnectorEnrolment"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteConnector
+      summary: Revoke the server's connector and any unused enrolment token
+      x-permission: admin_integrations
+      responses:
+        "204":
+          description: Revoked
+        default:
+          $ref: "#/components/responses/Problem"
+  /connector/enrol:
+    post:
+      operationId: enrolConnector
+      summary: Register a connector's credential, sent as the Bearer token, with an enrolment token
+      description: Repeating the request with an enrolled credential succeeds, so a lost response is harmless.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrolConnectorRequest"
+      responses:
+        "204":
+          description: Enrolled
+        default:
+          $ref: "#/components/responses/Problem"
+  /connector/heartbeat:
+    post:
+      operationId: recordConnectorHeartbeat
+      summary: Record a heartbeat, with the connector's credential as the Bearer token
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConnectorIdentity"
+      responses:
+        "204":
+          description: Recorded
+        default:
+          $ref: "#/components/responses/Problem"
+  /connector/calls/claim:
+    post:
+      operationId: claimConnectorCalls
+      summary: Wait up to 20 s for calls to run, with the connector's credential as the Bearer token
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClaimConnectorCallsRequest"
+      responses:
+        "200":
+          description: The claimed calls; none after the wait
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConnectorCallList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /connector/calls/{id}/result:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    put:
+      operationId: completeConnectorCall
+      summary: Deliver the gzip-compressed JSON result of a call, with the connector's credential as the Bearer token
+      security: []
+      x-raw-body: true
+      x-max-body-bytes: 33554432
+      requestBody:
+        required: true
+        content:
+          application/gzip:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "204":
+          description: Delivered, or discarded because the caller no longer waits
+        default:
+          $ref: "#/components/responses/Problem"
   /auth/corporate:
     post:
       operationId: startCorporateSignIn
@@ -1296,6 +1396,102 @@ paths:
                 $ref: "#/components/schemas/DeliveryLog"
         default:
           $ref: "#/components/responses/Problem"
+  /personal-tokens:
+    get:
+      operationId: listPersonalTokens
+      summary: List each monitoring server that the user may view, with the state of their own Zabbix token
+      responses:
+        "200":
+          description: One item per server, by name, on one page
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PersonalTokenList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/personal-token:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    put:
+      operationId: linkPersonalToken
+      summary: Test and save the user's own Zabbix API token
+      description: A failure answers 400 with its cause.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LinkPersonalTokenRequest"
+      responses:
+        "200":
+          description: The linked account
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PersonalToken"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: unlinkPersonalToken
+      summary: Erase the user's own Zabbix API token
+      responses:
+        "204":
+          description: Erased
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/personal-token/test:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: testPersonalToken
+      summary: Test the user's saved Zabbix API token
+      description: An unreachable Zabbix answers 400 with the cause.
+      responses:
+        "200":
+          description: The account, with the status linked or unauthorised
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PersonalToken"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/poll-hook:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: createPollHook
+      summary: Create or replace the secret with which Zabbix's media type requests a poll
+      x-permission: admin_integrations
+      responses:
+        "201":
+          description: The two parameters of the media type. The secret is shown once.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PollHook"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deletePollHook
+      summary: Turn instant events off
+      x-permission: admin_integrations
+      responses:
+        "204":
+          description: The secret is no longer accepted
+        default:
+          $ref: "#/components/responses/Problem"
+  /poll-hooks/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: requestPoll
+      summary: Request a poll of a server now, with the hook's secret as the Bearer token
+      security: []
+      responses:
+        "202":
+          description: A poll is due; requests that arrive before it starts share it
+        default:
+          $ref: "#/components/responses/Problem"
   /alert-readiness:
     get:
       operationId: getAlertReadiness
@@ -1386,6 +1582,124 @@ paths:
                 $ref: "#/components/schemas/Sparklines"
         default:
           $ref: "#/components/responses/Problem"
+  /servers:
+    get:
+      operationId: listServers
+      summary: List the company's monitoring servers with their settings
+      x-permission: admin_integrations
+      responses:
+        "200":
+          description: The servers, by name, on one page
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MonitoringServerList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createServer
+      summary: Add a monitoring server
+      description: In direct mode the connection is tested first; a failure answers 400 and names the field.
+      x-permission: admin_integrations
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CreateServerRequest"
+      responses:
+        "201":
+          description: The new server, whose first poll has been requested
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MonitoringServer"
+        default:
+          $ref: "#/components/responses/Problem"
+  /connection-tests:
+    post:
+      operationId: testConnection
+      summary: Test direct-mode settings without saving them
+      description: A failure answers 400 and names the field.
+      x-permission: admin_integrations
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TestConnectionRequest"
+      responses:
+        "200":
+          description: Zabbix accepted the token
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConnectionTest"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getServer
+      summary: Get a monitoring server with its settings
+      x-permission: admin_integrations
+      responses:
+        "200":
+          description: The server
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MonitoringServer"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateServer
+      summary: Edit a monitoring server
+      description: An absent field keeps its value. Changed connection settings are tested first. A new url needs apiToken
+        again, and a new url or mode erases every personal token of the server.
+      x-permission: admin_integrations
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UpdateServerRequest"
+      responses:
+        "200":
+          description: The edited server, whose next poll has been requested
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MonitoringServer"
+        default:
+          $ref: "#/components/responses/Problem"
+    delete:
+      operationId: deleteServer
+      summary: Remove a monitoring server with its incidents
+      x-permission: admin_integrations
+      responses:
+        "204":
+          description: Removed
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/test:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: testServer
+      summary: Test the saved connection of a server in either mode, and request a poll
+      description: A failure answers 400 with its cause.
+      x-permission: admin_integrations
+      responses:
+        "200":
+          description: Zabbix accepted the token
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConnectionTest"
+        default:
+          $ref: "#/components/responses/Problem"
   /sessions:
     get:
       operationId: listSessions
@@ -1409,6 +1723,20 @@ paths:
       responses:
         "204":
           description: The session and its watch have ended.
+        default:
+          $ref: "#/components/responses/Problem"
+  /sources:
+    get:
+      operationId: listSources
+      summary: List every source that the user may view, with its link status and collection gap
+      x-watch: true
+      responses:
+        "200":
+          description: The sources, by name, on one page
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SourceList"
         default:
           $ref: "#/components/responses/Problem"
   /teams:
@@ -1836,6 +2164,104 @@ components:
         field:
           type: string
           description: The request field that was rejected.
+    Connector:
+      type: object
+      description: Absent in direct mode and before the enrolment.
+      required:
+        - id
+        - name
+        - version
+        - lastHeartbeatAt
+        - isSilent
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: The host name of its machine
+        version:
+          type: string
+        lastHeartbeatAt:
+          type: string
+          format: date-time
+        isSilent:
+          type: boolean
+          description: The heartbeat is older than 2 minutes
+    ConnectorEnrolment:
+      type: object
+      required:
+        - token
+        - expiresAt
+        - configuration
+      properties:
+        token:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+        configuration:
+          type: string
+          description: The content of /etc/nocturn-connector.env, with the Zabbix lines left to fill in
+    ConnectorIdentity:
+      type: object
+      required:
+        - name
+        - version
+      properties:
+        name:
+          type: string
+          maxLength: 255
+        version:
+          type: string
+          maxLength: 100
+    EnrolConnectorRequest:
+      type: object
+      required:
+        - enrolmentToken
+        - identity
+      properties:
+        enrolmentToken:
+          type: string
+          maxLength: 512
+        identity:
+          $ref: "#/components/schemas/ConnectorIdentity"
+    ClaimConnectorCallsRequest:
+      type: object
+      required:
+        - activeCallIds
+      properties:
+        activeCallIds:
+          type: array
+          description: The calls that the connector is running. Any other claimed call was lost.
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+    ConnectorCallList:
+      type: object
+      required:
+        - calls
+      properties:
+        calls:
+          type: array
+          items:
+            $ref: "#/components/schemas/ConnectorCall"
+    ConnectorCall:
+      type: object
+      required:
+        - id
+        - timeoutMs
+        - payload
+      properties:
+        id:
+          type: string
+          format: uuid
+        timeoutMs:
+          type: integer
+        payload:
+          type: string
+          description: A poll or one Zabbix API call as JSON
     AllowedSignIn:
       type: string
       enum:
@@ -3607,6 +4033,65 @@ components:
           description: The time of the next reminder or escalation.
           type: string
           format: date-time
+    PersonalTokenList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PersonalToken"
+        nextCursor:
+          type: string
+          nullable: true
+    PersonalToken:
+      type: object
+      required:
+        - serverId
+        - serverName
+        - status
+        - username
+        - checkedAt
+      properties:
+        serverId:
+          type: string
+          format: uuid
+        serverName:
+          type: string
+        status:
+          type: string
+          enum:
+            - not_linked
+            - linked
+            - unauthorised
+        username:
+          type: string
+          description: The Zabbix user; empty when not linked or when Zabbix does not tell
+        checkedAt:
+          type: string
+          format: date-time
+          nullable: true
+    LinkPersonalTokenRequest:
+      type: object
+      required:
+        - apiToken
+      properties:
+        apiToken:
+          type: string
+          minLength: 1
+          maxLength: 512
+    PollHook:
+      type: object
+      required:
+        - url
+        - secret
+      properties:
+        url:
+          type: string
+        secret:
+          type: string
     RelayStatus:
       description: "`failing`: the last push to the caller failed and is being retried."
       type: string
@@ -3832,6 +4317,159 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Sparkline"
+    ServerMode:
+      type: string
+      enum:
+        - direct
+        - connector
+    MonitoringServerList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MonitoringServer"
+        nextCursor:
+          type: string
+          nullable: true
+    MonitoringServer:
+      type: object
+      required:
+        - id
+        - name
+        - mode
+        - url
+        - caCertificate
+        - pollIntervalSeconds
+        - zabbixVersion
+        - linkStatus
+        - lastPollAt
+        - hasPollHook
+        - lastHookAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        mode:
+          $ref: "#/components/schemas/ServerMode"
+        url:
+          type: string
+          description: The API endpoint; empty in connector mode
+        caCertificate:
+          type: string
+          description: PEM; empty when the system's authorities apply
+        pollIntervalSeconds:
+          type: integer
+        zabbixVersion:
+          type: string
+          description: Empty before the first contact
+        linkStatus:
+          $ref: "#/components/schemas/LinkStatus"
+        linkIssue:
+          $ref: "#/components/schemas/LinkIssue"
+        gap:
+          $ref: "#/components/schemas/CollectionGap"
+        connector:
+          $ref: "#/components/schemas/Connector"
+        lastPollAt:
+          type: string
+          format: date-time
+          nullable: true
+        hasPollHook:
+          type: boolean
+        lastHookAt:
+          type: string
+          format: date-time
+          nullable: true
+    CreateServerRequest:
+      type: object
+      description: url and apiToken are required in direct mode, and ignored in connector mode.
+      required:
+        - name
+        - mode
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        mode:
+          $ref: "#/components/schemas/ServerMode"
+        url:
+          type: string
+          maxLength: 2048
+          description: The API endpoint or any page of Zabbix's web interface
+        apiToken:
+          type: string
+          maxLength: 512
+        caCertificate:
+          type: string
+          maxLength: 65536
+        pollIntervalSeconds:
+          type: integer
+          minimum: 5
+          maximum: 3600
+          description: 60 when absent
+    UpdateServerRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        mode:
+          $ref: "#/components/schemas/ServerMode"
+        url:
+          type: string
+          maxLength: 2048
+        apiToken:
+          type: string
+          maxLength: 512
+          description: Empty or absent keeps the saved token
+        caCertificate:
+          type: string
+          maxLength: 65536
+          description: Empty removes the certificate
+        pollIntervalSeconds:
+          type: integer
+          minimum: 5
+          maximum: 3600
+    TestConnectionRequest:
+      type: object
+      required:
+        - url
+      properties:
+        url:
+          type: string
+          maxLength: 2048
+        apiToken:
+          type: string
+          maxLength: 512
+        caCertificate:
+          type: string
+          maxLength: 65536
+        serverId:
+          type: string
+          format: uuid
+          description: The server being edited; its saved token applies when url is unchanged and apiToken is empty
+    ConnectionTest:
+      type: object
+      required:
+        - zabbixVersion
+        - hostCount
+      properties:
+        zabbixVersion:
+          type: string
+        hostCount:
+          type: integer
+          description: The hosts that the token can read
+        warning:
+          type: string
+          description: Present when the link works but would collect nothing
     Session:
       type: object
       required:
@@ -3883,6 +4521,122 @@ components:
             - revoked
             - password_changed
             - no_authorised_company
+    SourceList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Source"
+        nextCursor:
+          type: string
+          nullable: true
+    Source:
+      type: object
+      required:
+        - id
+        - kind
+        - name
+        - linkStatus
+        - lastPollAt
+        - lastEventAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/SourceKind"
+        name:
+          type: string
+        mode:
+          $ref: "#/components/schemas/ServerMode"
+        linkStatus:
+          $ref: "#/components/schemas/LinkStatus"
+        linkIssue:
+          $ref: "#/components/schemas/LinkIssue"
+        gap:
+          $ref: "#/components/schemas/CollectionGap"
+        connector:
+          $ref: "#/components/schemas/Connector"
+        lastPollAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last successful poll of a monitoring server
+        lastEventAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The last request to a webhook source
+        intervalSeconds:
+          type: integer
+          description: The poll interval or the expected interval between webhook requests
+    SourceKind:
+      type: string
+      enum:
+        - monitor
+        - webhook
+    LinkStatus:
+      type: string
+      enum:
+        - ok
+        - degraded
+        - down
+        - unauthorised
+    LinkIssue:
+      type: object
+      description: Why the link status is not ok. Absent when it is.
+      required:
+        - code
+        - summary
+        - detail
+      properties:
+        code:
+          type: string
+          description: first_poll_pending and connector_not_enrolled are steps of the set-up, not faults.
+          enum:
+            - first_poll_pending
+            - connector_not_enrolled
+            - connector_silent
+            - poll_overdue
+            - unauthorised
+            - refused
+            - unreachable
+            - certificate
+            - not_api
+            - server_fault
+            - unsupported_version
+            - no_hosts
+            - zabbix_server_stopped
+            - webhook_silent
+            - webhook_truncated
+        summary:
+          type: string
+          description: A few words for a list row, such as "API token rejected"
+        detail:
+          type: string
+          description: The cause and what an admin can do
+    CollectionGap:
+      type: object
+      description: Present while incidents may be missing. linkIssue has the cause.
+      required:
+        - since
+      properties:
+        since:
+          type: string
+          format: date-time
+    SourceUpdateEvent:
+      type: object
+      description: The data of the socket event source.update, sent when a source is added, edited or removed, or changes status.
+      required:
+        - sourceId
+      properties:
+        sourceId:
+          type: string
+          format: uuid
     Team:
       type: object
       required:
