@@ -49,6 +49,61 @@ paths:
                 $ref: "#/components/schemas/Incident"
         default:
           $ref: "#/components/responses/Problem"
+  /conversations/{id}/attachments:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: uploadAttachment
+      summary: Upload a file of at most 25 MB, to be sent in a message
+      x-raw-body: true
+      x-max-body-bytes: 26214400
+      parameters:
+        - name: fileName
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 255
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "201":
+          description: The stored file. It is erased if no message uses it within 7 days.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Attachment"
+        default:
+          $ref: "#/components/responses/Problem"
+  /attachments/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: downloadAttachment
+      summary: Download a message's file, whole or by range
+      responses:
+        "200":
+          description: The file.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested range.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
   /instance:
     get:
       operationId: getInstance
@@ -289,6 +344,131 @@ paths:
       responses:
         "204":
           description: Delivered, or discarded because the caller no longer waits
+        default:
+          $ref: "#/components/responses/Problem"
+  /conversations:
+    get:
+      operationId: listConversations
+      summary: List the caller's conversations, most recently active first
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of conversations.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ConversationList"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createConversation
+      summary: Create a group, or open the one direct conversation with a colleague
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConversationInput"
+      responses:
+        "200":
+          description: The new or existing conversation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Conversation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /conversations/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getConversation
+      summary: Get a conversation with its members
+      responses:
+        "200":
+          description: The conversation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Conversation"
+        default:
+          $ref: "#/components/responses/Problem"
+    patch:
+      operationId: updateConversation
+      summary: Rename a conversation, or mute it for the caller
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConversationPatch"
+      responses:
+        "200":
+          description: The updated conversation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Conversation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /conversations/{id}/members:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: addConversationMembers
+      summary: Add colleagues to a group or war room
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - memberIds
+              properties:
+                memberIds:
+                  $ref: "#/components/schemas/ConversationMemberIds"
+      responses:
+        "200":
+          description: The updated conversation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Conversation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /conversations/{id}/members/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+      - name: userId
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    delete:
+      operationId: removeConversationMember
+      summary: Remove a member from a group or war room; the caller's own id leaves it
+      responses:
+        "204":
+          description: The user is no longer a member.
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/{id}/war-room:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: openWarRoom
+      summary: Join the incident's war room, creating it with the host's followers if there is none
+      responses:
+        "200":
+          description: The war room.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Conversation"
         default:
           $ref: "#/components/responses/Problem"
   /auth/corporate:
@@ -1265,6 +1445,88 @@ paths:
                 $ref: "#/components/schemas/AuditEntryList"
         default:
           $ref: "#/components/responses/Problem"
+  /conversations/{id}/messages:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listMessages
+      summary: List a conversation's messages, newest first
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - name: cursor
+          in: query
+          description: A message id, such as `nextCursor`. The page holds older messages.
+          schema:
+            type: string
+            format: uuid
+        - name: kind
+          in: query
+          description: Lists only messages of this kind that are not deleted.
+          schema:
+            $ref: "#/components/schemas/MessageKind"
+      responses:
+        "200":
+          description: One page of messages.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessageList"
+        default:
+          $ref: "#/components/responses/Problem"
+  /messages/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    delete:
+      operationId: deleteMessage
+      summary: Erase the content and attachment of the caller's own message
+      responses:
+        "200":
+          description: The message without its content.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Message"
+        default:
+          $ref: "#/components/responses/Problem"
+  /messages/{id}/changes:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listMessageChanges
+      summary: Resume a conversation from the last message that the client has
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: What changed in the conversation since the message.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessageChanges"
+        default:
+          $ref: "#/components/responses/Problem"
+  /messages/{id}/receipts:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listReceipts
+      summary: List the furthest receipt state of each recipient that has one
+      responses:
+        "200":
+          description: The receipts, oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Receipt"
+        default:
+          $ref: "#/components/responses/Problem"
   /mutes:
     get:
       operationId: listMutes
@@ -2024,6 +2286,25 @@ components:
           $ref: "#/components/schemas/HistoryAction"
         reason:
           type: string
+    Attachment:
+      type: object
+      required:
+        - id
+        - fileName
+        - contentType
+        - sizeBytes
+      properties:
+        id:
+          type: string
+          format: uuid
+        fileName:
+          type: string
+        contentType:
+          type: string
+          description: Detected from the content.
+        sizeBytes:
+          type: integer
+          format: int64
     Instance:
       type: object
       required:
@@ -2262,6 +2543,180 @@ components:
         payload:
           type: string
           description: A poll or one Zabbix API call as JSON
+    ConversationType:
+      type: string
+      enum:
+        - direct
+        - group
+        - warroom
+    ConversationMemberIds:
+      type: array
+      minItems: 1
+      maxItems: 200
+      items:
+        type: string
+        format: uuid
+    ConversationInput:
+      type: object
+      required:
+        - type
+        - memberIds
+      properties:
+        type:
+          $ref: "#/components/schemas/ConversationType"
+        title:
+          type: string
+          maxLength: 80
+          description: Required for a group.
+        memberIds:
+          $ref: "#/components/schemas/ConversationMemberIds"
+    ConversationPatch:
+      type: object
+      properties:
+        title:
+          type: string
+          maxLength: 80
+        muted:
+          type: boolean
+    ConversationMember:
+      type: object
+      required:
+        - userId
+        - displayName
+        - joinedSequence
+        - deliveredSequence
+        - readSequence
+      properties:
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        joinedSequence:
+          type: integer
+          format: int64
+          description: The member is a recipient of every message with a higher sequence.
+        deliveredSequence:
+          type: integer
+          format: int64
+        readSequence:
+          type: integer
+          format: int64
+    WarRoomIncidentState:
+      type: object
+      required:
+        - severity
+        - resolved
+      properties:
+        severity:
+          type: integer
+          minimum: 0
+          maximum: 5
+        resolved:
+          type: boolean
+    Conversation:
+      type: object
+      required:
+        - id
+        - type
+        - title
+        - memberIds
+        - members
+        - muted
+        - unreadCount
+        - mentionCount
+        - lastActivityAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/ConversationType"
+        title:
+          type: string
+          description: The other user's name in a direct conversation.
+        incidentId:
+          type: string
+          format: uuid
+        sourceId:
+          type: string
+          format: uuid
+          description: The source of a war room's incident.
+        incidentState:
+          $ref: "#/components/schemas/WarRoomIncidentState"
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        members:
+          type: array
+          items:
+            $ref: "#/components/schemas/ConversationMember"
+        muted:
+          type: boolean
+        unreadCount:
+          type: integer
+          description: Counting stops at 100.
+        mentionCount:
+          type: integer
+          description: Unread mentions and call-outs; counting stops at 100.
+        lastMessage:
+          $ref: "#/components/schemas/Message"
+        lastCardLabel:
+          type: string
+          description: Names the last message's card, if the caller may view its source.
+        lastActivityAt:
+          type: string
+          format: date-time
+    ConversationList:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - unreadCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Conversation"
+        nextCursor:
+          type: string
+          nullable: true
+        unreadCount:
+          type: integer
+          description: The total over all pages. A muted conversation adds only its mentions and call-outs.
+    ConversationUpdateEvent:
+      description: Data of the server event `conversation.update`, sent when the title, members or mute setting change.
+      type: object
+      required:
+        - conversationId
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+    TypingCommand:
+      description: Data of the client event `typing`.
+      type: object
+      required:
+        - conversationId
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+    TypingEvent:
+      description: Data of the server event `typing`.
+      type: object
+      required:
+        - conversationId
+        - userId
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
     AllowedSignIn:
       type: string
       enum:
@@ -3782,6 +4237,285 @@ components:
         nextCursor:
           type: string
           nullable: true
+    MessageKind:
+      type: string
+      description: Only the server creates an `event`.
+      enum:
+        - text
+        - photo
+        - document
+        - voice
+        - card
+        - event
+    MessageEventType:
+      type: string
+      enum:
+        - membership
+        - renamed
+        - acknowledged
+        - unacknowledged
+        - resolved
+    CardType:
+      type: string
+      enum:
+        - incident
+        - host
+        - trigger
+        - chart
+    CardRef:
+      description: Identifies a card's target. Each viewer fetches the target with their own permissions.
+      type: object
+      required:
+        - type
+        - sourceId
+        - targetId
+      properties:
+        type:
+          $ref: "#/components/schemas/CardType"
+        sourceId:
+          type: string
+          format: uuid
+          description: The monitoring server or webhook source.
+        targetId:
+          type: string
+          maxLength: 36
+          description: The incident, host, trigger or item id.
+        from:
+          type: string
+          format: date-time
+          description: Start of a chart's range.
+        to:
+          type: string
+          format: date-time
+          description: End of a chart's range.
+    MediaDetails:
+      description: What the sender measured, so that a message has its layout before the download.
+      type: object
+      properties:
+        width:
+          type: integer
+          minimum: 1
+          maximum: 100000
+        height:
+          type: integer
+          minimum: 1
+          maximum: 100000
+        durationMs:
+          type: integer
+          minimum: 1
+          maximum: 300000
+        waveform:
+          type: array
+          maxItems: 64
+          items:
+            type: integer
+            minimum: 0
+            maximum: 100
+    Message:
+      description: Also the data of the server events `message.new` and `message.update`.
+      type: object
+      required:
+        - id
+        - conversationId
+        - sequence
+        - senderName
+        - kind
+        - body
+        - mentions
+        - teamCall
+        - acknowledgedBy
+        - deleted
+        - sentAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        conversationId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          format: int64
+          description: Starts at 1 in each conversation and has no gaps.
+        senderId:
+          type: string
+          format: uuid
+          description: Absent from an event.
+        senderName:
+          type: string
+        kind:
+          $ref: "#/components/schemas/MessageKind"
+        eventType:
+          $ref: "#/components/schemas/MessageEventType"
+        body:
+          type: string
+        attachmentUrl:
+          type: string
+          description: Relative to the server address.
+        attachment:
+          $ref: "#/components/schemas/Attachment"
+        media:
+          $ref: "#/components/schemas/MediaDetails"
+        cardRef:
+          $ref: "#/components/schemas/CardRef"
+        mentions:
+          type: array
+          items:
+            type: string
+            format: uuid
+        teamCall:
+          type: boolean
+        acknowledgedBy:
+          type: array
+          items:
+            type: string
+            format: uuid
+        deleted:
+          type: boolean
+        sentAt:
+          type: string
+          format: date-time
+    MessageList:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Message"
+        nextCursor:
+          type: string
+          format: uuid
+          nullable: true
+    MessageChanges:
+      type: object
+      required:
+        - items
+        - updatedItems
+        - nextCursor
+      properties:
+        items:
+          type: array
+          description: Later messages, oldest first.
+          items:
+            $ref: "#/components/schemas/Message"
+        updatedItems:
+          type: array
+          description: Earlier messages that were deleted or acknowledged since.
+          items:
+            $ref: "#/components/schemas/Message"
+        nextCursor:
+          type: string
+          format: uuid
+          nullable: true
+          description: The message id to resume from when more messages follow.
+    MessageSendCommand:
+      description: Data of the client event `message.send`. The reply is the stored Message.
+      type: object
+      required:
+        - id
+        - conversationId
+        - kind
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client; a replay stores nothing.
+        conversationId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/MessageKind"
+        body:
+          type: string
+          maxLength: 4000
+          x-go-type-skip-optional-pointer: true
+        attachmentId:
+          type: string
+          format: uuid
+        media:
+          $ref: "#/components/schemas/MediaDetails"
+        cardRef:
+          $ref: "#/components/schemas/CardRef"
+        cardLabel:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+        mentions:
+          type: array
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
+        teamCall:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    ReceiptState:
+      type: string
+      enum:
+        - delivered
+        - read
+        - acknowledged
+    Receipt:
+      type: object
+      required:
+        - messageId
+        - userId
+        - state
+        - at
+      properties:
+        messageId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        state:
+          $ref: "#/components/schemas/ReceiptState"
+        at:
+          type: string
+          format: date-time
+    ReceiptCommand:
+      description: Data of the client events `receipt.delivered`, `receipt.read` and `receipt.ack`. The first two also cover
+        every earlier message.
+      type: object
+      required:
+        - messageId
+      properties:
+        messageId:
+          type: string
+          format: uuid
+    ReceiptUpdateEvent:
+      description: Data of the server event `receipt.update`.
+      type: object
+      required:
+        - conversationId
+        - messageId
+        - sequence
+        - userId
+        - state
+        - at
+      properties:
+        conversationId:
+          type: string
+          format: uuid
+        messageId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          format: int64
+        userId:
+          type: string
+          format: uuid
+        state:
+          $ref: "#/components/schemas/ReceiptState"
+        at:
+          type: string
+          format: date-time
     MuteKind:
       type: string
       enum:
