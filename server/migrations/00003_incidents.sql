@@ -42,18 +42,19 @@ CREATE TABLE incidents (
 
 -- Open and resolved incidents have separate indexes: reads of open incidents do not slow down as
 -- history grows, and opening an incident writes to few indexes. A query uses them only when it
--- names the status as a literal.
+-- names the status as a literal. Severity leads the order indexes, because a list of values on the
+-- first column keeps the index order and lets the start time bound each scan.
 
 -- A Zabbix event id names one incident; a webhook dedup key names one open incident.
 CREATE UNIQUE INDEX incidents_external_event_id ON incidents (source_id, external_event_id)
     WHERE status = 'problem' OR source_kind = 'monitor';
-CREATE INDEX incidents_open_order ON incidents (company_id, severity, started_at, id)
+CREATE INDEX incidents_open_order ON incidents (severity, company_id, started_at, id)
     WHERE status = 'problem';
 CREATE INDEX incidents_open_host_ids ON incidents USING gin (host_ids)
     WITH (gin_pending_list_limit = 256) WHERE status = 'problem';
 CREATE INDEX incidents_trigger ON incidents (source_id, trigger_id, started_at)
     WHERE trigger_id <> '';
-CREATE INDEX incidents_resolved_order ON incidents (company_id, severity, started_at, id)
+CREATE INDEX incidents_resolved_order ON incidents (severity, company_id, started_at, id)
     WHERE status = 'resolved';
 CREATE INDEX incidents_resolved_dedup_key ON incidents (source_id, external_event_id, started_at)
     WHERE status = 'resolved' AND source_kind = 'webhook';
@@ -107,13 +108,14 @@ CREATE TABLE filter_options (
 CREATE TABLE incident_count_deltas (
     company_id uuid NOT NULL,
     source_id uuid NOT NULL,
+    status text NOT NULL,
     host_groups text[] COLLATE "C" NOT NULL,
     severity smallint NOT NULL,
     acknowledged boolean NOT NULL,
     incident_count integer NOT NULL,
     is_merged boolean NOT NULL DEFAULT false
 );
-CREATE INDEX incident_count_deltas_company ON incident_count_deltas (company_id);
+CREATE INDEX incident_count_deltas_company ON incident_count_deltas (company_id, status);
 
 CREATE TABLE incident_activity_deltas (
     company_id uuid NOT NULL,
@@ -132,10 +134,10 @@ DECLARE
     multiplier integer := TG_ARGV[0];
 BEGIN
     INSERT INTO incident_count_deltas
-    SELECT company_id, source_id, host_groups, severity, acknowledged, multiplier * count(*)
+    SELECT company_id, source_id, status, host_groups, severity, acknowledged, multiplier * count(*)
     FROM changed_rows
-    WHERE status = 'problem' AND NOT suppressed AND hidden_reason = ''
-    GROUP BY 1, 2, 3, 4, 5;
+    WHERE NOT suppressed AND hidden_reason = ''
+    GROUP BY 1, 2, 3, 4, 5, 6;
 
     INSERT INTO incident_activity_deltas
     SELECT company_id, source_id, date_bin('1 hour', event.at, 'epoch'),

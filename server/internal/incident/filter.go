@@ -78,6 +78,13 @@ func (f Filter) getEarliestStart(now time.Time) *time.Time {
 	return &periodStart
 }
 
+func (f Filter) listSeverities() []int {
+	if len(f.Severities) == 0 {
+		return ListSeveritiesFrom(0)
+	}
+	return f.Severities
+}
+
 func (f Filter) hasStatus(status Status) bool {
 	return f.Status == "" || f.Status == StatusAny || f.Status == status
 }

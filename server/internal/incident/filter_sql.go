@@ -12,7 +12,7 @@ import (
 
 // Apply adds the filter's conditions to a query on incidents. It does not check access.
 func (f Filter) Apply(query *gorm.DB, now time.Time) *gorm.DB {
-	query = f.applyCounterFields(query).Where(f.getStatusCondition()).Where("incidents.hidden_reason = ''")
+	query = f.applyCounterFields(query).Where("incidents.hidden_reason = ''")
 	if !f.IncludeSuppressed {
 		query = query.Where("NOT incidents.suppressed")
 	}
@@ -33,11 +33,10 @@ func (f Filter) Apply(query *gorm.DB, now time.Time) *gorm.DB {
 
 // applyCounterFields adds the conditions on the columns that incident_count_deltas has too.
 func (f Filter) applyCounterFields(query *gorm.DB) *gorm.DB {
+	// The order indexes start with severity, so the condition is present even when it matches all.
+	query = query.Where(f.getStatusCondition()).Where("incidents.severity IN ?", f.listSeverities())
 	if f.Acknowledged != nil {
 		query = query.Where("incidents.acknowledged = ?", *f.Acknowledged)
-	}
-	if len(f.Severities) > 0 {
-		query = query.Where("incidents.severity IN ?", f.Severities)
 	}
 	if len(f.SourceIDs) > 0 {
 		query = query.Where("incidents.source_id = ANY(?)", database.Array[uuid.UUID](f.SourceIDs))
@@ -46,6 +45,12 @@ func (f Filter) applyCounterFields(query *gorm.DB) *gorm.DB {
 		query = query.Where("incidents.host_groups && ?", database.Array[string](f.HostGroups))
 	}
 	return query
+}
+
+// hasOnlyCounterFields reports whether applyCounterFields covers the whole filter.
+func (f Filter) hasOnlyCounterFields() bool {
+	return len(f.Hosts) == 0 && len(f.Triggers) == 0 && f.Text == "" && f.Tags == "" &&
+		f.PeriodSeconds == 0 && f.From == nil && f.To == nil && !f.IncludeSuppressed
 }
 
 // getStatusCondition names each status as a literal, which the partial indexes require.
@@ -79,4 +84,9 @@ func whereAllWords(query *gorm.DB, column, text string) *gorm.DB {
 		query = query.Where(column+" LIKE ?", "%"+database.EscapeLike(word)+"%")
 	}
 	return query
+}
+
+// selectUnion returns the rows of all queries, of which there must be at least one.
+func selectUnion(db *gorm.DB, queries []any) *gorm.DB {
+	return db.Raw("(?)"+strings.Repeat(" UNION ALL (?)", len(queries)-1), queries...)
 }

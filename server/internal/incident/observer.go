@@ -50,8 +50,8 @@ type Changes struct {
 // afterCommit, unless nil, runs once the transaction has committed.
 type Observer func(tx *gorm.DB, changes Changes) (afterCommit func(context.Context), err error)
 
-// listTransitions compares two states of an incident. previous is nil for a new incident.
-func listTransitions(previous, current *Incident) []TransitionKind {
+// listTransitionKinds compares two states of an incident. previous is nil for a new incident.
+func listTransitionKinds(previous, current *Incident) []TransitionKind {
 	var kinds []TransitionKind
 	if kind, hasChanged := getVisibilityTransition(previous, current); hasChanged {
 		kinds = append(kinds, kind)
