@@ -1987,6 +1987,18 @@ paths:
           description: The session and its watch have ended.
         default:
           $ref: "#/components/responses/Problem"
+  /socket:
+    get:
+      operationId: openSocket
+      summary: Open the WebSocket
+      description: The access token goes in the Authorization header, or in the subprotocols ["bearer", token]. Every frame is
+        a SocketFrame. The server sends heartbeat on connect and every 30 seconds, and resync when events may have been
+        lost. It answers a frame that has a requestId with a reply frame.
+      responses:
+        "101":
+          description: The connection is upgraded.
+        default:
+          $ref: "#/components/responses/Problem"
   /sources:
     get:
       operationId: listSources
@@ -5255,6 +5267,19 @@ components:
             - revoked
             - password_changed
             - no_authorised_company
+    SocketFrame:
+      type: object
+      required:
+        - type
+      properties:
+        type:
+          type: string
+        requestId:
+          type: string
+        data:
+          description: The schema depends on type.
+        error:
+          $ref: "#/components/schemas/Problem"
     SourceList:
       type: object
       required:

@@ -12,8 +12,9 @@ import (
 )
 
 const (
-	outgoingBufferSize = 4096
-	publishTimeout     = time.Second
+	outgoingBufferSize  = 4096
+	redisTimeout        = 2 * time.Second
+	outageCheckInterval = 10 * time.Second
 )
 
 // Bus delivers an event directly to this replica's subscribers, and through Redis to the others.
@@ -82,6 +83,7 @@ func (b *Bus) Run(ctx context.Context) {
 	var group sync.WaitGroup
 	group.Go(func() { b.sendEvents(ctx) })
 	group.Go(func() { b.receiveEvents(ctx) })
+	group.Go(func() { b.resyncDuringOutage(ctx) })
 	group.Wait()
 	b.flushEvents(context.WithoutCancel(ctx))
 }
@@ -111,7 +113,7 @@ func (b *Bus) flushEvents(ctx context.Context, messages ...envelope) {
 	for range len(b.outgoing) {
 		messages = append(messages, <-b.outgoing)
 	}
-	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 	_, err := b.redis.Pipelined(ctx, func(pipeline redis.Pipeliner) error {
 		for _, message := range messages {
@@ -135,7 +137,7 @@ func (b *Bus) receiveEvents(ctx context.Context) {
 		switch received := received.(type) {
 		case *redis.Subscription:
 			// Redis stores no message, so each new subscription follows a possible loss.
-			b.deliver(envelope{Event: Event{Type: TypeResync, Internal: true}})
+			b.deliverResync()
 		case *redis.Message:
 			b.receiveEvent(received.Payload)
 		}
@@ -151,4 +153,29 @@ func (b *Bus) receiveEvent(payload string) {
 	if message.ReplicaID != b.replicaID {
 		b.deliver(message)
 	}
+}
+
+// resyncDuringOutage makes subscribers poll while the other replicas' events cannot arrive.
+func (b *Bus) resyncDuringOutage(ctx context.Context) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-time.After(outageCheckInterval):
+			if !b.IsRedisReachable(ctx) {
+				b.deliverResync()
+			}
+		}
+	}
+}
+
+// IsRedisReachable reports whether Redis answers a ping.
+func (b *Bus) IsRedisReachable(ctx context.Context) bool {
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	return b.redis.Ping(ctx).Err() == nil
+}
+
+func (b *Bus) deliverResync() {
+	b.deliver(envelope{Event: Event{Type: TypeResync, Internal: true}})
 }

@@ -43,8 +43,7 @@ func New(client *redis.Client, namespace string) *Limiter {
 
 // Allow counts an attempt, and returns ErrLimitExceeded after limit attempts within period.
 func (l *Limiter) Allow(ctx context.Context, key string, limit int, period time.Duration) error {
-	// A key can contain an e-mail address.
-	key = l.namespace + ":" + hex.EncodeToString(encryption.HashToken(key))
+	key = l.getStorageKey(key)
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 
@@ -56,6 +55,21 @@ func (l *Limiter) Allow(ctx context.Context, key string, limit int, period time.
 		return ErrLimitExceeded
 	}
 	return nil
+}
+
+// Reset forgets the attempts of key.
+func (l *Limiter) Reset(ctx context.Context, key string) {
+	key = l.getStorageKey(key)
+	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
+	defer cancel()
+	l.local.Remove(key)
+	// Without Redis the shared count expires by itself.
+	_ = l.shared.Reset(ctx, key)
+}
+
+// getStorageKey hashes key, which can contain an e-mail address.
+func (l *Limiter) getStorageKey(key string) string {
+	return l.namespace + ":" + hex.EncodeToString(encryption.HashToken(key))
 }
 
 func (l *Limiter) allowLocally(key string, limit int, period time.Duration) error {

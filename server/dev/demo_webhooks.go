@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (e *environment) seedWebhooks(ctx context.Context) error {
+	return nil
+}

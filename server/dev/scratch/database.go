@@ -1,0 +1,138 @@
+// Package scratch creates databases and Redis namespaces for development and tests.
+package scratch
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"crypto/sha256"
+	"errors"
+	"fmt"
+	"io/fs"
+	"net/url"
+	"os"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+
+	"nocturn/server/internal/database"
+	"nocturn/server/migrations"
+)
+
+// templateLockID is the advisory lock under which one process builds the template database.
+const templateLockID = 7_100_001
+
+// GenerateName returns a new name for a database and its Redis namespace.
+func GenerateName() string {
+	return "nocturn_test_" + strings.ToLower(rand.Text()[:12])
+}
+
+// GetDatabaseURL returns the URL of the named database on the server that DATABASE_URL selects.
+// The default is the local server, as the current user.
+func GetDatabaseURL(name string) (string, error) {
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://"))
+	if err != nil || !strings.HasPrefix(databaseURL.Scheme, "postgres") {
+		return "", errors.New("DATABASE_URL must have the form postgres://user:password@host:port/database")
+	}
+	databaseURL.Path = "/" + name
+	return databaseURL.String(), nil
+}
+
+// CreateDatabase creates the named database, already migrated, unless it exists.
+func CreateDatabase(ctx context.Context, name string) error {
+	return runAsAdministrator(ctx, func(connection *pgx.Conn) error {
+		if exists, err := hasDatabase(ctx, connection, name); err != nil || exists {
+			return err
+		}
+		template, err := createTemplate(ctx, connection)
+		if err != nil {
+			return fmt.Errorf("create the template database: %w", err)
+		}
+		_, err = connection.Exec(ctx, "CREATE DATABASE "+quote(name)+" TEMPLATE "+quote(template))
+		return err
+	})
+}
+
+// DropDatabase removes the named database and ends its connections.
+func DropDatabase(ctx context.Context, name string) error {
+	return runAsAdministrator(ctx, func(connection *pgx.Conn) error {
+		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quote(name)+" WITH (FORCE)")
+		return err
+	})
+}
+
+// MigrateDatabase applies pending migrations to the named database.
+func MigrateDatabase(ctx context.Context, name string) error {
+	databaseURL, err := GetDatabaseURL(name)
+	if err != nil {
+		return err
+	}
+	pool, err := database.Open(ctx, databaseURL, 2)
+	if err != nil {
+		return err
+	}
+	_, err = database.Migrate(ctx, pool)
+	return errors.Join(err, pool.Close())
+}
+
+// createTemplate migrates one database per version of the migrations; copying it is much faster than migrating.
+func createTemplate(ctx context.Context, connection *pgx.Conn) (string, error) {
+	name, err := getTemplateName()
+	if err != nil {
+		return "", err
+	}
+	if _, err := connection.Exec(ctx, "SELECT pg_advisory_lock($1)", templateLockID); err != nil {
+		return "", err
+	}
+	defer func() { _, _ = connection.Exec(ctx, "SELECT pg_advisory_unlock($1)", templateLockID) }()
+	if exists, err := hasDatabase(ctx, connection, name); err != nil || exists {
+		return name, err
+	}
+
+	draft := GenerateName()
+	if _, err := connection.Exec(ctx, "CREATE DATABASE "+quote(draft)); err != nil {
+		return "", err
+	}
+	if err := MigrateDatabase(ctx, draft); err != nil {
+		return "", errors.Join(err, DropDatabase(ctx, draft))
+	}
+	_, err = connection.Exec(ctx, "ALTER DATABASE "+quote(draft)+" RENAME TO "+quote(name))
+	return name, err
+}
+
+func getTemplateName() (string, error) {
+	fileNames, err := fs.Glob(migrations.Files, "*.sql")
+	if err != nil {
+		return "", err
+	}
+	hash := sha256.New()
+	for _, fileName := range fileNames {
+		content, err := migrations.Files.ReadFile(fileName)
+		if err != nil {
+			return "", err
+		}
+		hash.Write(content)
+	}
+	return fmt.Sprintf("nocturn_template_%x", hash.Sum(nil)[:6]), nil
+}
+
+func runAsAdministrator(ctx context.Context, action func(*pgx.Conn) error) error {
+	databaseURL, err := GetDatabaseURL("postgres")
+	if err != nil {
+		return err
+	}
+	connection, err := pgx.Connect(ctx, databaseURL)
+	if err != nil {
+		return fmt.Errorf("PostgreSQL is unreachable. Start it, or set DATABASE_URL to a role that may create databases: %w", err)
+	}
+	return errors.Join(action(connection), connection.Close(ctx))
+}
+
+func hasDatabase(ctx context.Context, connection *pgx.Conn, name string) (exists bool, err error) {
+	err = connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
+	return exists, err
+}
+
+func quote(name string) string {
+	return pgx.Identifier{name}.Sanitize()
+}

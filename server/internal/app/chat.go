@@ -1,0 +1,5 @@
+package app
+
+func (a *App) wireChat() error {
+	return nil
+}

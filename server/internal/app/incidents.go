@@ -1,0 +1,5 @@
+package app
+
+func (a *App) wireIncidents() error {
+	return nil
+}

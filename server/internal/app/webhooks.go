@@ -1,0 +1,5 @@
+package app
+
+func (a *App) wireWebhooks() error {
+	return nil
+}

@@ -1,0 +1,4 @@
+package httpapi
+
+// AlertHandler serves listeners and notifications.
+type AlertHandler struct{}

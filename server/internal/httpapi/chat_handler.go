@@ -1,0 +1,4 @@
+package httpapi
+
+// ChatHandler serves conversations, messages and attachments.
+type ChatHandler struct{}

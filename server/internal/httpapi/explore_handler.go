@@ -1,0 +1,4 @@
+package httpapi
+
+// ExploreHandler serves hosts, triggers, items and charts.
+type ExploreHandler struct{}

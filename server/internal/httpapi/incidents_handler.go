@@ -1,0 +1,4 @@
+package httpapi
+
+// IncidentHandler serves incidents, the dashboard and saved views.
+type IncidentHandler struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// SourceHandler serves monitoring servers, connectors and collection status.
+type SourceHandler struct{}

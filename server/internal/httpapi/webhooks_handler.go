@@ -1,0 +1,4 @@
+package httpapi
+
+// WebhookHandler serves webhook sources and their events.
+type WebhookHandler struct{}
