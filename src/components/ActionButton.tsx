@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Button } from 'react-native-paper';
+
+import { radii, sizes, spacing, typography, useAppTheme, type ColorName } from '../theme';
+
+const VARIANTS = {
+  primary: { background: 'accent', text: 'onAccent' },
+  secondary: { background: 'surfaceMuted', text: 'textPrimary' },
+  tinted: { background: 'accentTint', text: 'accentText' },
+  outline: { background: 'surface', text: 'textPrimary' },
+  destructive: { background: 'dangerTint', text: 'dangerText' },
+  onBrand: { background: 'brandButton', text: 'onBrandButton' },
+} satisfies Record<string, { background: ColorName; text: ColorName }>;
+
+export type ActionButtonVariant = keyof typeof VARIANTS;
+
+interface ActionButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ActionButtonVariant;
+  icon?: LucideIcon;
+  isCompact?: boolean;
+  /** Shows a spinner, keeps the width and ignores presses. */
+  isBusy?: boolean;
+  disabled?: boolean;
+  /** The button's share of the free width in a row. */
+  flex?: number;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  variant = 'primary',
+  icon: Icon,
+  isCompact,
+  isBusy,
+  disabled,
+  flex,
+}: ActionButtonProps) {
+  const { colors, shadows } = useAppTheme();
+  const { background, text } = VARIANTS[variant];
+  const textColor = disabled ? colors.textSecondary : colors[text];
+  const contentColor = isBusy ? 'transparent' : textColor;
+  const hasShadow = variant === 'primary' && !disabled;
+
+  return (
+    <View style={[styles.container, { flexGrow: flex }, hasShadow && { boxShadow: shadows.accent }]}>
+      <Button
+        compact
+        mode={variant === 'outline' ? 'outlined' : 'contained'}
+        accessibilityLabel={label}
+        disabled={disabled || isBusy}
+        onPress={onPress}
+        icon={Icon && (() => <Icon size={isCompact ? sizes.iconSmall : sizes.icon} color={contentColor} />)}
+        textColor={textColor}
+        style={[styles.button, { backgroundColor: disabled ? colors.border : colors[background] }]}
+        contentStyle={[styles.content, { minHeight: isCompact ? sizes.touchTarget : sizes.button }]}
+        labelStyle={[isCompact ? typography.labelStrong : typography.heading, styles.label, { color: contentColor }]}
+        maxFontSizeMultiplier={1.4}
+      >
+        {label}
+      </Button>
+      {isBusy && <ActivityIndicator size={sizes.icon} color={textColor} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderRadius: radii.button, flexShrink: 1 },
+  button: { borderRadius: radii.button },
+  content: { paddingHorizontal: spacing.md },
+  label: { flexShrink: 1 },
+});

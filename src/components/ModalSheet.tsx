@@ -1,0 +1,126 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { confirmDiscard } from './confirm';
+import { HeaderIconButton } from './HeaderIconButton';
+import { SheetContext } from './sheetContext';
+import { Row } from './Stack';
+import { useHardwareBack } from './useHardwareBack';
+
+const TOP_CLEARANCE = 48;
+
+interface ModalSheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Buttons that stay visible under the content. */
+  footer?: ReactNode;
+  /** Shown before the close button. */
+  headerAction?: ReactNode;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+  /** Takes the full height and does not scroll, for content that has its own list. */
+  isFullHeight?: boolean;
+}
+
+/** A bottom sheet that is open while it is mounted. */
+export function ModalSheet(props: ModalSheetProps) {
+  const { title, onClose, hasUnsavedChanges } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  const closeAfterConfirmation = async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  };
+  const requestClose = () => void closeAfterConfirmation();
+  useHardwareBack(requestClose);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        exiting={FadeOut.duration(200)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Animated.View entering={FadeIn.duration(300)} style={[StyleSheet.absoluteFill, styles.backdrop]}>
+          <Pressable accessible={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
+        </Animated.View>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handleIndicator}
+          enableContentPanningGesture={false}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          topInset={insets.top}
+        >
+          <BottomSheetView>
+            <SheetContext value>
+              <SheetContent {...props} onClose={requestClose} />
+            </SheetContext>
+          </BottomSheetView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+function SheetContent({ title, onClose, children, footer, headerAction, isFullHeight }: ModalSheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE - keyboardHeight;
+  const paddingBottom = (keyboardHeight > 0 ? 0 : insets.bottom) + spacing.lg;
+
+  return (
+    <View style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}>
+      <Row gap="xl" style={styles.header}>
+        <AppText role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+          {title}
+        </AppText>
+        {headerAction}
+        <HeaderIconButton icon={X} label="Close" variant="muted" onPress={onClose} />
+      </Row>
+      {isFullHeight ? (
+        <View style={[styles.content, styles.fill]}>{children}</View>
+      ) : (
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <Row gap="lg" style={styles.footer}>
+          {footer}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  background: { backgroundColor: colors.surfaceRaised, borderRadius: radii.sheet },
+  handleIndicator: { width: 40, backgroundColor: colors.border },
+  header: { paddingHorizontal: spacing.xl },
+  fill: { flex: 1 },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+}));

@@ -1,0 +1,29 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { sizes, spacing } from '../theme';
+import { ConfirmDialog } from './ConfirmDialog';
+import type { ToastKind } from './toast';
+import { ToastCard } from './ToastCard';
+
+function renderToast(kind: ToastKind, { isVisible, text1, text2 }: ToastConfigParams<unknown>) {
+  return isVisible ? <ToastCard kind={kind} title={text1} detail={text2} /> : null;
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params) => renderToast('success', params),
+  info: (params) => renderToast('info', params),
+  error: (params) => renderToast('error', params),
+};
+
+/** Renders confirm dialogs and toasts. Mount it once, after the navigator. */
+export function OverlayHost() {
+  const insets = useSafeAreaInsets();
+  const bottomOffset = Math.max(insets.bottom, sizes.tabBarBottomMargin) + sizes.tabBar + spacing.lg;
+  return (
+    <>
+      <ConfirmDialog />
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} visibilityTime={4000} />
+    </>
+  );
+}

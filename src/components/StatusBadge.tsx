@@ -1,0 +1,30 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing, useAppTheme, type Tone } from '../theme';
+import { AppIcon } from './AppIcon';
+import { AppText } from './AppText';
+import { Row } from './Stack';
+
+interface StatusBadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}
+
+export function StatusBadge({ label, tone = 'neutral', icon }: StatusBadgeProps) {
+  const { tones } = useAppTheme();
+  return (
+    <Row gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+      {icon && <AppIcon icon={icon} size={12} tone={tone} />}
+      <AppText variant="badge" tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.badge },
+  label: { flexShrink: 1 },
+});

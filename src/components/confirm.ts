@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+
+interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmRequest extends ConfirmOptions {
+  answer: (isConfirmed: boolean) => void;
+}
+
+export const useConfirmStore = create<{ request: ConfirmRequest | null }>(() => ({ request: null }));
+
+/** Shows a dialog and resolves to whether the user confirmed. An open dialog is cancelled first. */
+export function confirmAction(options: ConfirmOptions): Promise<boolean> {
+  useConfirmStore.getState().request?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (isConfirmed: boolean) => {
+      useConfirmStore.setState({ request: null });
+      resolve(isConfirmed);
+    };
+    useConfirmStore.setState({ request: { ...options, answer } });
+  });
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard changes?',
+    message: 'What you entered here will be lost.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}
