@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { radii, spacing } from '../theme';
 import { ActionButton } from './ActionButton';
@@ -14,25 +14,23 @@ export function ConfirmDialog() {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, answer } = request;
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
-        <View role="alertdialog" aria-label={title} style={styles.content}>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-          <Row wrap style={styles.actions}>
-            <ActionButton flex={1} label={cancelLabel} variant="secondary" onPress={() => answer(false)} />
-            <ActionButton
-              flex={1}
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              onPress={() => answer(true)}
-            />
-          </Row>
-        </View>
-      </Dialog>
-    </Portal>
+    <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
+      <View role="alertdialog" aria-label={title} style={styles.content}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+        <Row wrap style={styles.actions}>
+          <ActionButton flex={1} label={cancelLabel} variant="secondary" onPress={() => answer(false)} />
+          <ActionButton
+            flex={1}
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={() => answer(true)}
+          />
+        </Row>
+      </View>
+    </Dialog>
   );
 }
 
