@@ -607,6 +607,55 @@ paths:
                 $ref: "#/components/schemas/Dashboard"
         default:
           $ref: "#/components/responses/Problem"
+  /handover:
+    get:
+      operationId: getHandoverSummary
+      summary: Summarize a period for the next shift, over the sources that the caller may view
+      parameters:
+        - name: periodSeconds
+          in: query
+          description: A range that ends now. Ignored when `from` is given; the default is 12 hours.
+          schema:
+            type: integer
+            minimum: 60
+            maximum: 7776000
+        - $ref: "#/components/parameters/RangeFrom"
+        - $ref: "#/components/parameters/RangeTo"
+      responses:
+        "200":
+          description: The summary.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HandoverSummary"
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/{id}/timeline:
+    get:
+      operationId: getIncidentTimeline
+      summary: Export an incident's timeline; war room messages only for the room's members
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: timeZone
+          in: query
+          description: The IANA time zone of the times in `markdown`; the default is UTC.
+          schema:
+            type: string
+            maxLength: 64
+        - name: includeWarRoom
+          in: query
+          description: False leaves the war room messages out. The default is true.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: The timeline.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Timeline"
+        default:
+          $ref: "#/components/responses/Problem"
   /healthz:
     get:
       operationId: getHealth
@@ -734,6 +783,40 @@ paths:
       responses:
         "204":
           description: The visit is recorded.
+        default:
+          $ref: "#/components/responses/Problem"
+  /incidents/{id}/context:
+    get:
+      operationId: getIncidentContext
+      summary: Get an incident's related problems and earlier occurrences, without calling Zabbix
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The context.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IncidentContext"
+        default:
+          $ref: "#/components/responses/Problem"
+  /servers/{id}/items/{itemId}/incidents:
+    get:
+      operationId: listItemIncidents
+      summary: List the incidents of an item's triggers that overlap a range
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/ItemId"
+        - $ref: "#/components/parameters/RangePeriod"
+        - $ref: "#/components/parameters/RangeFrom"
+        - $ref: "#/components/parameters/RangeTo"
+      responses:
+        "200":
+          description: The newest 100 incidents, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ItemIncidents"
         default:
           $ref: "#/components/responses/Problem"
   /incident-filter-options:
@@ -2890,6 +2973,127 @@ components:
           description: The High and Disaster part of openedCount.
         resolvedCount:
           type: integer
+    HandoverSummary:
+      type: object
+      required:
+        - from
+        - to
+        - openCount
+        - unacknowledgedCount
+        - startedCount
+        - resolvedCount
+        - openIncidents
+        - resolvedIncidents
+        - noisyTriggers
+      properties:
+        from:
+          type: string
+          format: date-time
+        to:
+          type: string
+          format: date-time
+        openCount:
+          type: integer
+          description: Open now and started before the end of the period.
+        unacknowledgedCount:
+          type: integer
+          description: The unacknowledged part of openCount.
+        startedCount:
+          type: integer
+        resolvedCount:
+          type: integer
+        medianSecondsToAcknowledge:
+          description: Over the incidents that started in the period; absent when none was acknowledged.
+          type: integer
+        medianSecondsToResolve:
+          description: Over the incidents that were resolved in the period; absent without any.
+          type: integer
+        openIncidents:
+          description: At most 10, unacknowledged first and then by severity.
+          type: array
+          items:
+            $ref: "#/components/schemas/Incident"
+        resolvedIncidents:
+          description: At most 5, by severity.
+          type: array
+          items:
+            $ref: "#/components/schemas/Incident"
+        noisyTriggers:
+          description: At most 5 triggers or dedup keys that fired more than once.
+          type: array
+          items:
+            $ref: "#/components/schemas/NoisyTrigger"
+    NoisyTrigger:
+      type: object
+      required:
+        - latestIncidentId
+        - name
+        - hostName
+        - severity
+        - incidentCount
+      properties:
+        latestIncidentId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        hostName:
+          type: string
+        severity:
+          $ref: "#/components/schemas/Severity"
+        incidentCount:
+          type: integer
+    Timeline:
+      type: object
+      required:
+        - title
+        - entries
+        - warRoomAccess
+        - isTruncated
+        - markdown
+      properties:
+        title:
+          type: string
+        entries:
+          description: Oldest first.
+          type: array
+          items:
+            $ref: "#/components/schemas/TimelineEntry"
+        warRoomAccess:
+          type: string
+          enum:
+            - none
+            - member
+            - not_member
+        isTruncated:
+          type: boolean
+          description: One kind of entry exceeded 2000.
+        markdown:
+          type: string
+    TimelineEntry:
+      type: object
+      required:
+        - at
+        - kind
+        - summary
+        - message
+      properties:
+        at:
+          type: string
+          format: date-time
+        kind:
+          type: string
+          enum:
+            - start
+            - notification
+            - action
+            - war_room
+            - resolution
+        summary:
+          type: string
+        message:
+          type: string
+          description: What the person wrote; may be empty.
     Health:
       type: object
       required:
@@ -3010,6 +3214,69 @@ components:
             $ref: "#/components/schemas/HostFollower"
         isFollowing:
           type: boolean
+    IncidentContext:
+      type: object
+      required:
+        - relatedIncidents
+        - earlierOccurrences
+        - earlierOccurrenceCount
+        - isFlapping
+      properties:
+        relatedIncidents:
+          description: At most 20 that began within 5 minutes on the same host or in a shared group.
+          type: array
+          items:
+            $ref: "#/components/schemas/Incident"
+        earlierOccurrences:
+          description: The newest 10 of the same trigger or dedup key.
+          type: array
+          items:
+            $ref: "#/components/schemas/Occurrence"
+        earlierOccurrenceCount:
+          type: integer
+          format: int64
+        isFlapping:
+          type: boolean
+          description: The incident is one of 3 occurrences in 30 minutes.
+    Occurrence:
+      type: object
+      required:
+        - incidentId
+        - startedAt
+        - notes
+      properties:
+        incidentId:
+          type: string
+          format: uuid
+        startedAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+        notes:
+          type: array
+          items:
+            $ref: "#/components/schemas/OccurrenceNote"
+    OccurrenceNote:
+      type: object
+      required:
+        - authorName
+        - message
+      properties:
+        authorName:
+          type: string
+        message:
+          type: string
+    ItemIncidents:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Incident"
     IncidentFilter:
       description: Selects incidents. Every given field must match; an absent or empty field matches any. The list routes take
         the same fields as query parameters.
