@@ -3420,11 +3420,13 @@ components:
         - monitor
         - webhook
     IncidentHiddenReason:
-      description: "Why the incident is not listed or counted. `hidden`: Zabbix hides it because its host or trigger is
-        disabled or depends on another problem. `removed`: Zabbix no longer returns it."
+      description: "Why the incident is not listed or counted: its host, item or trigger is `disabled`, it is `dependent` on
+        or a `symptom` of another problem, or it was `removed` from Zabbix."
       type: string
       enum:
-        - hidden
+        - disabled
+        - dependent
+        - symptom
         - removed
     IncidentHost:
       type: object

@@ -14,7 +14,7 @@ CREATE TABLE incidents (
     status text NOT NULL CHECK (status IN ('problem', 'resolved')),
     acknowledged boolean NOT NULL,
     suppressed boolean NOT NULL,
-    -- Empty while the incident is visible; otherwise 'hidden' or 'removed'.
+    -- Empty while the incident is visible.
     hidden_reason text NOT NULL,
     allows_close boolean NOT NULL,
     -- host_ids and host_names are parallel arrays.

@@ -129,10 +129,10 @@ components:
       enum: [monitor, webhook]
     IncidentHiddenReason:
       description: >-
-        Why the incident is not listed or counted. `hidden`: Zabbix hides it because its host or
-        trigger is disabled or depends on another problem. `removed`: Zabbix no longer returns it.
+        Why the incident is not listed or counted: its host, item or trigger is `disabled`, it is
+        `dependent` on or a `symptom` of another problem, or it was `removed` from Zabbix.
       type: string
-      enum: [hidden, removed]
+      enum: [disabled, dependent, symptom, removed]
     IncidentHost:
       type: object
       required: [id, name]

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"nocturn/server/internal/change"
 	"nocturn/server/internal/database"
 )
 
@@ -28,59 +29,37 @@ const (
 	SourceKindWebhook SourceKind = "webhook"
 )
 
-// HiddenReason tells why an incident is not listed, counted or notified. It is empty otherwise.
-type HiddenReason string
-
-const (
-	// HiddenReasonHidden marks a problem whose trigger is disabled or depends on another problem.
-	HiddenReasonHidden HiddenReason = "hidden"
-	// HiddenReasonRemoved marks a problem that Zabbix no longer returns.
-	HiddenReasonRemoved HiddenReason = "removed"
-)
-
 // SeverityCount is the number of severities, which run from 0 to 5.
 const SeverityCount = 6
 
 const staleAfter = 24 * time.Hour
 
-// Tag is a Zabbix tag, or a label or annotation of a webhook sender.
-type Tag struct {
-	Key   string `json:"key"`
-	Value string `json:"value"`
-}
-
-// Link is an http or https address that belongs to an incident.
-type Link struct {
-	Title string `json:"title"`
-	URL   string `json:"url"`
-}
-
 // Incident is a row of incidents. Its JSON names are the column names, for set-based writes.
 type Incident struct {
-	ID              uuid.UUID    `json:"id"`
-	CompanyID       uuid.UUID    `json:"company_id"`
-	SourceID        uuid.UUID    `json:"source_id"`
-	SourceKind      SourceKind   `json:"source_kind"`
-	SourceName      string       `json:"-" gorm:"->"`
-	ExternalEventID string       `json:"external_event_id"`
-	Name            string       `json:"name"`
-	Description     string       `json:"description"`
-	Severity        int          `json:"severity"`
-	InitialSeverity int          `json:"initial_severity"`
-	Status          Status       `json:"status"`
-	Acknowledged    bool         `json:"acknowledged"`
-	Suppressed      bool         `json:"suppressed"`
-	HiddenReason    HiddenReason `json:"hidden_reason"`
-	AllowsClose     bool         `json:"allows_close"`
+	ID              uuid.UUID           `json:"id"`
+	CompanyID       uuid.UUID           `json:"company_id"`
+	SourceID        uuid.UUID           `json:"source_id"`
+	SourceKind      SourceKind          `json:"source_kind"`
+	SourceName      string              `json:"-" gorm:"->"`
+	ExternalEventID string              `json:"external_event_id"`
+	Name            string              `json:"name"`
+	Description     string              `json:"description"`
+	Severity        int                 `json:"severity"`
+	InitialSeverity int                 `json:"initial_severity"`
+	Status          Status              `json:"status"`
+	Acknowledged    bool                `json:"acknowledged"`
+	Suppressed      bool                `json:"suppressed"`
+	HiddenReason    change.HiddenReason `json:"hidden_reason"`
+	AllowsClose     bool                `json:"allows_close"`
 
 	// HostIDs and HostNames are parallel. The id of a webhook host is its name.
 	HostIDs    database.Array[string] `json:"host_ids" gorm:"column:host_ids"`
 	HostNames  database.Array[string] `json:"host_names"`
 	HostGroups database.Array[string] `json:"host_groups"`
 	TriggerID  string                 `json:"trigger_id"`
-	Tags       []Tag                  `json:"tags,omitempty" gorm:"serializer:json"`
-	Links      []Link                 `json:"links,omitempty" gorm:"serializer:json"`
-	Details    []Tag                  `json:"details,omitempty" gorm:"serializer:json"`
+	Tags       []change.Tag           `json:"tags,omitempty" gorm:"serializer:json"`
+	Links      []change.Link          `json:"links,omitempty" gorm:"serializer:json"`
+	Details    []change.Tag           `json:"details,omitempty" gorm:"serializer:json"`
 
 	// TagTerms and SearchText are derived by UpdateSearchFields.
 	TagTerms   database.Array[string] `json:"tag_terms"`

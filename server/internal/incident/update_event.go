@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"nocturn/server/internal/change"
 	"nocturn/server/internal/event"
 )
 
@@ -23,18 +24,18 @@ type updateEvent struct {
 }
 
 type incidentState struct {
-	ID           uuid.UUID    `json:"id"`
-	IsNew        bool         `json:"isNew"`
-	Name         string       `json:"name"`
-	HostName     string       `json:"hostName"`
-	Severity     int          `json:"severity"`
-	Status       Status       `json:"status"`
-	Acknowledged bool         `json:"acknowledged"`
-	Suppressed   bool         `json:"suppressed"`
-	HiddenReason HiddenReason `json:"hiddenReason,omitempty"`
-	StartedAt    time.Time    `json:"startedAt"`
-	ResolvedAt   *time.Time   `json:"resolvedAt,omitempty"`
-	WarRoomID    *uuid.UUID   `json:"warRoomId,omitempty"`
+	ID           uuid.UUID           `json:"id"`
+	IsNew        bool                `json:"isNew"`
+	Name         string              `json:"name"`
+	HostName     string              `json:"hostName"`
+	Severity     int                 `json:"severity"`
+	Status       Status              `json:"status"`
+	Acknowledged bool                `json:"acknowledged"`
+	Suppressed   bool                `json:"suppressed"`
+	HiddenReason change.HiddenReason `json:"hiddenReason,omitempty"`
+	StartedAt    time.Time           `json:"startedAt"`
+	ResolvedAt   *time.Time          `json:"resolvedAt,omitempty"`
+	WarRoomID    *uuid.UUID          `json:"warRoomId,omitempty"`
 }
 
 // PublishUpdate tells the viewers of incident about a committed change that bypassed Writer.

@@ -1,0 +1,30 @@
+package ingest
+
+import (
+	"nocturn/server/internal/change"
+	"nocturn/server/internal/incident"
+)
+
+// listOptions returns the host groups, hosts and triggers that batch names.
+func listOptions(batch change.Batch) incident.OptionSet {
+	options := incident.OptionSet{}
+	for _, problem := range batch.Problems {
+		addHostOptions(options, problem.Hosts, problem.HostGroups)
+		if problem.TriggerID != "" && len(problem.Hosts) > 0 {
+			options.Add(incident.OptionKindTrigger, problem.TriggerID, problem.Name, problem.Hosts[0].Name)
+		}
+	}
+	for _, host := range batch.Inventory {
+		addHostOptions(options, []change.Host{host.Host}, host.Groups)
+	}
+	return options
+}
+
+func addHostOptions(options incident.OptionSet, hosts []change.Host, groups []change.HostGroup) {
+	for _, host := range hosts {
+		options.Add(incident.OptionKindHost, getHostID(host), host.Name, "")
+	}
+	for _, group := range groups {
+		options.Add(incident.OptionKindHostGroup, group.Name, group.Name, "")
+	}
+}

@@ -1,0 +1,129 @@
+// Package ingest applies the batches of every source to incidents and their history.
+package ingest
+
+import (
+	"context"
+	"fmt"
+	"maps"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"nocturn/server/internal/change"
+	"nocturn/server/internal/database"
+	"nocturn/server/internal/incident"
+)
+
+// chunkSize bounds the memory and the lock time of one transaction.
+const chunkSize = 1000
+
+// Service is the one ingestion path of polls, connectors and webhooks.
+type Service struct {
+	db     *gorm.DB
+	writer *incident.Writer
+	now    func() time.Time
+}
+
+// NewService returns a Service that saves its changes through writer.
+func NewService(db *gorm.DB, writer *incident.Writer, now func() time.Time) *Service {
+	return &Service{db: db, writer: writer, now: now}
+}
+
+// origin is the source of a batch, and the time at which the batch is applied.
+type origin struct {
+	ID        uuid.UUID
+	CompanyID uuid.UUID
+	Kind      incident.SourceKind
+	Name      string
+	now       time.Time
+}
+
+// Apply commits batch in chunks. After an error, some chunks may be committed: applying the batch
+// again completes it and repeats nothing.
+func (s *Service) Apply(ctx context.Context, sourceID uuid.UUID, batch change.Batch) error {
+	if batch.IsEmpty() {
+		return nil
+	}
+	var source origin
+	err := s.db.WithContext(ctx).Table("sources").Select("id, company_id, kind, name").Where("id = ?", sourceID).Take(&source).Error
+	if err != nil {
+		return fmt.Errorf("load source %s: %w", sourceID, err)
+	}
+	// Options are saved first and on their own, so that no transaction holds their row locks.
+	if err := listOptions(batch).Save(s.db.WithContext(ctx), sourceID); err != nil {
+		return err
+	}
+	source.now = s.now()
+	reports := groupByExternalID(batch)
+	// Sorted ids keep concurrent batches from deadlocking on the unique index.
+	for externalIDs := range slices.Chunk(slices.Sorted(maps.Keys(reports)), chunkSize) {
+		err := s.writer.Write(ctx, func(transaction *incident.Transaction) error {
+			transaction.IsInitialImport = batch.IsFirstImport
+			return applyReports(transaction, source, externalIDs, reports)
+		})
+		if err != nil {
+			return fmt.Errorf("apply a batch to source %s: %w", sourceID, err)
+		}
+	}
+	return nil
+}
+
+// ListKnownProblems returns the incidents of sourceID that are neither resolved nor removed.
+func (s *Service) ListKnownProblems(ctx context.Context, sourceID uuid.UUID) (change.KnownProblems, error) {
+	rows, err := s.db.WithContext(ctx).Table("incidents").
+		Select("external_event_id, source_entry_count, suppressed, hidden_reason").
+		Where("company_id = (SELECT company_id FROM sources WHERE id = ?) AND severity IN ?", sourceID, incident.ListSeveritiesFrom(0)).
+		Where("source_id = ? AND status = 'problem' AND hidden_reason <> ?", sourceID, change.HiddenRemoved).Rows()
+	if err != nil {
+		return nil, fmt.Errorf("list known problems of source %s: %w", sourceID, err)
+	}
+	defer rows.Close()
+	problems := change.KnownProblems{}
+	for rows.Next() {
+		var externalID string
+		var problem change.KnownProblem
+		if err := rows.Scan(&externalID, &problem.EntryCount, &problem.IsSuppressed, &problem.HiddenReason); err != nil {
+			return nil, fmt.Errorf("read a known problem of source %s: %w", sourceID, err)
+		}
+		problems[externalID] = problem
+	}
+	return problems, rows.Err()
+}
+
+func applyReports(transaction *incident.Transaction, source origin, externalIDs []string, reports map[string]report) error {
+	revisions, err := lockByExternalID(transaction, source, externalIDs)
+	if err != nil {
+		return err
+	}
+	for _, externalID := range externalIDs {
+		report, revision := reports[externalID], revisions[externalID]
+		if revision == nil && report.problem != nil {
+			revision = transaction.Add(newIncident(source, report.problem))
+		}
+		if revision != nil {
+			report.apply(revision, source)
+		}
+	}
+	return nil
+}
+
+// lockByExternalID omits resolved webhook incidents, whose dedup keys open new incidents.
+func lockByExternalID(transaction *incident.Transaction, source origin, externalIDs []string) (map[string]*incident.Revision, error) {
+	revisions, err := transaction.Lock(func(query *gorm.DB) *gorm.DB {
+		return query.Where("source_id = ? AND external_event_id = ANY(?) AND (status = 'problem' OR source_kind = 'monitor')",
+			source.ID, database.Array[string](externalIDs))
+	})
+	if err != nil {
+		return nil, err
+	}
+	revisionsByExternalID := make(map[string]*incident.Revision, len(revisions))
+	for _, revision := range revisions {
+		revisionsByExternalID[revision.ExternalEventID] = revision
+	}
+	if source.Kind == incident.SourceKindMonitor {
+		err = transaction.LoadHistory()
+	}
+	return revisionsByExternalID, err
+}
