@@ -860,19 +860,19 @@ paths:
       summary: List the incidents that match a filter, by severity and then newest first
       x-watch: true
       parameters:
-        - $ref: "#/components/parameters/FilterStatus"
         - $ref: "#/components/parameters/FilterAcknowledged"
-        - $ref: "#/components/parameters/FilterSeverities"
-        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterFrom"
         - $ref: "#/components/parameters/FilterHostGroups"
         - $ref: "#/components/parameters/FilterHosts"
-        - $ref: "#/components/parameters/FilterTriggers"
-        - $ref: "#/components/parameters/FilterText"
-        - $ref: "#/components/parameters/FilterTags"
-        - $ref: "#/components/parameters/FilterPeriodSeconds"
-        - $ref: "#/components/parameters/FilterFrom"
-        - $ref: "#/components/parameters/FilterTo"
         - $ref: "#/components/parameters/FilterIncludeSuppressed"
+        - $ref: "#/components/parameters/FilterPeriodSeconds"
+        - $ref: "#/components/parameters/FilterSeverities"
+        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterStatus"
+        - $ref: "#/components/parameters/FilterTags"
+        - $ref: "#/components/parameters/FilterText"
+        - $ref: "#/components/parameters/FilterTo"
+        - $ref: "#/components/parameters/FilterTriggers"
         - $ref: "#/components/parameters/Limit"
         - $ref: "#/components/parameters/Cursor"
       responses:
@@ -890,19 +890,19 @@ paths:
       summary: Count the incidents that match a filter
       x-watch: true
       parameters:
-        - $ref: "#/components/parameters/FilterStatus"
         - $ref: "#/components/parameters/FilterAcknowledged"
-        - $ref: "#/components/parameters/FilterSeverities"
-        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterFrom"
         - $ref: "#/components/parameters/FilterHostGroups"
         - $ref: "#/components/parameters/FilterHosts"
-        - $ref: "#/components/parameters/FilterTriggers"
-        - $ref: "#/components/parameters/FilterText"
-        - $ref: "#/components/parameters/FilterTags"
-        - $ref: "#/components/parameters/FilterPeriodSeconds"
-        - $ref: "#/components/parameters/FilterFrom"
-        - $ref: "#/components/parameters/FilterTo"
         - $ref: "#/components/parameters/FilterIncludeSuppressed"
+        - $ref: "#/components/parameters/FilterPeriodSeconds"
+        - $ref: "#/components/parameters/FilterSeverities"
+        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterStatus"
+        - $ref: "#/components/parameters/FilterTags"
+        - $ref: "#/components/parameters/FilterText"
+        - $ref: "#/components/parameters/FilterTo"
+        - $ref: "#/components/parameters/FilterTriggers"
       responses:
         "200":
           description: The counts.
@@ -917,19 +917,19 @@ paths:
       operationId: listIncidentIds
       summary: List the ids of the incidents that match a filter, to act on all of them
       parameters:
-        - $ref: "#/components/parameters/FilterStatus"
         - $ref: "#/components/parameters/FilterAcknowledged"
-        - $ref: "#/components/parameters/FilterSeverities"
-        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterFrom"
         - $ref: "#/components/parameters/FilterHostGroups"
         - $ref: "#/components/parameters/FilterHosts"
-        - $ref: "#/components/parameters/FilterTriggers"
-        - $ref: "#/components/parameters/FilterText"
-        - $ref: "#/components/parameters/FilterTags"
-        - $ref: "#/components/parameters/FilterPeriodSeconds"
-        - $ref: "#/components/parameters/FilterFrom"
-        - $ref: "#/components/parameters/FilterTo"
         - $ref: "#/components/parameters/FilterIncludeSuppressed"
+        - $ref: "#/components/parameters/FilterPeriodSeconds"
+        - $ref: "#/components/parameters/FilterSeverities"
+        - $ref: "#/components/parameters/FilterSourceIds"
+        - $ref: "#/components/parameters/FilterStatus"
+        - $ref: "#/components/parameters/FilterTags"
+        - $ref: "#/components/parameters/FilterText"
+        - $ref: "#/components/parameters/FilterTo"
+        - $ref: "#/components/parameters/FilterTriggers"
       responses:
         "200":
           description: At most 10,000 ids, in list order.

@@ -32,10 +32,9 @@ var optionColumns = map[OptionKind]string{
 
 // Option is a host group, host or trigger that a filter can name by Key.
 type Option struct {
-	Key        string
-	Name       string
-	Detail     string
-	SearchText string
+	Key    string
+	Name   string
+	Detail string
 }
 
 // OptionQuery selects options of one kind. An empty field matches any.
@@ -46,9 +45,9 @@ type OptionQuery struct {
 	Keys      []string
 }
 
+// optionPosition is an offset, because names are too long for a cursor.
 type optionPosition struct {
-	SearchText string
-	Key        string
+	Offset uint32
 }
 
 // ListOptions returns the options of the sources that principal may view, by name.
@@ -61,15 +60,13 @@ func (s *Service) ListOptions(ctx context.Context, principal account.Principal, 
 	if len(search.Keys) > 0 {
 		query = query.Where("key = ANY(?)", database.Array[string](search.Keys))
 	}
-	if position != nil {
-		query = query.Where("(search_text, key) > (?, ?)", position.SearchText, position.Key)
-	}
+	offset := int(cmp.Or(position, &optionPosition{}).Offset)
 	var options []Option
-	if err := query.Order("search_text, key").Limit(page.Limit + 1).Find(&options).Error; err != nil {
+	if err := query.Order("search_text, key").Offset(offset).Limit(page.Limit + 1).Find(&options).Error; err != nil {
 		return Page[Option]{}, fmt.Errorf("list filter options of kind %s: %w", search.Kind, err)
 	}
-	return newPage(options, page.Limit, func(last *Option) optionPosition {
-		return optionPosition{SearchText: last.SearchText, Key: last.Key}
+	return newPage(options, page.Limit, func(*Option) optionPosition {
+		return optionPosition{Offset: uint32(offset + page.Limit)}
 	}), nil
 }
 
