@@ -1614,6 +1614,13 @@ paths:
     get:
       operationId: listMutes
       summary: List the caller's current mutes
+      parameters:
+        - name: incidentId
+          in: query
+          description: Keeps only the mutes that cover this incident.
+          schema:
+            type: string
+            format: uuid
       responses:
         "200":
           description: Every mute, the one that ends first at the top.
@@ -4825,7 +4832,6 @@ components:
       required:
         - id
         - kind
-        - targetKey
         - label
         - endsAt
       properties:
@@ -4834,9 +4840,6 @@ components:
           format: uuid
         kind:
           $ref: "#/components/schemas/MuteKind"
-        targetKey:
-          type: string
-          description: The incident id, or `SOURCE_ID:ID` as in a filter.
         label:
           type: string
         endsAt:
@@ -5108,7 +5111,7 @@ components:
         secret:
           type: string
     RelayStatus:
-      description: "`failing`: the last push to the caller failed and is being retried."
+      description: "`failing`: the last push to the caller failed in the relay."
       type: string
       enum:
         - ok

@@ -3,6 +3,11 @@ paths:
     get:
       operationId: listMutes
       summary: List the caller's current mutes
+      parameters:
+        - name: incidentId
+          in: query
+          description: Keeps only the mutes that cover this incident.
+          schema: { type: string, format: uuid }
       responses:
         '200':
           description: Every mute, the one that ends first at the top.
@@ -49,11 +54,10 @@ components:
         endsAt: { type: string, format: date-time, description: At most 30 days ahead. }
     Mute:
       type: object
-      required: [id, kind, targetKey, label, endsAt]
+      required: [id, kind, label, endsAt]
       properties:
         id: { type: string, format: uuid }
         kind: { $ref: '#/components/schemas/MuteKind' }
-        targetKey: { type: string, description: 'The incident id, or `SOURCE_ID:ID` as in a filter.' }
         label: { type: string }
         endsAt: { type: string, format: date-time }
     MuteList:

@@ -26,7 +26,7 @@ paths:
 components:
   schemas:
     RelayStatus:
-      description: '`failing`: the last push to the caller failed and is being retried.'
+      description: '`failing`: the last push to the caller failed in the relay.'
       type: string
       enum: [ok, failing, not_configured]
     TestResult:
