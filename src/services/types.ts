@@ -25,9 +25,11 @@ export interface NetworkService {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
+/** `inactive` is iOS only: the app switcher, a system prompt or the notification centre is on top. */
+export type AppState = 'active' | 'inactive' | 'background';
+
 export interface AppStateService {
-  /** `inactive` is iOS only: the app switcher, a system prompt or the notification centre is on top. */
-  subscribe(listener: (state: 'active' | 'inactive' | 'background') => void): Unsubscribe;
+  subscribe(listener: (state: AppState) => void): Unsubscribe;
 }
 
 export interface LinkService {
@@ -55,7 +57,6 @@ export interface BiometricsService {
 }
 
 export interface BrowserSignInService {
-  redirectUrl: string;
   /** Opens `authorizationUrl` in the system browser. Resolves to the callback URL, or to null when dismissed. */
   authorize(authorizationUrl: string): Promise<string | null>;
 }

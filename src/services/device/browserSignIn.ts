@@ -2,10 +2,9 @@ import * as WebBrowser from 'expo-web-browser';
 
 import type { BrowserSignInService } from '../types';
 
-const REDIRECT_URL = 'nocturn://auth/callback';
+const REDIRECT_URL = 'nocturn://auth/corporate';
 
 export const deviceBrowserSignIn: BrowserSignInService = {
-  redirectUrl: REDIRECT_URL,
   async authorize(authorizationUrl) {
     const result = await WebBrowser.openAuthSessionAsync(authorizationUrl, REDIRECT_URL);
     return result.type === 'success' ? result.url : null;

@@ -1,0 +1,53 @@
+import createClient from 'openapi-fetch';
+
+import type { Services } from '../services/types';
+import { createNetworkError, createResponseError, createTimeoutError } from './ApiError';
+import type { paths } from './schema.gen';
+import type { ApiClient } from './types';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+type Fetch = Services['fetch'];
+
+/** Reads the body too, so that a connection lost in mid-response is a network error and the timeout covers it. */
+async function fetchWithTimeout(fetch: Fetch, request: Request): Promise<{ response: Response; bodyText: string }> {
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  request.signal.addEventListener('abort', abortRequest);
+  try {
+    const response = await fetch(new Request(request.clone(), { signal: controller.signal }));
+    return { response, bodyText: await response.text() };
+  } catch (error) {
+    if (request.signal.aborted) throw error;
+    throw controller.signal.aborted ? createTimeoutError() : createNetworkError();
+  } finally {
+    clearTimeout(timer);
+    request.signal.removeEventListener('abort', abortRequest);
+  }
+}
+
+/** Sends a request that has a text response. Rejects with ApiError unless the API answers with success. */
+export async function sendRequest(fetch: Fetch, request: Request): Promise<Response> {
+  const { response, bodyText } = await fetchWithTimeout(fetch, request);
+  if (!response.ok) throw createResponseError(response.status, bodyText);
+  // A captive portal or a maintenance page answers 200 with HTML.
+  if (response.headers.get('Content-Type')?.includes('text/html')) throw createResponseError(0, '');
+  return new Response(bodyText || null, { status: response.status });
+}
+
+export function createApiClient(serverUrl: string, send: Fetch): ApiClient {
+  return createClient<paths>({ baseUrl: serverUrl, fetch: send });
+}
+
+/** Creates a client that sends no token. */
+export function createPublicClient(serverUrl: string, fetch: Fetch): ApiClient {
+  return createApiClient(serverUrl, (request) => sendRequest(fetch, request));
+}
+
+/** Returns the response body of an ApiClient call. */
+export async function getData<Data>(call: Promise<{ data?: Data; response: Response }>): Promise<Data> {
+  const { data, response } = await call;
+  if (data === undefined) throw createResponseError(response.status, '');
+  return data;
+}

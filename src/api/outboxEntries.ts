@@ -1,0 +1,35 @@
+/** The JSON payload of each kind of queued action. A feature adds its kinds by declaration merging. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface OutboxActions {}
+
+export type OutboxKind = keyof OutboxActions;
+
+export interface StoredEntry<Payload = unknown> {
+  /** A UUID that stays the same across retries and restarts. Senders use it as the idempotency key. */
+  id: string;
+  kind: string;
+  payload: Payload;
+  createdAt: string;
+}
+
+export interface StoredFailure<Payload = unknown> extends StoredEntry<Payload> {
+  /** Text for the user. */
+  reason: string;
+}
+
+export type OutboxEntry<Kind extends OutboxKind> = StoredEntry<OutboxActions[Kind]>;
+export type OutboxFailure<Kind extends OutboxKind> = StoredFailure<OutboxActions[Kind]>;
+
+/** A part of an action that the server refused while it accepted the request. */
+export type OutboxRejection<Payload> = Pick<StoredFailure<Payload>, 'payload' | 'reason'>;
+
+/**
+ * Sends one entry. A transient ApiError keeps the entry at the head of the queue; any other error moves it to the
+ * failure list. Returned rejections are added to the failure list.
+ */
+export type OutboxSender<Payload> = (entry: StoredEntry<Payload>) => Promise<OutboxRejection<Payload>[] | void>;
+
+export interface OutboxState {
+  entries: StoredEntry[];
+  failures: StoredFailure[];
+}
