@@ -1,4 +1,7 @@
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+
 import type { FeatureRoutes } from '../../navigation/types';
+import { ProfileScreen } from './screens/ProfileScreen';
 
 declare module '../../navigation/types' {
   interface TabParams {
@@ -8,4 +11,5 @@ declare module '../../navigation/types' {
 
 export const profileRoutes: FeatureRoutes = {
   screens: [],
+  tab: { name: 'Profile', component: ProfileScreen, icon: CircleUserRound, path: 'profile' },
 };

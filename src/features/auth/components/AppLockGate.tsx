@@ -1,0 +1,53 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useConnection } from '../../../api';
+import { useServices } from '../../../services/ServicesContext';
+import { AppLockContext, useAppLock, useIsLocked } from '../hooks/useAppLock';
+import { LockScreen } from '../screens/LockScreen';
+import { AppLock } from '../store/AppLock';
+import { BrandCover } from './BrandCover';
+
+function LockableContent({ children }: PropsWithChildren) {
+  const isLocked = useStore(useAppLock().store, (state) => state.isLocked);
+  const isHidden = useIsLocked();
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  return (
+    <>
+      <View aria-hidden={isHidden} style={[styles.content, isHidden && styles.hidden]}>
+        {children}
+      </View>
+      {isLocked ? <LockScreen /> : isHidden && <BrandCover />}
+    </>
+  );
+}
+
+/** Covers `children` while the app is locked. They stay mounted, so alerts arrive and typed text survives. */
+export function AppLockGate({ children }: PropsWithChildren) {
+  const { appState, biometrics } = useServices();
+  const { storage } = useConnection();
+  const [appLock] = useState(() => new AppLock(storage, biometrics));
+  const isLoaded = useStore(appLock.store, (state) => state.isLoaded);
+
+  useEffect(() => {
+    void appLock.load();
+    return appState.subscribe((state) => appLock.handleAppState(state));
+  }, [appLock, appState]);
+
+  if (!isLoaded) return <BrandCover />;
+  return (
+    <AppLockContext value={appLock}>
+      <LockableContent>{children}</LockableContent>
+    </AppLockContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

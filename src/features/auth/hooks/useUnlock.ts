@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useApiClient } from '../../../api';
+import { showErrorToast } from '../../../components/toast';
+import { useServices } from '../../../services/ServicesContext';
+import { getStepUpHeader, requestConfirmationSecret } from '../stepUp';
+import { useAppLock } from './useAppLock';
+
+export type BiometricFailure = 'invalidated' | 'failed';
+
+/** The ways out of the lock screen. It prompts for biometrics once, as soon as the app is in the foreground. */
+export function useUnlock() {
+  const appLock = useAppLock();
+  const client = useApiClient();
+  const { biometrics } = useServices();
+  const isActive = useStore(appLock.store, (state) => state.isActive);
+  const [biometricFailure, setBiometricFailure] = useState<BiometricFailure>();
+  const hasPromptedRef = useRef(false);
+
+  async function unlockWithBiometrics() {
+    const { status } = await biometrics.readSecret('Unlock Nocturn');
+    if (status === 'success') appLock.unlock();
+    else if (status !== 'cancelled') setBiometricFailure(status);
+  }
+
+  async function renewBiometricSecret(stepUpToken: string) {
+    if ((await biometrics.getAvailability()) !== 'available') return;
+    await appLock.enable(await requestConfirmationSecret(client, getStepUpHeader(stepUpToken)));
+  }
+
+  function unlockWithStepUp(stepUpToken: string) {
+    appLock.unlock();
+    if (biometricFailure !== 'invalidated') return;
+    renewBiometricSecret(stepUpToken).catch((error: unknown) => showErrorToast('Couldn’t renew biometric unlock', error));
+  }
+
+  const promptOnce = useEffectEvent(() => {
+    if (hasPromptedRef.current) return;
+    hasPromptedRef.current = true;
+    void unlockWithBiometrics();
+  });
+  useEffect(() => {
+    if (isActive) promptOnce();
+  }, [isActive]);
+
+  return { biometricFailure, unlockWithBiometrics, unlockWithStepUp };
+}

@@ -1,0 +1,30 @@
+import { createContext, useEffect, useState } from 'react';
+
+import type { LinkService } from '../services/types';
+import { useRequiredContext } from '../utils/useRequiredContext';
+
+// Android also reports the corporate sign-in callback as a link. It must not replace a link that waits for sign-in.
+const SIGN_IN_CALLBACK_PREFIX = 'nocturn://auth/';
+
+export interface PendingLink {
+  /** The newest link that no navigator has opened yet. */
+  url: string | null;
+  setUrl: (url: string | null) => void;
+}
+
+export const PendingLinkContext = createContext<PendingLink | null>(null);
+
+export function usePendingLinkState(links: LinkService): PendingLink {
+  const [url, setUrl] = useState<string | null>(null);
+  useEffect(() => links.subscribe((newUrl) => !newUrl.startsWith(SIGN_IN_CALLBACK_PREFIX) && setUrl(newUrl)), [links]);
+  return { url, setUrl };
+}
+
+export function usePendingLink(): PendingLink {
+  return useRequiredContext(PendingLinkContext, 'PendingLinkContext');
+}
+
+/** Returns a function that opens a `nocturn://` URL as soon as the user is signed in and the app is unlocked. */
+export function useOpenLink(): (url: string) => void {
+  return usePendingLink().setUrl;
+}
