@@ -15,7 +15,11 @@ export function createPreviewServices(): Services {
   const defaultServerUrl = process.env.EXPO_PUBLIC_SERVER_URL || location.origin;
   return {
     settings: { defaultServerUrl, allowsHttpServer: true },
-    deviceInfo: { name: localStorage.getItem('preview.deviceName') ?? 'Browser preview', platform: 'ios', appVersion: '1.0.0 (preview)' },
+    deviceInfo: {
+      name: localStorage.getItem('preview.deviceName') ?? 'Browser preview',
+      platform: 'ios',
+      appVersion: '1.0.0 (preview)',
+    },
     fetch: (request) => fetch(request),
     createSocket: (url, protocols) => new WebSocket(url, protocols),
     secureStore: AsyncStorage,

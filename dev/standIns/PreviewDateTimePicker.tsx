@@ -7,7 +7,13 @@ function formatInputValue(date: Date | undefined): string | undefined {
   return date && format(date, "yyyy-MM-dd'T'HH:mm");
 }
 
-export function PreviewDateTimePicker({ value, minimumDate, maximumDate, accessibilityLabel, onChange }: DateTimePickerProps) {
+export function PreviewDateTimePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  accessibilityLabel,
+  onChange,
+}: DateTimePickerProps) {
   const { colors, isDark } = useAppTheme();
   return (
     <input

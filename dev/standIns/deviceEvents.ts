@@ -8,14 +8,17 @@ function subscribeToWindow(eventName: string, listener: (event: Event) => void):
 export const previewNetwork: NetworkService = {
   subscribe(listener) {
     listener(navigator.onLine);
-    const subscriptions = ['online', 'offline'].map((name) => subscribeToWindow(name, () => listener(navigator.onLine)));
+    const subscriptions = ['online', 'offline'].map((name) =>
+      subscribeToWindow(name, () => listener(navigator.onLine)),
+    );
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   },
 };
 
 /** Steered by `dispatchEvent(new CustomEvent('preview:appState', { detail: 'background' }))`. */
 export const previewAppState: AppStateService = {
-  subscribe: (listener) => subscribeToWindow('preview:appState', (event) => listener((event as CustomEvent<AppState>).detail)),
+  subscribe: (listener) =>
+    subscribeToWindow('preview:appState', (event) => listener((event as CustomEvent<AppState>).detail)),
 };
 
 /** Steered by `?link=URL` at launch, and by `dispatchEvent(new CustomEvent('preview:link', { detail: URL }))`. */

@@ -69,7 +69,10 @@ export class SocketClient {
   }
 
   /** Resolves to the server's reply. Rejects with a transient ApiError while the socket is not connected. */
-  async request<Type extends keyof SocketRequests>(type: Type, data: SocketRequestData<Type>): Promise<SocketReply<Type>> {
+  async request<Type extends keyof SocketRequests>(
+    type: Type,
+    data: SocketRequestData<Type>,
+  ): Promise<SocketReply<Type>> {
     if (this.status !== 'connected') throw createNetworkError();
     const requestId = String(++this.requestCount);
     this.transport?.send(JSON.stringify({ type, requestId, data }));

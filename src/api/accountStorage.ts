@@ -3,7 +3,11 @@ import type { DeviceStorage, KeyValueStore } from '../services/types';
 const KEY_PREFIX = 'account.';
 
 /** Returns storage that belongs to one sign-in. It ignores writes once `isActive` returns false. */
-export function createAccountStorage(storage: DeviceStorage, storageId: string, isActive: () => boolean): KeyValueStore {
+export function createAccountStorage(
+  storage: DeviceStorage,
+  storageId: string,
+  isActive: () => boolean,
+): KeyValueStore {
   const getFullKey = (key: string) => `${KEY_PREFIX}${storageId}.${key}`;
   return {
     getItem: (key) => storage.getItem(getFullKey(key)),

@@ -26,7 +26,9 @@ export function ConnectionBanner({ asOf, hasMargins }: ConnectionBannerProps) {
     <View style={hasMargins && MARGINS}>
       <OfflineBanner
         asOf={asOf ?? offlineState.lastContactAt}
-        detail={pendingCount > 0 ? `${formatQuantity(pendingCount, 'action')} will be sent when you reconnect` : undefined}
+        detail={
+          pendingCount > 0 ? `${formatQuantity(pendingCount, 'action')} will be sent when you reconnect` : undefined
+        }
         onRetry={() => void connectivity.checkNow()}
       />
     </View>

@@ -44,7 +44,13 @@ function TabButton({ tab, isSelected, onPress }: { tab: TabRoute; isSelected: bo
 }
 
 /** A tab hides the bar with the option `tabBarStyle: { display: 'none' }`. */
-export function FloatingTabBar({ tabs, state, navigation, insets, descriptors }: BottomTabBarProps & { tabs: TabRoute[] }) {
+export function FloatingTabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+  descriptors,
+}: BottomTabBarProps & { tabs: TabRoute[] }) {
   const styles = useStyles();
   const options = descriptors[state.routes[state.index]?.key ?? '']?.options;
   if (StyleSheet.flatten(options?.tabBarStyle as ViewStyle | undefined)?.display === 'none') return null;
@@ -59,7 +65,11 @@ export function FloatingTabBar({ tabs, state, navigation, insets, descriptors }:
   }
 
   return (
-    <View role="tablist" testID="tab-bar" style={[styles.bar, { bottom: Math.max(insets.bottom, sizes.tabBarBottomMargin) }]}>
+    <View
+      role="tablist"
+      testID="tab-bar"
+      style={[styles.bar, { bottom: Math.max(insets.bottom, sizes.tabBarBottomMargin) }]}
+    >
       {tabs.map((tab, index) => (
         <TabButton key={tab.name} tab={tab} isSelected={index === state.index} onPress={() => selectTab(index)} />
       ))}

@@ -26,7 +26,12 @@ export class ErrorBoundary extends Component<PropsWithChildren<{ crashReporter: 
           tone="danger"
           title="Something went wrong"
           message="Nocturn hit an unexpected error. Your pending acknowledgments and messages are safe."
-          action={{ label: 'Restart Nocturn', icon: RotateCcw, variant: 'primary', onPress: () => this.setState({ hasError: false }) }}
+          action={{
+            label: 'Restart Nocturn',
+            icon: RotateCcw,
+            variant: 'primary',
+            onPress: () => this.setState({ hasError: false }),
+          }}
         />
       </ScreenLayout>
     );

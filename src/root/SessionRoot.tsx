@@ -24,7 +24,8 @@ export function SessionRoot({ features }: { features: FeatureRoutes[] }) {
     void sessionManager.restore();
     // The secure store is unreadable between a reboot and the first unlock.
     return services.appState.subscribe((appState) => {
-      if (appState === 'active' && sessionManager.store.getState().status === 'unreadable') void sessionManager.restore();
+      if (appState === 'active' && sessionManager.store.getState().status === 'unreadable')
+        void sessionManager.restore();
     });
   }, [sessionManager, services]);
 
@@ -41,7 +42,9 @@ export function SessionRoot({ features }: { features: FeatureRoutes[] }) {
         </ScreenLayout>
       )}
       {state.status === 'signedOut' && <SignedOutRoot />}
-      {state.status === 'signedIn' && <SignedInRoot key={state.session.storageId} session={state.session} features={features} />}
+      {state.status === 'signedIn' && (
+        <SignedInRoot key={state.session.storageId} session={state.session} features={features} />
+      )}
     </SessionManagerContext>
   );
 }

@@ -5,7 +5,13 @@ import type { Services } from '../../services/types';
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\/\//i;
 
 function createAddressError(detail: string): ApiError {
-  return new ApiError({ status: 400, code: 'invalid_server_address', title: 'Invalid address', detail, field: 'serverUrl' });
+  return new ApiError({
+    status: 400,
+    code: 'invalid_server_address',
+    title: 'Invalid address',
+    detail,
+    field: 'serverUrl',
+  });
 }
 
 function parseUrl(text: string): URL | undefined {
@@ -37,7 +43,8 @@ export async function connectToServer(address: string, { fetch, settings }: Serv
   const serverName = formatServerUrl(serverUrl);
 
   const instance = await getData(client.GET('/instance')).catch((error: unknown) => {
-    const isUnreachable = error instanceof ApiError && (['network_error', 'timeout'].includes(error.code) || error.status >= 500);
+    const isUnreachable =
+      error instanceof ApiError && (['network_error', 'timeout'].includes(error.code) || error.status >= 500);
     if (isUnreachable) throw createAddressError(`Can’t reach ${serverName}. Check the address and your connection.`);
     return undefined;
   });

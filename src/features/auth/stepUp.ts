@@ -7,7 +7,10 @@ export async function requestStepUp(client: ApiClient, proof: Schemas['StepUpReq
 }
 
 /** Resolves to null when the user closes the browser. It also links the identity of a member who has none. */
-export async function requestCorporateStepUp(client: ApiClient, browserSignIn: BrowserSignInService): Promise<string | null> {
+export async function requestCorporateStepUp(
+  client: ApiClient,
+  browserSignIn: BrowserSignInService,
+): Promise<string | null> {
   const flow = await getData(client.POST('/auth/step-up/corporate'));
   const corporate = await authorizeCorporateFlow(flow, browserSignIn);
   return corporate && requestStepUp(client, { corporate });

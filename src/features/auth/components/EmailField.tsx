@@ -4,7 +4,9 @@ import type { FieldValues } from 'react-hook-form';
 
 import { ControlledField } from '../../../components/ControlledField';
 
-export function EmailField<Values extends FieldValues, Output>(props: ComponentProps<typeof ControlledField<Values, Output>>) {
+export function EmailField<Values extends FieldValues, Output>(
+  props: ComponentProps<typeof ControlledField<Values, Output>>,
+) {
   return (
     <ControlledField
       icon={Mail}

@@ -9,7 +9,10 @@ type PasswordFieldProps<Values extends FieldValues, Output> = ComponentProps<typ
   isNew?: boolean;
 };
 
-export function PasswordField<Values extends FieldValues, Output>({ isNew, ...fieldProps }: PasswordFieldProps<Values, Output>) {
+export function PasswordField<Values extends FieldValues, Output>({
+  isNew,
+  ...fieldProps
+}: PasswordFieldProps<Values, Output>) {
   return (
     <ControlledField
       icon={Lock}

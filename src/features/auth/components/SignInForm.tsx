@@ -23,12 +23,18 @@ interface SignInFormProps {
 
 export function SignInForm({ serverUrl, email, onNoCompany }: SignInFormProps) {
   const navigation = useNavigation();
-  const { form, submitPassword, corporateSignIn } = useSignInForm({ serverUrl: formatServerUrl(serverUrl), email }, onNoCompany);
+  const { form, submitPassword, corporateSignIn } = useSignInForm(
+    { serverUrl: formatServerUrl(serverUrl), email },
+    onNoCompany,
+  );
   const { control, formState } = form;
 
   async function openPasswordReset() {
     if (!(await form.trigger('serverUrl'))) return;
-    navigation.navigate('ForgotPassword', { serverAddress: form.getValues('serverUrl'), email: form.getValues('email') });
+    navigation.navigate('ForgotPassword', {
+      serverAddress: form.getValues('serverUrl'),
+      email: form.getValues('email'),
+    });
   }
 
   return (

@@ -32,7 +32,9 @@ export function useUnlock() {
   function unlockWithStepUp(stepUpToken: string) {
     appLock.unlock();
     if (biometricFailure !== 'invalidated') return;
-    renewBiometricSecret(stepUpToken).catch((error: unknown) => showErrorToast('Couldn’t renew biometric unlock', error));
+    renewBiometricSecret(stepUpToken).catch((error: unknown) =>
+      showErrorToast('Couldn’t renew biometric unlock', error),
+    );
   }
 
   const promptOnce = useEffectEvent(() => {

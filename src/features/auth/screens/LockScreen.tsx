@@ -37,7 +37,9 @@ export function LockScreen() {
   return (
     <BrandGradient aria-modal style={StyleSheet.absoluteFill}>
       <StatusBar style="light" />
-      <ScrollView contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xxl }]}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xxl }]}
+      >
         <Column gap="md" style={styles.hero}>
           <View style={styles.mark}>
             <BrandRings diameters={[152, 220, 288]} />
@@ -47,7 +49,9 @@ export function LockScreen() {
             Nocturn is locked
           </AppText>
           <AppText color="onAccent" isCentered aria-live="polite">
-            {biometricFailure ? FAILURE_MESSAGES[biometricFailure] : 'Your listeners are still on.\nAlerts ring while the app is locked.'}
+            {biometricFailure
+              ? FAILURE_MESSAGES[biometricFailure]
+              : 'Your listeners are still on.\nAlerts ring while the app is locked.'}
           </AppText>
         </Column>
         <Column gap="xxl">
@@ -58,7 +62,12 @@ export function LockScreen() {
             </AppText>
           </Row>
           {biometricFailure !== 'invalidated' && (
-            <ActionButton label="Unlock" icon={Fingerprint} variant="onBrand" onPress={() => void unlockWithBiometrics()} />
+            <ActionButton
+              label="Unlock"
+              icon={Fingerprint}
+              variant="onBrand"
+              onPress={() => void unlockWithBiometrics()}
+            />
           )}
           <Row style={styles.centered}>
             <TextLink

@@ -45,7 +45,10 @@ export class AppLock {
     // A negative interval means that the clock was set back.
     const hasExpired = elapsedMs >= LOCK_AFTER_BACKGROUND_MS || elapsedMs < 0;
     this.backgroundedAt = undefined;
-    this.store.setState(({ isEnabled, isLocked }) => ({ isActive: true, isLocked: isLocked || (isEnabled && hasExpired) }));
+    this.store.setState(({ isEnabled, isLocked }) => ({
+      isActive: true,
+      isLocked: isLocked || (isEnabled && hasExpired),
+    }));
   }
 
   unlock(): void {

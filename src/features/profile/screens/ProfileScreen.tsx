@@ -10,7 +10,14 @@ export function ProfileScreen() {
   return (
     <ScreenLayout>
       <ScreenScrollView>
-        <ActionButton label="Sign out" icon={LogOut} variant="destructive" isCompact isBusy={isSigningOut} onPress={requestSignOut} />
+        <ActionButton
+          label="Sign out"
+          icon={LogOut}
+          variant="destructive"
+          isCompact
+          isBusy={isSigningOut}
+          onPress={requestSignOut}
+        />
       </ScreenScrollView>
     </ScreenLayout>
   );

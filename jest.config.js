@@ -1,0 +1,18 @@
+const preset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES =
+  'lucide-react-native|d3-|internmap|@shopify/flash-list|openapi-msw|rettime|until-async|@open-draft';
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 120_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+  ),
+};

@@ -1,0 +1,36 @@
+import { TextInput } from 'react-native';
+
+import type { AppState, Services } from '../src/services/types';
+import { createFakeAlerts } from './fakes/alerts';
+import { createFakeChartSharing } from './fakes/chartSharing';
+import { createEventSource, createFakeBiometrics, createMemoryStorage } from './fakes/device';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { createFakeMedia } from './fakes/media';
+import { createFakeWatchLink } from './fakes/watchLink';
+import type { FakeSocketServer } from './FakeSocketServer';
+import { SERVER_URL, type InMemoryServer } from './InMemoryServer';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createFakeServices(server: InMemoryServer, socketServer: FakeSocketServer) {
+  return {
+    settings: { defaultServerUrl: SERVER_URL, allowsHttpServer: false },
+    deviceInfo: { name: 'Test phone', platform: 'ios', appVersion: '1.0.0 (1)' },
+    fetch: server.fetch,
+    createSocket: socketServer.createSocket,
+    secureStore: createMemoryStorage(),
+    storage: createMemoryStorage(),
+    network: createEventSource<boolean>(),
+    appState: createEventSource<AppState>(),
+    links: createEventSource<string>(),
+    crashReporter: { reportError: jest.fn() },
+    biometrics: createFakeBiometrics(),
+    browserSignIn: { authorize: jest.fn<Promise<string | null>, [string]>() },
+    DateTimePicker: FakeDateTimePicker,
+    SheetTextInput: TextInput,
+    alerts: createFakeAlerts(),
+    chartSharing: createFakeChartSharing(),
+    media: createFakeMedia(),
+    watchLink: createFakeWatchLink(),
+  } satisfies Services;
+}
