@@ -1,0 +1,85 @@
+package webhook
+
+import (
+	"encoding/json"
+	"errors"
+	"reflect"
+	"strings"
+	"time"
+)
+
+// text is a JSON string, number or boolean. Null is empty. It is trimmed and has no U+0000, which PostgreSQL rejects.
+type text string
+
+func (t *text) UnmarshalJSON(encoded []byte) error {
+	switch encoded[0] {
+	case '{', '[':
+		return &json.UnmarshalTypeError{Value: "object or array", Type: reflect.TypeFor[string]()}
+	case '"', 'n':
+		var decoded string
+		err := json.Unmarshal(encoded, &decoded)
+		*t = cleanText(decoded)
+		return err
+	default:
+		*t = text(encoded)
+		return nil
+	}
+}
+
+func cleanText(value string) text {
+	return text(strings.TrimSpace(strings.ReplaceAll(value, "\x00", "")))
+}
+
+// toKeyword returns the form in which enumerated values are compared.
+func (t text) toKeyword() string {
+	return strings.ToLower(string(t))
+}
+
+// truncate returns at most maxLength characters. An overlong text is shortened, so that its alert is not lost.
+func (t text) truncate(maxLength int) string {
+	if len(t) <= maxLength {
+		return string(t)
+	}
+	characterCount := 0
+	for offset := range t {
+		if characterCount == maxLength {
+			return string(t[:offset])
+		}
+		characterCount++
+	}
+	return string(t)
+}
+
+// decodeJSON reads encoded into target. path locates encoded in the body, and is empty for the body itself.
+func decodeJSON(encoded []byte, target any, path string) *FieldError {
+	err := json.Unmarshal(encoded, target)
+	if err == nil {
+		return nil
+	}
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		return &FieldError{Field: strings.Trim(path+"."+typeError.Field, "."), Reason: "has the wrong JSON type"}
+	}
+	return &FieldError{Field: path, Reason: "is not valid JSON, or is nested too deeply"}
+}
+
+// timeLayouts accept any number of decimals. A time without an offset is UTC.
+var timeLayouts = []string{time.RFC3339, "2006-01-02T15:04:05Z0700", "2006-01-02T15:04:05Z07", "2006-01-02T15:04:05", "2006-01-02T15:04Z07:00"}
+
+// parseTime returns the zero time for an absent value, and for the year 1 that senders use in its place.
+func parseTime(value text, field string) (time.Time, *FieldError) {
+	if value == "" {
+		return time.Time{}, nil
+	}
+	normalized := strings.Replace(strings.ToUpper(string(value)), " ", "T", 1)
+	for _, layout := range timeLayouts {
+		parsed, err := time.Parse(layout, normalized)
+		if err != nil || parsed.UTC().Year() > 9999 {
+			continue
+		}
+		if parsed.Unix() <= 0 {
+			return time.Time{}, nil
+		}
+		return parsed.UTC(), nil
+	}
+	return time.Time{}, &FieldError{Field: field, Reason: "must be a time such as 2027-01-10T03:12:45Z"}
+}
