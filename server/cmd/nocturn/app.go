@@ -11,6 +11,7 @@ import (
 
 	"nocturn/server/internal/app"
 	"nocturn/server/internal/config"
+	"nocturn/server/internal/mail"
 	"nocturn/server/internal/push"
 )
 
@@ -41,6 +42,13 @@ func newGateways(settings config.Config) (app.Gateways, error) {
 	gateways := app.Gateways{Now: time.Now, Logger: slog.Default(), PasswordHashCost: passwordHashCost}
 	if settings.PushRelayURL != "" {
 		gateways.Push = push.NewRelay(settings.PushRelayURL, settings.PushBundleID)
+	}
+	if settings.SMTPURL != "" {
+		sender, err := mail.NewSMTPSender(settings.SMTPURL, settings.MailFrom)
+		if err != nil {
+			return app.Gateways{}, err
+		}
+		gateways.Mail = sender
 	}
 	return gateways, nil
 }

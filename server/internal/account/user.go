@@ -37,6 +37,11 @@ func (u User) IsAuthorized() bool {
 	return u.RemovedAt == nil && u.Company.SuspendedAt == nil
 }
 
+// CanUsePassword reports whether the user has a password and the company allows passwords.
+func (u User) CanUsePassword() bool {
+	return u.PasswordHash != "" && u.Company.AllowedSignIn.AllowsPassword()
+}
+
 // IsCorporateLinked reports whether the user has an identity at the company's current OIDC provider.
 func (u User) IsCorporateLinked() bool {
 	return u.OIDCSubject != "" && u.OIDCIssuer == u.Company.OIDCIssuer

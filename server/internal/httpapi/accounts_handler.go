@@ -1,17 +1,12 @@
 package httpapi
 
 import (
-	"context"
-
-	"github.com/google/uuid"
-
-	"nocturn/server/internal/account"
+	"nocturn/server/internal/auth"
+	"nocturn/server/internal/membership"
 )
 
 // AccountHandler serves sign-in, sessions, members and teams.
 type AccountHandler struct {
-	Auth interface {
-		Authenticate(ctx context.Context, accessToken string) (account.Principal, error)
-		LoadSessionPrincipal(ctx context.Context, sessionID uuid.UUID) (account.Principal, error)
-	}
+	Auth       *auth.Service
+	Membership *membership.Service
 }
