@@ -3,6 +3,7 @@ package notification
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +11,8 @@ import (
 	"nocturn/server/internal/account"
 	"nocturn/server/internal/push"
 )
+
+const maxTestsPerMinute = 20
 
 // ChatMessage is a mention, direct message or call-out to notify RecipientIDs of.
 type ChatMessage struct {
@@ -83,6 +86,9 @@ func (g Gap) buildDraft(userID uuid.UUID) Draft {
 
 // SendTest queues a notification to principal that takes the same path as an incident's.
 func (s *Service) SendTest(ctx context.Context, principal account.Principal, urgency push.Urgency, tone push.Tone) error {
+	if err := s.dependencies.Limiter.Allow(ctx, "notification-test:"+principal.UserID.String(), maxTestsPerMinute, time.Minute); err != nil {
+		return err
+	}
 	draft := newDraft(principal.UserID, KindTest, urgency)
 	draft.Tone = tone
 	draft.Title = "Test alert"

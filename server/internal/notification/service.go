@@ -14,10 +14,8 @@ import (
 	"nocturn/server/internal/listener"
 	"nocturn/server/internal/mail"
 	"nocturn/server/internal/push"
+	"nocturn/server/internal/ratelimit"
 )
-
-// DeliveryTaskName names the queue task that runs Service.DeliverDue.
-const DeliveryTaskName = "notification:deliver"
 
 const (
 	// scheduleBatchSize bounds the follow-ups or deferred matches of one transaction.
@@ -35,8 +33,9 @@ type Dependencies struct {
 	Logger    *slog.Logger
 	Now       func() time.Time
 	PublicURL string
-	// Signal requests a run of the named queue task.
-	Signal func(taskName string)
+	Limiter   *ratelimit.Limiter
+	// SignalDelivery requests a run of Service.DeliverDue.
+	SignalDelivery func()
 }
 
 // Service creates and delivers notifications.
@@ -53,7 +52,7 @@ func NewService(dependencies Dependencies) *Service {
 
 // SignalDelivery starts delivery without waiting for the sweep. Call it after the commit.
 func (s *Service) SignalDelivery() {
-	s.dependencies.Signal(DeliveryTaskName)
+	s.dependencies.SignalDelivery()
 }
 
 // CreateScheduled creates the notifications that time has made due: reminders, escalations, and
