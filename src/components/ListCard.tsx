@@ -27,12 +27,16 @@ export function ListCard({ children, inset = 'tile' }: ListCardProps) {
     <SurfaceCard style={[styles.card, isInSheet && styles.outlined]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider style={{ marginLeft: DIVIDER_INSETS[inset] }} />}
+          {index > 0 && <ListDivider inset={inset} />}
           {row}
         </Fragment>
       ))}
     </SurfaceCard>
   );
+}
+
+export function ListDivider({ inset }: { inset: keyof typeof DIVIDER_INSETS }) {
+  return <Divider style={{ marginLeft: DIVIDER_INSETS[inset] }} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,5 +1,7 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import { IncidentEffects } from './IncidentEffects';
 
 export const incidentsRoutes: FeatureRoutes = {
   screens: [],
+  SessionEffects: IncidentEffects,
 };

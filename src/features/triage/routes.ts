@@ -1,11 +1,12 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import type { IncidentFilter } from '../incidents/types';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     IncidentDetail: { incidentId: string };
   }
   interface TabParams {
-    Incidents: undefined;
+    Incidents: { filter: IncidentFilter; viewId?: string } | undefined;
   }
 }
 

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { getSeverityStyle } from '../../../components/severity';
+import { SeverityIcon } from '../../../components/SeverityIcon';
+import { Column, Row } from '../../../components/Stack';
+import type { Incident } from '../types';
+import { IncidentAge } from './IncidentAge';
+import { IncidentBadges } from './IncidentBadges';
+
+/** The content of an incident card: tile, name, severity, host, age and badges. */
+export function IncidentSummary({ incident }: { incident: Incident }) {
+  const { label, tone } = getSeverityStyle(incident.severity);
+  return (
+    <Row gap="lg" style={styles.summary}>
+      <SeverityIcon severity={incident.severity} isTinted={incident.acknowledged || incident.status === 'resolved'} />
+      <Column fill gap="xxs">
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {incident.name}
+        </AppText>
+        <Row wrap gap="xs" style={styles.footer}>
+          <Row gap="xs" style={styles.metadata}>
+            <AppText variant="label" tone={tone}>
+              {label}
+            </AppText>
+            {incident.hostName !== '' && (
+              <AppText variant="label" numberOfLines={1} style={styles.hostName}>
+                · {incident.hostName}
+              </AppText>
+            )}
+            <AppText variant="label" color="textSecondary" isTabular style={styles.age}>
+              · <IncidentAge incident={incident} />
+            </AppText>
+          </Row>
+          <IncidentBadges incident={incident} />
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
+  // As high as a badge, so that an acknowledgment does not move the rows below.
+  footer: { minHeight: 22 },
+  metadata: { flexGrow: 1, maxWidth: '100%' },
+  hostName: { flexShrink: 1 },
+  age: { flexShrink: 0 },
+});
