@@ -1,5 +1,8 @@
-import type { ChartSharingService } from '../../src/services/chartSharing';
+import type { ChartSharingService, SharedFile } from '../../src/services/chartSharing';
 
 export function createFakeChartSharing() {
-  return {} satisfies ChartSharingService;
+  return {
+    shareFile: jest.fn((_file: SharedFile) => Promise.resolve()),
+    eraseFiles: () => Promise.resolve(),
+  } satisfies ChartSharingService;
 }
