@@ -31,7 +31,6 @@ paths:
       operationId: performIncidentAction
       summary: Unacknowledge, add a message to, close or change the severity of an incident
       description: A refusal has status 403, 404 or 409 and an `ActionResultCode` as its code.
-      x-watch: true
       parameters:
         - $ref: "#/components/parameters/Id"
       requestBody:

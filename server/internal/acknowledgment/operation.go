@@ -1,6 +1,7 @@
 package acknowledgment
 
 import (
+	"fmt"
 	"strings"
 	"time"
 
@@ -20,6 +21,9 @@ type operation struct {
 }
 
 func newOperation(principal account.Principal, request Request, now time.Time) (*operation, error) {
+	if principal.IsWatch && request.AlsoClose {
+		return nil, fmt.Errorf("close from watch session %s: %w", principal.SessionID, apierror.ErrForbidden)
+	}
 	request.Message = strings.TrimSpace(strings.ReplaceAll(request.Message, "\x00", ""))
 	if request.Action == incident.ActionMessage && request.Message == "" {
 		return nil, apierror.NewInvalid("message", "Enter a message.")
