@@ -16,13 +16,18 @@ import (
 type Recorder struct {
 	mutex              sync.Mutex
 	payloadsByUser     map[uuid.UUID][]push.Payload
+	payloadsByToken    map[string][]push.Payload
 	unregisteredTokens map[string]bool
 	isUnavailable      bool
 }
 
 // New returns an empty Recorder that accepts every push.
 func New() *Recorder {
-	return &Recorder{payloadsByUser: map[uuid.UUID][]push.Payload{}, unregisteredTokens: map[string]bool{}}
+	return &Recorder{
+		payloadsByUser:     map[uuid.UUID][]push.Payload{},
+		payloadsByToken:    map[string][]push.Payload{},
+		unregisteredTokens: map[string]bool{},
+	}
 }
 
 // Register accepts every device.
@@ -44,6 +49,7 @@ func (r *Recorder) Send(_ context.Context, recipient push.Recipient, payload pus
 			result.UnregisteredTokens = append(result.UnregisteredTokens, device.Token)
 		} else {
 			result.AcceptedCount++
+			r.payloadsByToken[device.Token] = append(r.payloadsByToken[device.Token], payload)
 		}
 	}
 	if result.AcceptedCount > 0 {
@@ -57,6 +63,15 @@ func (r *Recorder) ListPayloads(userID uuid.UUID) []push.Payload {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	return slices.Clone(r.payloadsByUser[userID])
+}
+
+// TakePayloads returns the payloads accepted for token since the previous call, oldest first.
+func (r *Recorder) TakePayloads(token string) []push.Payload {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	payloads := append([]push.Payload{}, r.payloadsByToken[token]...)
+	delete(r.payloadsByToken, token)
+	return payloads
 }
 
 // SetUnavailable makes Send fail with a temporary error while isUnavailable is true.

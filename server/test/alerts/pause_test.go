@@ -1,0 +1,86 @@
+package alerts_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"nocturn/server/api"
+)
+
+func TestEndOfAPauseNotifiesOfWhatIsStillOpenAndUnacknowledged(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+	openID, resolved := f.openIncident(t), f.buildProblem(severityHigh)
+	user.Acknowledge(t, "", f.openIncident(t))
+	f.applyProblem(t, resolved)
+	f.resolveProblem(t, resolved)
+
+	f.advanceClock(t, time.Hour-time.Second)
+	require.Empty(t, f.listPushes(t, user))
+	f.advanceClock(t, time.Second)
+
+	pushes := f.listPushes(t, user)
+	require.Len(t, pushes, 1)
+	require.Equal(t, openID, *pushes[0].IncidentID)
+}
+
+func TestEndingAPauseEarlyNotifiesAtOnce(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+	f.openIncident(t)
+
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{Active: new(true)})
+
+	require.Len(t, f.listPushes(t, user), 1)
+}
+
+func TestExtendedPauseKeepsWithholding(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+	f.openIncident(t)
+
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(2 * time.Hour))})
+
+	f.advanceClock(t, time.Hour)
+	require.Empty(t, f.listPushes(t, user))
+	f.advanceClock(t, time.Hour)
+	require.Len(t, f.listPushes(t, user), 1)
+}
+
+func TestSwitchingAListenerBackOnDoesNotNotifyOfEarlierIncidents(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{Active: new(false)})
+	f.openIncident(t)
+
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{Active: new(true)})
+
+	require.Empty(t, f.listPushes(t, user))
+}
+
+// buildLaterHours returns daily hours that begin two hours after the fixture's time.
+func (f *fixture) buildLaterHours() *api.ActiveHours {
+	const minutesPerDay, tokyoOffset = 24 * 60, 9 * time.Hour
+	start := f.getTime().Add(tokyoOffset + 2*time.Hour)
+	startMinute := start.Hour()*60 + start.Minute()
+	return &api.ActiveHours{
+		TimeZone: "Asia/Tokyo", Weekdays: []int{0, 1, 2, 3, 4, 5, 6}, StartMinute: startMinute, EndMinute: (startMinute + 60) % minutesPerDay,
+	}
+}
+
+func TestIncidentOutsideActiveHoursNotifiesWhenTheyBegin(t *testing.T) {
+	f := startFixture(t)
+	user, _ := f.createListeningUser(t, api.ListenerInput{ActiveHours: f.buildLaterHours()})
+	f.openIncident(t)
+
+	f.advanceClock(t, 2*time.Hour-time.Second)
+	require.Empty(t, f.listPushes(t, user))
+	f.advanceClock(t, time.Second)
+
+	require.Len(t, f.listPushes(t, user), 1)
+}
