@@ -14,8 +14,8 @@ import (
 type demoListener struct {
 	owner    account.Principal
 	settings listener.Settings
-	// isEnabledFor overrides the default, which is on for the owner only.
-	isEnabledFor []demoSubscription
+	// subscriptions override the default, which is on for the owner only.
+	subscriptions []demoSubscription
 }
 
 type demoSubscription struct {
@@ -53,16 +53,11 @@ func (e *environment) listDemoListeners() []demoListener {
 func (e *environment) seedAlerts(ctx context.Context) error {
 	service := e.app.Services().Listeners
 	for _, demo := range e.listDemoListeners() {
-		// The principals of the seed were loaded before their teams existed.
-		owner, err := account.LoadPrincipal(ctx, e.app.DB(), demo.owner.UserID)
+		entry, err := service.CreateListener(ctx, demo.owner, demo.settings)
 		if err != nil {
 			return err
 		}
-		entry, err := service.CreateListener(ctx, owner, demo.settings)
-		if err != nil {
-			return err
-		}
-		for _, subscription := range demo.isEnabledFor {
+		for _, subscription := range demo.subscriptions {
 			change := listener.SubscriptionChange{IsActive: &subscription.isEnabled}
 			if _, err := service.UpdateSubscription(ctx, subscription.user, entry.ListenerID, change); err != nil {
 				return err

@@ -8,7 +8,12 @@ import (
 	"pgregory.net/rapid"
 
 	"nocturn/server/internal/listener"
+	"nocturn/server/test/propertytest"
 )
+
+func TestMain(m *testing.M) {
+	propertytest.RunSeeded(m)
+}
 
 var everyWeekday = []time.Weekday{0, 1, 2, 3, 4, 5, 6}
 

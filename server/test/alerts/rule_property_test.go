@@ -13,8 +13,13 @@ import (
 	"nocturn/server/internal/change"
 	"nocturn/server/internal/incident"
 	"nocturn/server/internal/listener"
+	"nocturn/server/test/propertytest"
 	"nocturn/server/test/testserver"
 )
+
+func TestMain(m *testing.M) {
+	propertytest.RunSeeded(m)
+}
 
 func TestRuleSetMatchesTheIncidentsThatTheListFilterReturns(t *testing.T) {
 	f := startFixture(t)
