@@ -4,9 +4,7 @@ package apierror
 import (
 	"errors"
 	"net/http"
-	"slices"
 
-	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 )
 
@@ -55,11 +53,5 @@ func Convert(err error) *Error {
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return ErrNotFound
 	}
-	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && slices.Contains(invalidTextCodes, databaseError.Code) {
-		return NewInvalid("", "The text contains a character that can't be stored.")
-	}
-	return ErrInternal
+	return convertDatabaseError(err)
 }
-
-// invalidTextCodes are PostgreSQL's error codes for U+0000 or invalid UTF-8 in a text or jsonb value.
-var invalidTextCodes = []string{"22021", "22P05"}

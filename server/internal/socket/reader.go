@@ -3,8 +3,8 @@ package socket
 import (
 	"context"
 	"encoding/json"
-	"errors"
 	"fmt"
+	"net/http"
 	"time"
 
 	"golang.org/x/time/rate"
@@ -45,7 +45,7 @@ func (c *connection) handleFrame(ctx context.Context, incoming clientFrame) {
 	reply := &frame{Type: frameTypeReply, RequestID: incoming.RequestID}
 	if data, err := c.callHandler(ctx, incoming); err != nil {
 		reply.Error = apierror.Convert(err)
-		if errors.Is(reply.Error, apierror.ErrInternal) && ctx.Err() == nil {
+		if reply.Error.Status >= http.StatusInternalServerError && ctx.Err() == nil {
 			c.hub.logger.ErrorContext(ctx, "handle socket frame", "type", incoming.Type, "error", err)
 		}
 	} else {

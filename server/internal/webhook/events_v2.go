@@ -34,14 +34,13 @@ type pagingEvent struct {
 	} `json:"payload"`
 }
 
-// ReadRoutingKey returns the routing_key of an Events API v2 body, or "".
-func ReadRoutingKey(body []byte) string {
+// ReadRoutingKey returns the routing_key of an Events API v2 body, which is empty when absent.
+func ReadRoutingKey(body []byte) (string, *FieldError) {
 	var event struct {
 		RoutingKey text `json:"routing_key"`
 	}
-	// A malformed body has no key.
-	_ = json.Unmarshal(body, &event)
-	return string(event.RoutingKey)
+	err := decodeJSON(body, &event, "")
+	return string(event.RoutingKey), err
 }
 
 func parseEvent(body []byte, defaults Defaults) (Delivery, *FieldError) {
