@@ -2669,6 +2669,7 @@ components:
           type: string
           maxLength: 80
           description: Required for a group.
+          x-go-type-skip-optional-pointer: true
         memberIds:
           $ref: "#/components/schemas/ConversationMemberIds"
     ConversationPatch:

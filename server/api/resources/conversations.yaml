@@ -116,7 +116,8 @@ components:
       required: [type, memberIds]
       properties:
         type: { $ref: '#/components/schemas/ConversationType' }
-        title: { type: string, maxLength: 80, description: Required for a group. }
+        title:
+          { type: string, maxLength: 80, description: Required for a group., x-go-type-skip-optional-pointer: true }
         memberIds: { $ref: '#/components/schemas/ConversationMemberIds' }
     ConversationPatch:
       type: object

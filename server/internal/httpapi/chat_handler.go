@@ -1,4 +1,8 @@
 package httpapi
 
+import "nocturn/server/internal/chat"
+
 // ChatHandler serves conversations, messages and attachments.
-type ChatHandler struct{}
+type ChatHandler struct {
+	Chat *chat.Service
+}
