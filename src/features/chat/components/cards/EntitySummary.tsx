@@ -1,0 +1,71 @@
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsOnline } from '../../../../api';
+import { AppText } from '../../../../components/AppText';
+import { PressableScale } from '../../../../components/PressableScale';
+import { getSeverityStyle } from '../../../../components/severity';
+import { Column, Row } from '../../../../components/Stack';
+import { StatusBadge } from '../../../../components/StatusBadge';
+import { spacing } from '../../../../theme';
+
+interface EntitySummaryProps {
+  leading: ReactNode;
+  title: string;
+  /** Text under the title. */
+  metadata: ReactNode;
+  badges?: ReactNode;
+  /** False while the last refresh has failed. */
+  isLive: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+/** The layout that every card shares. */
+export function EntitySummary({ leading, title, metadata, badges, isLive, ...pressHandlers }: EntitySummaryProps) {
+  const isOnline = useIsOnline();
+  return (
+    <PressableScale {...pressHandlers} style={styles.summary}>
+      {leading}
+      <Column gap="xs" fill>
+        <Row style={styles.titleLine}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {isLive && isOnline ? (
+            <StatusBadge label="Live" icon={Radio} tone="accent" />
+          ) : (
+            <StatusBadge label="Not live" />
+          )}
+        </Row>
+        <Row gap="xs" wrap>
+          <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.metadata}>
+            {metadata}
+          </AppText>
+          {badges}
+        </Row>
+      </Column>
+    </PressableScale>
+  );
+}
+
+/** "Disaster · db-prod-01" */
+export function SeverityAndHost({ severity, hostName }: { severity: number; hostName: string }) {
+  const { label, tone } = getSeverityStyle(severity);
+  return (
+    <>
+      <AppText variant="label" tone={tone}>
+        {label}
+      </AppText>
+      {hostName !== '' && <AppText variant="label"> · {hostName}</AppText>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  titleLine: { alignItems: 'flex-start' },
+  title: { flex: 1 },
+  metadata: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,56 @@
+import { Linking, StyleSheet } from 'react-native';
+
+import { useConnection } from '../../../../api';
+import { AppText } from '../../../../components/AppText';
+import { showToast } from '../../../../components/toast';
+import { useOpenLink } from '../../../../navigation/links';
+import { splitText } from '../../model/textSegments';
+import type { ConversationMember, ThreadMessage } from '../../types';
+import type { BubblePalette } from '../palette';
+
+interface MessageTextProps {
+  message: ThreadMessage;
+  members: ConversationMember[];
+  palette: BubblePalette;
+}
+
+export function MessageText({ message, members, palette }: MessageTextProps) {
+  const { serverUrl } = useConnection();
+  const openAppLink = useOpenLink();
+
+  function openHref(href: string) {
+    const url = href.replace(`${serverUrl}/links/`, 'nocturn://');
+    if (url.startsWith('nocturn://')) openAppLink(url);
+    else Linking.openURL(url).catch(() => showToast('Couldn’t open the link', { kind: 'error' }));
+  }
+
+  return (
+    <AppText color={palette.text}>
+      {splitText(message, members).map(({ text, href, isMention }, index) => {
+        if (href) {
+          return (
+            <AppText
+              key={index}
+              role="link"
+              color={palette.emphasis}
+              style={styles.link}
+              onPress={() => openHref(href)}
+            >
+              {text}
+            </AppText>
+          );
+        }
+        if (!isMention) return text;
+        return (
+          <AppText key={index} variant="bodyStrong" color={palette.emphasis}>
+            {text}
+          </AppText>
+        );
+      })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { textDecorationLine: 'underline' },
+});
