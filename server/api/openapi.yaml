@@ -275,7 +275,7 @@ paths:
     post:
       operationId: enrolConnector
       summary: Register a connector's credential, sent as the Bearer token, with an enrolment token
-      description: Repeating the request with an enrolled credential succeeds, so a lost response is harmless.
+      description: The connector generates and stores the credential first, so a lost response is harmless.
       security: []
       requestBody:
         required: true
@@ -2091,7 +2091,7 @@ paths:
   /sources:
     get:
       operationId: listSources
-      summary: List every source that the user may view, with its link status and collection gap
+      summary: List every source that the user may view or administer, with its link status and collection gap
       x-watch: true
       responses:
         "200":

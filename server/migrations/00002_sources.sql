@@ -26,10 +26,12 @@ CREATE TABLE monitoring_servers (
     issue_since timestamptz,
     -- The end of the latest successful poll.
     last_poll_at timestamptz,
-    -- NULL when a poll is due at once.
+    -- NULL until polling starts, which in connector mode is at the enrolment.
     next_poll_at timestamptz,
     poll_lease_id uuid,
     poll_lease_expires_at timestamptz,
+    -- False until a poll has seen a host; such a poll notifies nobody.
+    is_imported boolean NOT NULL DEFAULT false,
     last_inventory_at timestamptz,
     event_cursor bigint,
     previous_event_cursor bigint,

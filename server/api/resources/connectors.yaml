@@ -25,7 +25,7 @@ paths:
     post:
       operationId: enrolConnector
       summary: Register a connector's credential, sent as the Bearer token, with an enrolment token
-      description: Repeating the request with an enrolled credential succeeds, so a lost response is harmless.
+      description: The connector generates and stores the credential first, so a lost response is harmless.
       security: []
       requestBody:
         required: true
@@ -100,7 +100,11 @@ components:
       properties:
         token: { type: string }
         expiresAt: { type: string, format: date-time }
-        configuration: { type: string, description: 'The content of /etc/nocturn-connector.env, with the Zabbix lines left to fill in' }
+        configuration:
+          {
+            type: string,
+            description: 'The content of /etc/nocturn-connector.env, with the Zabbix lines left to fill in',
+          }
     ConnectorIdentity:
       type: object
       required: [name, version]

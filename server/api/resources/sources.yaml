@@ -2,7 +2,7 @@ paths:
   /sources:
     get:
       operationId: listSources
-      summary: List every source that the user may view, with its link status and collection gap
+      summary: List every source that the user may view or administer, with its link status and collection gap
       x-watch: true
       responses:
         '200':
@@ -31,9 +31,17 @@ components:
         linkIssue: { $ref: '#/components/schemas/LinkIssue' }
         gap: { $ref: '#/components/schemas/CollectionGap' }
         connector: { $ref: '#/components/schemas/Connector' }
-        lastPollAt: { type: string, format: date-time, nullable: true, description: The last successful poll of a monitoring server }
-        lastEventAt: { type: string, format: date-time, nullable: true, description: The last request to a webhook source }
-        intervalSeconds: { type: integer, description: The poll interval or the expected interval between webhook requests }
+        lastPollAt:
+          {
+            type: string,
+            format: date-time,
+            nullable: true,
+            description: The last successful poll of a monitoring server,
+          }
+        lastEventAt:
+          { type: string, format: date-time, nullable: true, description: The last request to a webhook source }
+        intervalSeconds:
+          { type: integer, description: The poll interval or the expected interval between webhook requests }
     SourceKind:
       type: string
       enum: [monitor, webhook]

@@ -6,7 +6,7 @@ import (
 )
 
 var sharedEventParameters = []string{
-	"eventids", "objectids", "hostids", "eventid_from", "output", "countOutput", "filter", "search",
+	"eventids", "objectids", "hostids", "eventid_from", "time_from", "output", "countOutput", "filter", "search",
 	"sortfield", "sortorder", "limit",
 }
 
@@ -65,9 +65,9 @@ func (s *Simulator) queryEvents(c call, relations map[string]func(*event) relati
 		}
 	}
 	matchesEvent, matchesTrigger, matchesHost := c.newIDFilter("eventids"), c.newIDFilter("objectids"), c.newIDFilter("hostids")
-	firstID := c.getInt("eventid_from", 0)
+	firstID, minClock := c.getInt("eventid_from", 0), c.getInt("time_from", 0)
 	events := selectReadable(s, s.events, func(candidate *event) bool {
-		return candidate.id >= firstID && isMatch(candidate) && matchesEvent(candidate.getID()) &&
+		return candidate.id >= firstID && candidate.at.Unix() >= minClock && isMatch(candidate) && matchesEvent(candidate.getID()) &&
 			matchesTrigger(candidate.trigger.id) && matchesHost(mapSlice(candidate.trigger.hosts, (*host).getID)...)
 	})
 	return resource[*event]{idField: "eventid", getFields: s.getEventFields, relations: relations}.query(c.params, events), nil

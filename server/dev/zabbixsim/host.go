@@ -34,6 +34,13 @@ func (s *Simulator) AddHost(definition Host) string {
 	return s.addHost(definition).id
 }
 
+// CountHosts returns the number of hosts.
+func (s *Simulator) CountHosts() int {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return len(s.hosts)
+}
+
 // DeleteHost deletes a host with its items and triggers.
 func (s *Simulator) DeleteHost(name string) {
 	s.mutex.Lock()

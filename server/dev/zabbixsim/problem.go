@@ -1,6 +1,7 @@
 package zabbixsim
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"strconv"
@@ -81,6 +82,13 @@ func (s *Simulator) SetCause(eventID, causeEventID string) {
 	s.requireProblem(eventID).cause = s.requireProblem(causeEventID)
 }
 
+// SkipEventIDs leaves the next count event ids unused.
+func (s *Simulator) SkipEventIDs(count int64) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.lastEventID += count
+}
+
 // GetProblem returns the state of a problem whose trigger exists.
 func (s *Simulator) GetProblem(eventID string) ProblemState {
 	s.mutex.Lock()
@@ -97,7 +105,8 @@ func (s *Simulator) GetProblem(eventID string) ProblemState {
 }
 
 func (s *Simulator) addEvent(source *trigger, at time.Time) *event {
-	added := &event{id: int64(len(s.events) + 1), trigger: source, at: at}
+	s.lastEventID++
+	added := &event{id: s.lastEventID, trigger: source, at: at}
 	s.events = append(s.events, added)
 	source.changedAt = at
 	return added
@@ -111,11 +120,12 @@ func (s *Simulator) resolve(problem *event, resolvedAt time.Time) {
 }
 
 func (s *Simulator) findProblem(eventID string) *event {
-	id, err := strconv.Atoi(eventID)
-	if err != nil || id < 1 || id > len(s.events) || !s.events[id-1].isProblem {
+	id, err := strconv.ParseInt(eventID, 10, 64)
+	index, isFound := slices.BinarySearchFunc(s.events, id, func(candidate *event, id int64) int { return cmp.Compare(candidate.id, id) })
+	if err != nil || !isFound || !s.events[index].isProblem {
 		return nil
 	}
-	return s.events[id-1]
+	return s.events[index]
 }
 
 func (s *Simulator) requireProblem(eventID string) *event {

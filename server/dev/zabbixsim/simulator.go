@@ -69,7 +69,8 @@ type Simulator struct {
 	hosts       []*host
 	items       []*item
 	triggers    []*trigger
-	// events is ordered by id, and an event's id is its index plus one.
+	lastEventID int64
+	// events is ordered by id.
 	events []*event
 }
 

@@ -19,8 +19,11 @@ type Cursors struct {
 
 // State is what the server has stored from earlier polls.
 type State struct {
-	// Cursors is nil before the first poll.
-	Cursors        *Cursors             `json:"cursors"`
+	// Cursors is nil before the first poll of a URL. Every open problem is then read in full.
+	Cursors *Cursors `json:"cursors"`
+	// MinEventClock, in Unix seconds, excludes the old resolved problems that appear above the cursor
+	// when the token gains access to more hosts.
+	MinEventClock  int64                `json:"minEventClock"`
 	KnownProblems  change.KnownProblems `json:"knownProblems"`
 	NeedsInventory bool                 `json:"needsInventory"`
 }
@@ -42,7 +45,7 @@ func Poll(ctx context.Context, caller zabbix.Caller, state State) (Result, error
 	}
 	result := Result{Version: client.GetVersion()}
 	// The cursor is read before the snapshot, so an event that the snapshot misses is above it.
-	newEventIDs, cursors, err := listNewEvents(ctx, client, state.Cursors)
+	newEventIDs, cursors, err := listNewEvents(ctx, client, state)
 	if err != nil {
 		return Result{}, fmt.Errorf("list new events: %w", err)
 	}
@@ -51,7 +54,7 @@ func Poll(ctx context.Context, caller zabbix.Caller, state State) (Result, error
 	if err != nil {
 		return Result{}, fmt.Errorf("take the snapshot: %w", err)
 	}
-	changedIDs := findChangedIDs(state.KnownProblems, openProblems, newEventIDs)
+	changedIDs := findChangedIDs(state, openProblems, newEventIDs)
 	if result.Batch, err = buildBatch(ctx, client, changedIDs, openProblems, state.KnownProblems); err != nil {
 		return Result{}, fmt.Errorf("read %d changed problems: %w", len(changedIDs), err)
 	}
@@ -63,20 +66,22 @@ func Poll(ctx context.Context, caller zabbix.Caller, state State) (Result, error
 
 // listNewEvents finds the problems that can have opened and resolved between two polls. It reads from the
 // previous cursor, because Zabbix does not commit event ids in order.
-func listNewEvents(ctx context.Context, client *zabbix.Client, cursors *Cursors) ([]int64, Cursors, error) {
+func listNewEvents(ctx context.Context, client *zabbix.Client, state State) ([]int64, Cursors, error) {
+	cursors := state.Cursors
 	if cursors == nil {
 		newestID, err := client.GetNewestEventID(ctx)
 		return nil, Cursors{Current: newestID, Previous: newestID}, err
 	}
-	eventIDs, err := client.ListProblemEventIDs(ctx, cursors.Previous)
+	eventIDs, err := client.ListProblemEventIDs(ctx, cursors.Previous, state.MinEventClock)
 	return eventIDs, Cursors{Current: slices.Max(append(eventIDs, cursors.Current)), Previous: cursors.Current}, err
 }
 
 // findChangedIDs returns the event ids whose detail must be read.
-func findChangedIDs(known, openProblems change.KnownProblems, newEventIDs []int64) []string {
+func findChangedIDs(state State, openProblems change.KnownProblems, newEventIDs []int64) []string {
+	known := state.KnownProblems
 	var changedIDs []string
 	for eventID, problem := range openProblems {
-		if knownProblem, isKnown := known[eventID]; !isKnown || knownProblem != problem {
+		if knownProblem, isKnown := known[eventID]; !isKnown || knownProblem != problem || state.Cursors == nil {
 			changedIDs = append(changedIDs, eventID)
 		}
 	}

@@ -35,8 +35,10 @@ func (c *Client) ListOpenProblems(ctx context.Context) ([]OpenProblem, error) {
 }
 
 // ListProblemEventIDs returns the ids above afterID of problem events, open or resolved, in ascending order.
-func (c *Client) ListProblemEventIDs(ctx context.Context, afterID int64) ([]int64, error) {
-	rows, err := listAfter[eventIDField](ctx, c, "event.get", afterID, Params{"output": []string{"eventid"}, "value": 1})
+// It omits events that started before minClock, in Unix seconds.
+func (c *Client) ListProblemEventIDs(ctx context.Context, afterID, minClock int64) ([]int64, error) {
+	params := Params{"output": []string{"eventid"}, "value": 1, "time_from": minClock}
+	rows, err := listAfter[eventIDField](ctx, c, "event.get", afterID, params)
 	eventIDs := make([]int64, len(rows))
 	for index, row := range rows {
 		eventIDs[index] = row.EventID
