@@ -1,4 +1,7 @@
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+
 import type { FeatureRoutes } from '../../navigation/types';
+import { DashboardScreen } from './screens/DashboardScreen';
 
 declare module '../../navigation/types' {
   interface TabParams {
@@ -8,4 +11,5 @@ declare module '../../navigation/types' {
 
 export const dashboardRoutes: FeatureRoutes = {
   screens: [],
+  tab: { name: 'Dashboard', component: DashboardScreen, icon: LayoutDashboard, path: 'dashboard' },
 };

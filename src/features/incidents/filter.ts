@@ -7,6 +7,7 @@ import type { IncidentFilter } from './types';
 
 export const ACTIVE_FILTER: IncidentFilter = { status: 'problem' };
 export const RESOLVED_FILTER: IncidentFilter = { status: 'resolved' };
+export const UNACKNOWLEDGED_FILTER: IncidentFilter = { status: 'problem', acknowledged: false };
 export const HIGH_SEVERITIES = [4, 5];
 export const SEARCH_DELAY_MS = 250;
 

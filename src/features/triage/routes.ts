@@ -1,5 +1,11 @@
+import Siren from 'lucide-react-native/icons/siren';
+
 import type { FeatureRoutes } from '../../navigation/types';
+import { ACTIVE_FILTER } from '../incidents/filter';
+import { useIncidentCount } from '../incidents/hooks/useIncidents';
 import type { IncidentFilter } from '../incidents/types';
+import { IncidentDetailScreen } from './screens/IncidentDetailScreen';
+import { IncidentsScreen } from './screens/IncidentsScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -10,6 +16,18 @@ declare module '../../navigation/types' {
   }
 }
 
+function useUnacknowledgedCount(): number {
+  return useIncidentCount(ACTIVE_FILTER).data?.unacknowledgedCount ?? 0;
+}
+
 export const triageRoutes: FeatureRoutes = {
-  screens: [],
+  screens: [{ name: 'IncidentDetail', component: IncidentDetailScreen, path: 'incidents/:incidentId' }],
+  tab: {
+    name: 'Incidents',
+    component: IncidentsScreen,
+    icon: Siren,
+    path: 'incidents',
+    useBadgeCount: useUnacknowledgedCount,
+    badgeTone: 'danger',
+  },
 };

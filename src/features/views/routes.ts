@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import { SavedViewsScreen } from './screens/SavedViewsScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -7,5 +8,5 @@ declare module '../../navigation/types' {
 }
 
 export const viewsRoutes: FeatureRoutes = {
-  screens: [],
+  screens: [{ name: 'SavedViews', component: SavedViewsScreen, path: 'views' }],
 };

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { useConnection, useIsOnline } from '../../../api';
+import { useConnection, useIsOnline, useOutboxFailures } from '../../../api';
 import type { OutboxActions } from '../../../api/outboxEntries';
 import { showErrorToast, showToast } from '../../../components/toast';
 import type { AcknowledgePayload } from '../types';
@@ -27,4 +27,30 @@ export function useQueueAction<Kind extends 'incident.ack' | 'incident.message'>
       onQueued();
     },
   });
+}
+
+export interface FailedAction {
+  id: string;
+  kind: 'ack' | 'message';
+  reason: string;
+  incidentIds: string[];
+  message: string;
+}
+
+export function useFailedActions(): FailedAction[] {
+  const acknowledgments = useOutboxFailures('incident.ack').map(({ id, reason, payload }): FailedAction => ({
+    id,
+    kind: 'ack',
+    reason,
+    incidentIds: payload.ids,
+    message: payload.message,
+  }));
+  const messages = useOutboxFailures('incident.message').map(({ id, reason, payload }): FailedAction => ({
+    id,
+    kind: 'message',
+    reason,
+    incidentIds: [payload.incidentId],
+    message: payload.message,
+  }));
+  return [...acknowledgments, ...messages];
 }

@@ -31,6 +31,8 @@ export function useIncidentList(filter: IncidentFilter) {
   });
 }
 
+export type IncidentListQuery = ReturnType<typeof useIncidentList>;
+
 export function useIncidentCount(filter: IncidentFilter) {
   return useApi().useQuery('get', '/incidents/count', { params: { query: normalizeFilter(filter) } });
 }

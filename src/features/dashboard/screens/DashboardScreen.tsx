@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useApi, type Schemas } from '../../../api';
+import { LargeTitleHeader } from '../../../components/LargeTitleHeader';
+import { QueryStateView } from '../../../components/QueryStateView';
+import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { formatTimeAgo } from '../../../utils/formatTime';
+import { useNow } from '../../../utils/useNow';
+import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
+import { IncidentBanners } from '../../incidents/components/IncidentBanners';
+import { NoSourcesView } from '../../incidents/components/NoSourcesView';
+import { useSources } from '../../incidents/hooks/useSources';
+import { ActivityCard } from '../components/ActivityCard';
+import { DashboardSkeleton } from '../components/DashboardSkeleton';
+import { HostGroupBarChart } from '../components/HostGroupBarChart';
+import { SavedViewsSection } from '../components/SavedViewsSection';
+import { SeverityCounters } from '../components/SeverityCounters';
+import { UnacknowledgedSummaryCard } from '../components/UnacknowledgedSummaryCard';
+
+// The activity chart and views with a period change with time, without a socket event.
+const REFETCH_INTERVAL_MS = 60_000;
+
+function DashboardHeader({ updatedAt }: { updatedAt: number }) {
+  const { company } = useCurrentUser();
+  const now = useNow();
+  const subtitle = updatedAt > 0 ? `${company.name} · updated ${formatTimeAgo(updatedAt, now)}` : company.name;
+  return <LargeTitleHeader title="Dashboard" subtitle={subtitle} />;
+}
+
+function DashboardSections({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
+  const sourceCount = useSources().data?.items.length;
+  if (sourceCount === 0 && dashboard.totalCount === 0) return <NoSourcesView />;
+  return (
+    <>
+      <UnacknowledgedSummaryCard dashboard={dashboard} />
+      <SeverityCounters severityCounts={dashboard.severityCounts} />
+      <ActivityCard activity={dashboard.activity} />
+      {dashboard.hostGroups.length > 0 && (
+        <>
+          <SectionHeader title="By host group" />
+          <HostGroupBarChart hostGroups={dashboard.hostGroups} />
+        </>
+      )}
+      <SavedViewsSection views={dashboard.views} />
+    </>
+  );
+}
+
+export function DashboardScreen() {
+  const queryClient = useQueryClient();
+  const query = useApi().useQuery('get', '/dashboard', {}, { refetchInterval: REFETCH_INTERVAL_MS });
+  return (
+    <ScreenLayout>
+      <DashboardHeader updatedAt={query.dataUpdatedAt} />
+      <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <IncidentBanners query={query} />
+        <QueryStateView query={query} subject="the dashboard" skeleton={<DashboardSkeleton />}>
+          {(dashboard) => <DashboardSections dashboard={dashboard} />}
+        </QueryStateView>
+      </ScreenScrollView>
+    </ScreenLayout>
+  );
+}

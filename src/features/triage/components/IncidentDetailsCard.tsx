@@ -1,0 +1,31 @@
+import { format } from 'date-fns';
+
+import { KeyValueRow } from '../../../components/KeyValueRow';
+import { ListCard } from '../../../components/ListCard';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { formatDay } from '../../../utils/formatTime';
+import type { Incident } from '../../incidents/types';
+
+function formatExactTime(time: string): string {
+  return `${formatDay(time)}, ${format(time, 'HH:mm:ss')}`;
+}
+
+export function IncidentDetailsCard({ incident }: { incident: Incident }) {
+  const tagBadges = incident.tags.map(({ key, value }, index) => (
+    <StatusBadge key={index} label={value ? `${key}: ${value}` : key} />
+  ));
+  return (
+    <ListCard inset="text">
+      <KeyValueRow label="Started" value={formatExactTime(incident.startedAt)} />
+      {incident.resolvedAt !== undefined && (
+        <KeyValueRow label="Resolved" value={formatExactTime(incident.resolvedAt)} />
+      )}
+      <KeyValueRow label="Source" value={incident.sourceName} />
+      <KeyValueRow label="Event ID" value={incident.externalEventId} />
+      {tagBadges.length > 0 && <KeyValueRow label="Tags" value={tagBadges} />}
+      {incident.details.map(({ key, value }, index) => (
+        <KeyValueRow key={index} isStacked label={key} value={value} />
+      ))}
+    </ListCard>
+  );
+}

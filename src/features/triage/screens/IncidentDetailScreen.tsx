@@ -1,0 +1,77 @@
+import { useQueryClient } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+
+import { EmptyStateView } from '../../../components/EmptyStateView';
+import { QueryStateView } from '../../../components/QueryStateView';
+import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { getSeverityStyle } from '../../../components/severity';
+import { StackHeader } from '../../../components/StackHeader';
+import type { ScreenProps } from '../../../navigation/types';
+import { IncidentBanners } from '../../incidents/components/IncidentBanners';
+import { useIncident } from '../../incidents/hooks/useIncidents';
+import type { Incident } from '../../incidents/types';
+import { HistorySection } from '../components/HistorySection';
+import { IncidentActionBar } from '../components/IncidentActionBar';
+import { IncidentDetailsCard } from '../components/IncidentDetailsCard';
+import { IncidentHeading } from '../components/IncidentHeading';
+import { IncidentMenu } from '../components/IncidentMenu';
+import { IncidentNotices } from '../components/IncidentNotices';
+
+const HEADING_HEIGHT = 80;
+
+function IncidentSections({ incident }: { incident: Incident }) {
+  return (
+    <>
+      <IncidentHeading incident={incident} />
+      <IncidentNotices incident={incident} />
+      <HistorySection incident={incident} />
+      <SectionHeader title="Details" />
+      <IncidentDetailsCard incident={incident} />
+    </>
+  );
+}
+
+function UnavailableIncident() {
+  return (
+    <ScreenLayout>
+      <StackHeader title="Incident" />
+      <EmptyStateView
+        icon={SearchX}
+        title="No longer available"
+        message="This incident was removed, or you don’t have access to its source."
+      />
+    </ScreenLayout>
+  );
+}
+
+export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
+  const queryClient = useQueryClient();
+  const query = useIncident(route.params.incidentId);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
+  if (query.error?.status === 404 || query.error?.status === 403) return <UnavailableIncident />;
+
+  const incident = query.data;
+  const titleProps =
+    incident && isHeadingHidden
+      ? { title: incident.hostName || incident.name, subtitle: getSeverityStyle(incident.severity).label }
+      : { title: 'Incident' };
+
+  return (
+    <ScreenLayout>
+      <StackHeader {...titleProps} actions={incident && <IncidentMenu incident={incident} />} />
+      <ScreenScrollView
+        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+        onScroll={(event) => setIsHeadingHidden(event.nativeEvent.contentOffset.y > HEADING_HEIGHT)}
+      >
+        <IncidentBanners query={query} />
+        <QueryStateView query={query} subject="this incident">
+          {(loadedIncident) => <IncidentSections incident={loadedIncident} />}
+        </QueryStateView>
+      </ScreenScrollView>
+      {incident && <IncidentActionBar incident={incident} />}
+    </ScreenLayout>
+  );
+}
