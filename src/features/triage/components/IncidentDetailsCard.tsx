@@ -4,6 +4,7 @@ import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ListCard } from '../../../components/ListCard';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { formatDay } from '../../../utils/formatTime';
+import { TriggerExpressionRow } from '../../explore/components/TriggerExpressionRow';
 import type { Incident } from '../../incidents/types';
 
 function formatExactTime(time: string): string {
@@ -26,6 +27,7 @@ export function IncidentDetailsCard({ incident }: { incident: Incident }) {
       {incident.details.map(({ key, value }, index) => (
         <KeyValueRow key={index} isStacked label={key} value={value} />
       ))}
+      {incident.triggerId !== undefined && <TriggerExpressionRow incident={incident} />}
     </ListCard>
   );
 }

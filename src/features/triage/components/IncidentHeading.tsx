@@ -10,6 +10,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { spacing } from '../../../theme';
 import { formatAge } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
+import { FlappingBadge } from '../../explore/components/FlappingBadge';
 import { useIsAcknowledgmentPending } from '../../incidents/hooks/useIncidentOutbox';
 import type { Incident } from '../../incidents/types';
 
@@ -37,6 +38,7 @@ export function IncidentHeading({ incident }: { incident: Incident }) {
           <StatusBadge label={`Problem for ${age}`} tone="danger" />
         )}
         <AcknowledgmentBadge incident={incident} />
+        <FlappingBadge incident={incident} />
       </Row>
       <AppText selectable role="heading" variant="title">
         {incident.name}

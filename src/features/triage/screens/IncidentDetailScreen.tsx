@@ -10,6 +10,10 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { getSeverityStyle } from '../../../components/severity';
 import { StackHeader } from '../../../components/StackHeader';
 import type { ScreenProps } from '../../../navigation/types';
+import { IncidentContextSections } from '../../explore/components/IncidentContextSections';
+import { IncidentFollowersCard } from '../../explore/components/IncidentFollowersCard';
+import { IncidentHostCard } from '../../explore/components/IncidentHostCard';
+import { IncidentMetricCard } from '../../explore/components/IncidentMetricCard';
 import { IncidentBanners } from '../../incidents/components/IncidentBanners';
 import { useIncident } from '../../incidents/hooks/useIncidents';
 import type { Incident } from '../../incidents/types';
@@ -27,7 +31,11 @@ function IncidentSections({ incident }: { incident: Incident }) {
     <>
       <IncidentHeading incident={incident} />
       <IncidentNotices incident={incident} />
+      <IncidentHostCard incident={incident} />
+      <IncidentMetricCard incident={incident} />
+      <IncidentFollowersCard incident={incident} />
       <HistorySection incident={incident} />
+      <IncidentContextSections incident={incident} />
       <SectionHeader title="Details" />
       <IncidentDetailsCard incident={incident} />
     </>
