@@ -1,0 +1,82 @@
+package explore
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"nocturn/server/internal/account"
+	"nocturn/server/internal/apierror"
+)
+
+// followLimit bounds the hosts that one user follows on one server, since the overview lists them all.
+const followLimit = 200
+
+var errFollowLimit = apierror.New(http.StatusConflict, "follow_limit",
+	fmt.Sprintf("You follow %d hosts on this server already. Unfollow one first.", followLimit))
+
+// FollowHost does not call Zabbix, so it works from an incident while Zabbix is unreachable.
+func (s Server) FollowHost(ctx context.Context, hostID string) error {
+	followedIDs, err := s.listFollowedHostIDs(ctx)
+	if err != nil {
+		return err
+	}
+	if len(followedIDs) >= followLimit && !slices.Contains(followedIDs, hostID) {
+		return errFollowLimit
+	}
+	err = s.service.db.WithContext(ctx).Exec(
+		"INSERT INTO host_follows (server_id, host_id, user_id, created_at) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING",
+		s.id, hostID, s.principal.UserID, s.service.now()).Error
+	if err != nil {
+		return fmt.Errorf("follow host %s on server %s: %w", hostID, s.id, err)
+	}
+	return nil
+}
+
+// UnfollowHost succeeds also when the principal does not follow hostID.
+func (s Server) UnfollowHost(ctx context.Context, hostID string) error {
+	err := s.service.db.WithContext(ctx).Exec(
+		"DELETE FROM host_follows WHERE server_id = ? AND host_id = ? AND user_id = ?", s.id, hostID, s.principal.UserID).Error
+	if err != nil {
+		return fmt.Errorf("unfollow host %s on server %s: %w", hostID, s.id, err)
+	}
+	return nil
+}
+
+// ListFollowers returns the followers of hostID who may still view the server: the principal, then by name.
+func (s Server) ListFollowers(ctx context.Context, hostID string) ([]account.Principal, error) {
+	var userIDs []uuid.UUID
+	err := s.service.db.WithContext(ctx).Table("host_follows").
+		Where("server_id = ? AND host_id = ?", s.id, hostID).Pluck("user_id", &userIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list followers of host %s on server %s: %w", hostID, s.id, err)
+	}
+	if len(userIDs) == 0 {
+		return nil, nil
+	}
+	members, err := account.ListPrincipals(ctx, s.service.db, s.principal.CompanyID)
+	var followers []account.Principal
+	for _, member := range members {
+		switch {
+		case !slices.Contains(userIDs, member.UserID) || !member.HasForSource(account.PermissionView, s.id):
+		case member.UserID == s.principal.UserID:
+			followers = slices.Insert(followers, 0, member)
+		default:
+			followers = append(followers, member)
+		}
+	}
+	return followers, err
+}
+
+func (s Server) listFollowedHostIDs(ctx context.Context) ([]string, error) {
+	var hostIDs []string
+	err := s.service.db.WithContext(ctx).Table("host_follows").Where("user_id = ? AND server_id = ?", s.principal.UserID, s.id).
+		Order("created_at, host_id").Pluck("host_id", &hostIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list hosts that user %s follows on server %s: %w", s.principal.UserID, s.id, err)
+	}
+	return hostIDs, nil
+}
