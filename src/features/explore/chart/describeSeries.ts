@@ -4,12 +4,17 @@ import type { Series } from '../types';
 import { formatMeasurement } from '../values/formatValue';
 import { findBreachedThreshold } from './thresholds';
 
-export function formatChartTime(time: string): string {
+function formatChartTime(time: string): string {
   return format(time, 'd MMM, HH:mm');
 }
 
 export function formatChartRange({ from, to }: { from: string; to: string }): string {
   return `${formatChartTime(from)} to ${formatChartTime(to)}`;
+}
+
+/** Adds the UTC offset, for a range that leaves this device. */
+export function formatZonedRange(range: { from: string; to: string }): string {
+  return `${formatChartRange(range)} (UTC${format(range.to, 'xxx')})`;
 }
 
 /** Returns the summary that a screen reader speaks in place of the chart. */

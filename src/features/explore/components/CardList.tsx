@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { Column } from '../../../components/Stack';
+import { useContentPadding } from '../../../components/useContentPadding';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { createStyles, radii, spacing } from '../../../theme';
+
+interface CardListProps<Row> {
+  rows: Row[];
+  getKey: (row: Row, index: number) => string;
+  renderRow: (row: Row) => ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Shown in place of the card while there are no rows. */
+  placeholder: ReactElement;
+  onRefresh: () => Promise<unknown>;
+  onEndReached?: () => void;
+}
+
+/** Looks like one ListCard, but mounts only the visible rows. */
+export function CardList<Row>({
+  rows,
+  getKey,
+  renderRow,
+  header,
+  footer,
+  placeholder,
+  onRefresh,
+  onEndReached,
+}: CardListProps<Row>) {
+  const styles = useStyles();
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <View style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}>
+          {index > 0 && <Divider style={styles.divider} />}
+          {renderRow(item)}
+        </View>
+      )}
+      ListHeaderComponent={
+        header && (
+          <Column gap="lg" style={styles.header}>
+            {header}
+          </Column>
+        )
+      }
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={footer}
+      contentContainerStyle={useContentPadding()}
+      refreshControl={useRefreshControl(onRefresh)}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // New search results start at the top, instead of following the rows that were visible.
+      maintainVisibleContentPosition={{ disabled: true }}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { paddingBottom: spacing.lg },
+  row: { backgroundColor: colors.surface },
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  divider: { marginLeft: spacing.xl },
+}));

@@ -1,0 +1,52 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Column, Row } from '../../../components/Stack';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { StatusBanner } from '../../../components/StatusBanner';
+import { formatTimeAgo } from '../../../utils/formatTime';
+import { useNow } from '../../../utils/useNow';
+import { findBreachedThreshold, isUpperThreshold } from '../chart/thresholds';
+import type { Item, Threshold } from '../types';
+import { formatItemValue } from '../values/formatValue';
+
+const MAX_DISPLAY_LENGTH = 12;
+
+export function LatestValueHeader({ item, thresholds = [] }: { item: Item; thresholds?: Threshold[] }) {
+  const now = useNow();
+  const { lastValue, lastValueAt } = item;
+  const valueText = lastValue === null ? 'No data' : formatItemValue(lastValue, item);
+  const breachedThreshold = lastValue === null ? undefined : findBreachedThreshold(thresholds, Number(lastValue));
+
+  return (
+    <Column gap="lg">
+      <Row wrap style={styles.valueRow}>
+        <Column style={styles.value}>
+          <AppText selectable variant={valueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'} numberOfLines={3}>
+            {valueText}
+          </AppText>
+          <AppText variant="label" color="textSecondary">
+            {lastValueAt ? `Latest value · ${formatTimeAgo(lastValueAt, now)}` : 'Zabbix has no recent value'}
+          </AppText>
+        </Column>
+        {breachedThreshold &&
+          (isUpperThreshold(breachedThreshold) ? (
+            <StatusBadge tone="danger" icon={TrendingUp} label="Over threshold" />
+          ) : (
+            <StatusBadge tone="danger" icon={TrendingDown} label="Under threshold" />
+          ))}
+      </Row>
+      {item.error !== null && (
+        <StatusBanner tone="warning" icon={CircleAlert} title="Unsupported" detail={item.error} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueRow: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  value: { flexShrink: 1 },
+});

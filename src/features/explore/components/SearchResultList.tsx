@@ -1,0 +1,131 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { AppText } from '../../../components/AppText';
+import { EmptyStateView } from '../../../components/EmptyStateView';
+import { QueryStateView } from '../../../components/QueryStateView';
+import { Column } from '../../../components/Stack';
+import { TextLink } from '../../../components/TextLink';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/formatCount';
+import {
+  useHostSearch,
+  useItemSearch,
+  useTriggerSearch,
+  type Search,
+  type SearchResults,
+  type SearchScope,
+} from '../hooks/useSearch';
+import { CardList } from './CardList';
+import { HostRow } from './HostRow';
+import { ItemValueRow } from './ItemValueRow';
+import { StaleDataBanner } from './StaleDataBanner';
+import { TriggerRow } from './TriggerRow';
+
+interface ResultListProps {
+  scope: SearchScope;
+  /** Scrolls with the list. The default is the list's own stale data banner. */
+  header?: ReactElement;
+}
+
+interface SearchResultListProps<Row extends { id: string }> extends ResultListProps {
+  search: Search<Row>;
+  subject: string;
+  renderRow: (row: Row, pageIds: string[]) => ReactElement;
+}
+
+/** "84", or "1,000+" when more matched than can be listed. */
+export function formatResultCount({ totalCount, isTruncated }: Omit<SearchResults<unknown>, 'rows'>): string {
+  return formatCount(totalCount) + (isTruncated ? '+' : '');
+}
+
+function ListFooter<Row extends { id: string }>({ search }: { search: Search<Row> }) {
+  return (
+    <Column style={styles.footer}>
+      {search.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" />}
+      {search.isFetchNextPageError && !search.isFetching && (
+        <TextLink label="Couldn’t load more. Try again" onPress={() => void search.fetchNextPage()} />
+      )}
+      {search.data?.isTruncated && !search.hasNextPage && (
+        <AppText variant="label" color="textSecondary" isCentered>
+          These are the first {formatCount(search.data.totalCount)}. Type more to narrow the search.
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+function SearchResultList<Row extends { id: string }>({
+  scope,
+  header,
+  search,
+  subject,
+  renderRow,
+}: SearchResultListProps<Row>) {
+  const isOnHostScreen = scope.hostId !== undefined;
+  const emptyText =
+    scope.text === ''
+      ? { title: `No ${subject}`, message: `This ${isOnHostScreen ? 'host' : 'server'} has no enabled ${subject}.` }
+      : { title: `No ${subject} match`, message: `Nothing found for “${scope.text}”. Try fewer or shorter words.` };
+
+  return (
+    <CardList
+      rows={search.data?.rows ?? []}
+      getKey={({ row }) => row.id}
+      renderRow={({ row, pageIds }) => renderRow(row, pageIds)}
+      header={header ?? <StaleDataBanner query={search} />}
+      footer={<ListFooter search={search} />}
+      placeholder={
+        <QueryStateView query={search} subject={subject} isCompact={isOnHostScreen}>
+          {() => <EmptyStateView {...emptyText} icon={SearchX} isCompact={isOnHostScreen} />}
+        </QueryStateView>
+      }
+      onRefresh={search.refetch}
+      onEndReached={() =>
+        search.hasNextPage && !search.isFetchingNextPage && !search.isPlaceholderData && void search.fetchNextPage()
+      }
+    />
+  );
+}
+
+export function HostResultList(props: ResultListProps) {
+  const { scope } = props;
+  return (
+    <SearchResultList
+      {...props}
+      search={useHostSearch(scope)}
+      subject="hosts"
+      renderRow={(host) => <HostRow serverId={scope.serverId} host={host} searchText={scope.text} />}
+    />
+  );
+}
+
+export function TriggerResultList(props: ResultListProps) {
+  const { scope } = props;
+  return (
+    <SearchResultList
+      {...props}
+      search={useTriggerSearch(scope)}
+      subject="triggers"
+      renderRow={(trigger) => <TriggerRow scope={scope} trigger={trigger} />}
+    />
+  );
+}
+
+export function ItemResultList(props: ResultListProps) {
+  const { scope } = props;
+  return (
+    <SearchResultList
+      {...props}
+      search={useItemSearch(scope)}
+      subject="items"
+      renderRow={(item, pageIds) => <ItemValueRow scope={scope} item={item} pageIds={pageIds} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: spacing.lg },
+});

@@ -1,0 +1,39 @@
+import { AppText } from '../../../components/AppText';
+import { Column, Row } from '../../../components/Stack';
+import { createStyles, spacing } from '../../../theme';
+import { findBreachedThreshold } from '../chart/thresholds';
+import type { Series } from '../types';
+import { formatMeasurement } from '../values/formatValue';
+
+const STATISTICS = [
+  { key: 'min', label: 'Minimum' },
+  { key: 'avg', label: 'Average' },
+  { key: 'max', label: 'Maximum' },
+] as const;
+
+export function SeriesStatisticsRow({ series, units }: { series: Series | undefined; units: string }) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.row}>
+      {STATISTICS.map(({ key, label }, index) => {
+        const value = series?.statistics?.[key];
+        const isBreached = value !== undefined && findBreachedThreshold(series?.thresholds ?? [], value) !== undefined;
+        return (
+          <Column key={key} accessible fill style={index > 0 && styles.divided}>
+            <AppText variant="bodyStrong" color={isBreached ? 'dangerText' : 'textPrimary'} isCentered isTabular>
+              {value === undefined ? '–' : formatMeasurement(value, units)}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {label}
+            </AppText>
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { gap: 0, paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

@@ -1,0 +1,62 @@
+import Activity from 'lucide-react-native/icons/activity';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+
+import { ActionMenuSheet } from '../../../components/ActionMenuSheet';
+import { HeaderIconButton } from '../../../components/HeaderIconButton';
+import { ScreenLayout } from '../../../components/ScreenLayout';
+import { StackHeader } from '../../../components/StackHeader';
+import type { ScreenProps } from '../../../navigation/types';
+import { HostSummaryCard } from '../components/HostSummaryCard';
+import { HostTabs } from '../components/HostTabs';
+import { getLookupData, LookupStateView } from '../components/LookupStateView';
+import { StaleDataBanner } from '../components/StaleDataBanner';
+import { useRecordHostVisit } from '../hooks/useHostFollow';
+import { useHost } from '../hooks/useInventory';
+import { useLinkActions } from '../hooks/useLinkActions';
+
+export function HostDetailScreen({ navigation, route }: ScreenProps<'HostDetail'>) {
+  const { serverId, hostId } = route.params;
+  const query = useHost(serverId, hostId);
+  const host = getLookupData(query);
+  const linkActions = useLinkActions(`servers/${serverId}/hosts/${hostId}`);
+  const [isShareOpen, setIsShareOpen] = useState(false);
+  useRecordHostVisit(serverId, hostId);
+
+  if (!host) {
+    return (
+      <ScreenLayout>
+        <StackHeader title="Host" />
+        <LookupStateView query={query} subject="host" />
+      </ScreenLayout>
+    );
+  }
+
+  const shareCard = () => {
+    const card = { type: 'host', sourceId: serverId, targetId: hostId } as const;
+    navigation.navigate('ShareToConversation', { card, label: host.name });
+  };
+  const summary = (
+    <>
+      <StaleDataBanner query={query} />
+      <HostSummaryCard serverId={serverId} host={host} />
+    </>
+  );
+
+  return (
+    <ScreenLayout>
+      <StackHeader
+        title={host.name}
+        actions={<HeaderIconButton icon={Share} label="Share" onPress={() => setIsShareOpen(true)} />}
+      />
+      <HostTabs key={`${serverId}:${hostId}`} serverId={serverId} host={host} summary={summary} />
+      {isShareOpen && (
+        <ActionMenuSheet
+          title={`Share ${host.name}`}
+          actions={[{ label: 'Share as a live card', icon: Activity, onPress: shareCard }, ...linkActions]}
+          onClose={() => setIsShareOpen(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
