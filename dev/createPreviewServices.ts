@@ -26,6 +26,7 @@ export function createPreviewServices(): Services {
     storage: AsyncStorage,
     network: previewNetwork,
     appState: previewAppState,
+    appSwitcher: { setContentHidden: () => Promise.resolve() },
     links: previewLinks,
     crashReporter: { reportError: (error) => console.error(error) },
     biometrics: previewBiometrics,

@@ -22,6 +22,7 @@ export function createFakeServices(server: InMemoryServer, socketServer: FakeSoc
     storage: createMemoryStorage(),
     network: createEventSource<boolean>(),
     appState: createEventSource<AppState>(),
+    appSwitcher: { setContentHidden: jest.fn(() => Promise.resolve()) },
     links: createEventSource<string>(),
     crashReporter: { reportError: jest.fn() },
     biometrics: createFakeBiometrics(),

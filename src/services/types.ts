@@ -32,6 +32,11 @@ export interface AppStateService {
   subscribe(listener: (state: AppState) => void): Unsubscribe;
 }
 
+export interface AppSwitcherService {
+  /** Blanks the app in Android's app switcher, whose snapshot is taken before the app can draw a cover. */
+  setContentHidden(isHidden: boolean): Promise<void>;
+}
+
 export interface LinkService {
   /** Reports the URL that launched the app, then every URL opened while it runs. */
   subscribe(listener: (url: string) => void): Unsubscribe;
@@ -90,6 +95,7 @@ export interface Services {
   storage: DeviceStorage;
   network: NetworkService;
   appState: AppStateService;
+  appSwitcher: AppSwitcherService;
   links: LinkService;
   crashReporter: CrashReporter;
   biometrics: BiometricsService;

@@ -36,6 +36,13 @@ export function formatServerUrl(serverUrl: string): string {
   return serverUrl.replace(/^https:\/\//, '');
 }
 
+/** Returns the host that `address` really leads to, which its text can disguise. */
+export function getServerHost(address: string): string {
+  return parseUrl(address.trim())?.host ?? 'an unknown server';
+}
+
+export type ConnectedServer = Awaited<ReturnType<typeof connectToServer>>;
+
 /** Confirms that a Nocturn server answers at `address`. Call it before any credential is sent there. */
 export async function connectToServer(address: string, { fetch, settings }: Services) {
   const serverUrl = normalizeServerUrl(address, settings.allowsHttpServer);

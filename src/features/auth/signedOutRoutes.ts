@@ -1,5 +1,9 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
+import { InvitationScreen } from './screens/InvitationScreen';
+import { ResetPasswordScreen } from './screens/ResetPasswordScreen';
 import { SignInScreen } from './screens/SignInScreen';
+import { TwoStepCodeScreen } from './screens/TwoStepCodeScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -11,6 +15,15 @@ declare module '../../navigation/types' {
   }
 }
 
+export const INVITATION_PATH = 'invitation/:token';
+export const RESET_PASSWORD_PATH = 'password-reset/:token';
+
 export const signedOutRoutes: FeatureRoutes = {
-  screens: [{ name: 'SignIn', component: SignInScreen }],
+  screens: [
+{ name: 'SignIn', component: SignInScreen },
+{ name: 'TwoStepCode', component: TwoStepCodeScreen },
+{ name: 'ForgotPassword', component: ForgotPasswordScreen },
+{ name: 'ResetPassword', component: ResetPasswordScreen, path: RESET_PASSWORD_PATH },
+{ name: 'Invitation', component: InvitationScreen, path: INVITATION_PATH },
+],
 };

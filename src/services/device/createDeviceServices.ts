@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../types';
 import { createDeviceAlerts } from './alerts';
 import { deviceAppState } from './appState';
+import { deviceAppSwitcher } from './appSwitcher';
 import { deviceBiometrics } from './biometrics';
 import { deviceBrowserSignIn } from './browserSignIn';
 import { createDeviceChartSharing } from './chartSharing';
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
     storage: AsyncStorage,
     network: createDeviceNetwork(),
     appState: deviceAppState,
+    appSwitcher: deviceAppSwitcher,
     links: deviceLinks,
     biometrics: deviceBiometrics,
     browserSignIn: deviceBrowserSignIn,

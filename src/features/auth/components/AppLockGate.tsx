@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useConnection } from '../../../api';
 import { useServices } from '../../../services/ServicesContext';
-import { AppLockContext, useAppLock, useIsLocked } from '../hooks/useAppLock';
+import { AppLockContext, useAppLock, useIsBiometricUnlockEnabled, useIsLocked } from '../hooks/useAppLock';
 import { LockScreen } from '../screens/LockScreen';
 import { AppLock } from '../store/AppLock';
 import { BrandCover } from './BrandCover';
@@ -12,6 +12,14 @@ import { BrandCover } from './BrandCover';
 function LockableContent({ children }: PropsWithChildren) {
   const isLocked = useStore(useAppLock().store, (state) => state.isLocked);
   const isHidden = useIsLocked();
+  const isEnabled = useIsBiometricUnlockEnabled();
+  const { appSwitcher } = useServices();
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    void appSwitcher.setContentHidden(true);
+    return () => void appSwitcher.setContentHidden(false);
+  }, [appSwitcher, isEnabled]);
 
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();
