@@ -20,10 +20,10 @@ export const RESET_PASSWORD_PATH = 'password-reset/:token';
 
 export const signedOutRoutes: FeatureRoutes = {
   screens: [
-{ name: 'SignIn', component: SignInScreen },
-{ name: 'TwoStepCode', component: TwoStepCodeScreen },
-{ name: 'ForgotPassword', component: ForgotPasswordScreen },
-{ name: 'ResetPassword', component: ResetPasswordScreen, path: RESET_PASSWORD_PATH },
-{ name: 'Invitation', component: InvitationScreen, path: INVITATION_PATH },
-],
+    { name: 'SignIn', component: SignInScreen },
+    { name: 'TwoStepCode', component: TwoStepCodeScreen },
+    { name: 'ForgotPassword', component: ForgotPasswordScreen },
+    { name: 'ResetPassword', component: ResetPasswordScreen, path: RESET_PASSWORD_PATH },
+    { name: 'Invitation', component: InvitationScreen, path: INVITATION_PATH },
+  ],
 };

@@ -46,7 +46,9 @@ function BiometricSetupSheet({ confirmationSecret }: { confirmationSecret: strin
         title="Keep incidents and chats private"
         message="Nocturn locks after 5 minutes in the background and opens with your face or fingerprint. Alerts still ring."
       />
-      {setup.isError && <FieldError message="Biometrics aren’t available right now. You can turn them on later in Security." />}
+      {setup.isError && (
+        <FieldError message="Biometrics aren’t available right now. You can turn them on later in Security." />
+      )}
     </ModalSheet>
   );
 }

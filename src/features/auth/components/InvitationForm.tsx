@@ -58,7 +58,14 @@ export function InvitationForm({ server: { client, serverUrl }, token, invitatio
   return (
     <FormScreen
       header={<StackHeader />}
-      footer={<ActionButton flex={1} label="Accept invitation" isBusy={form.formState.isSubmitting} onPress={() => void submit()} />}
+      footer={
+        <ActionButton
+          flex={1}
+          label="Accept invitation"
+          isBusy={form.formState.isSubmitting}
+          onPress={() => void submit()}
+        />
+      }
     >
       <StepIntro icon={UserRoundPlus} title={`Join ${companyName}`}>
         Set up your account to see incidents and get alerts.
@@ -68,7 +75,14 @@ export function InvitationForm({ server: { client, serverUrl }, token, invitatio
         <KeyValueRow label="Role" value={ROLE_LABELS[role]} />
         <KeyValueRow label="Server" value={getServerHost(serverUrl)} />
       </ListCard>
-      <ControlledField control={form.control} name="displayName" label="Your name" icon={UserRound} autoCapitalize="words" autoComplete="name" />
+      <ControlledField
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        icon={UserRound}
+        autoCapitalize="words"
+        autoComplete="name"
+      />
       {allowedSignIn !== 'corporate' && (
         <PasswordField
           isNew

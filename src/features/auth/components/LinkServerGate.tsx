@@ -37,5 +37,9 @@ export function LinkServerGate({ address, children }: LinkServerGateProps) {
       />
     );
   }
-  return <QueryScreen query={query} subject="this link">{children}</QueryScreen>;
+  return (
+    <QueryScreen query={query} subject="this link">
+      {children}
+    </QueryScreen>
+  );
 }

@@ -26,12 +26,21 @@ interface NewPasswordFormProps {
 
 export function NewPasswordForm({ explanation, savePassword }: NewPasswordFormProps) {
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { password: '', repeatedPassword: '' } });
-  const submit = form.handleSubmit(({ password }) => savePassword(password).catch((error: unknown) => setFormError(form, error)));
+  const submit = form.handleSubmit(({ password }) =>
+    savePassword(password).catch((error: unknown) => setFormError(form, error)),
+  );
 
   return (
     <FormScreen
       header={<StackHeader />}
-      footer={<ActionButton flex={1} label="Save password" isBusy={form.formState.isSubmitting} onPress={() => void submit()} />}
+      footer={
+        <ActionButton
+          flex={1}
+          label="Save password"
+          isBusy={form.formState.isSubmitting}
+          onPress={() => void submit()}
+        />
+      }
     >
       <StepIntro icon={KeyRound} title="Choose a new password">
         {explanation}
@@ -45,7 +54,14 @@ export function NewPasswordForm({ explanation, savePassword }: NewPasswordFormPr
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('repeatedPassword')}
       />
-      <PasswordField isNew control={form.control} name="repeatedPassword" label="Repeat password" hint={undefined} onSubmitEditing={() => void submit()} />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="repeatedPassword"
+        label="Repeat password"
+        hint={undefined}
+        onSubmitEditing={() => void submit()}
+      />
       <FieldError message={form.formState.errors.root?.message} />
     </FormScreen>
   );

@@ -39,13 +39,20 @@ export function RecoveryCodesView({ recoveryCodes }: { recoveryCodes: string[] }
       header={<StackHeader title="Two-step sign-in" leadingButton="close" />}
       footer={
         <>
-          <ActionButton flex={1} label="Copy" icon={Copy} variant="secondary" onPress={() => void copyText(recoveryCodes.join('\n'), 'Recovery codes')} />
+          <ActionButton
+            flex={1}
+            label="Copy"
+            icon={Copy}
+            variant="secondary"
+            onPress={() => void copyText(recoveryCodes.join('\n'), 'Recovery codes')}
+          />
           <ActionButton flex={2} label="I’ve saved them" onPress={finishSetup} />
         </>
       }
     >
       <StepIntro icon={ShieldCheck} tone="success" title="Save your recovery codes">
-        Two-step sign-in is on. If you lose your authenticator, each of these codes signs you in once. Keep them somewhere other than this phone.
+        Two-step sign-in is on. If you lose your authenticator, each of these codes signs you in once. Keep them
+        somewhere other than this phone.
       </StepIntro>
       <SurfaceCard style={styles.codes}>
         {recoveryCodes.map((code) => (

@@ -36,7 +36,14 @@ function RevokeButton({ session: { id, deviceName } }: { session: Schemas['Sessi
   });
 
   if (revocation.isPending) return <ActivityIndicator size={sizes.icon} />;
-  return <TextLink label="Revoke" accessibilityLabel={`Revoke ${deviceName}`} color="dangerText" onPress={() => revocation.mutate()} />;
+  return (
+    <TextLink
+      label="Revoke"
+      accessibilityLabel={`Revoke ${deviceName}`}
+      color="dangerText"
+      onPress={() => revocation.mutate()}
+    />
+  );
 }
 
 export function SessionRow({ session }: { session: Schemas['Session'] }) {
@@ -50,7 +57,9 @@ export function SessionRow({ session }: { session: Schemas['Session'] }) {
       tone={session.isCurrent ? 'accent' : 'neutral'}
       title={session.deviceName}
       subtitle={`${label} · ${activity}`}
-      trailing={session.isCurrent ? <StatusBadge label="This device" tone="accent" /> : <RevokeButton session={session} />}
+      trailing={
+        session.isCurrent ? <StatusBadge label="This device" tone="accent" /> : <RevokeButton session={session} />
+      }
     />
   );
 }

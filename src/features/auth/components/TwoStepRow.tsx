@@ -39,7 +39,14 @@ export function TwoStepRow() {
       tone="violet"
       title="Two-step sign-in"
       subtitle="Authenticator app"
-      trailing={<ToggleSwitch label="Two-step sign-in" value={totpEnabled} disabled={change.isPending} onChange={() => change.mutate()} />}
+      trailing={
+        <ToggleSwitch
+          label="Two-step sign-in"
+          value={totpEnabled}
+          disabled={change.isPending}
+          onChange={() => change.mutate()}
+        />
+      }
     />
   );
 }

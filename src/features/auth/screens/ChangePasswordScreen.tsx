@@ -20,5 +20,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     navigation.goBack();
   }
 
-  return <NewPasswordForm explanation="Your other devices will be signed out. This phone stays signed in." savePassword={changePassword} />;
+  return (
+    <NewPasswordForm
+      explanation="Your other devices will be signed out. This phone stays signed in."
+      savePassword={changePassword}
+    />
+  );
 }

@@ -55,12 +55,26 @@ export function ForgotPasswordScreen({ route: { params } }: ScreenProps<'ForgotP
   return (
     <FormScreen
       header={<StackHeader />}
-      footer={<ActionButton flex={1} label="Send reset link" isBusy={form.formState.isSubmitting} onPress={() => void submit()} />}
+      footer={
+        <ActionButton
+          flex={1}
+          label="Send reset link"
+          isBusy={form.formState.isSubmitting}
+          onPress={() => void submit()}
+        />
+      }
     >
       <StepIntro icon={KeyRound} title="Reset your password">
         We’ll e-mail you a link. Open it on this phone to choose a new password.
       </StepIntro>
-      <EmailField control={form.control} name="email" label="Account e-mail" autoComplete="email" returnKeyType="send" onSubmitEditing={() => void submit()} />
+      <EmailField
+        control={form.control}
+        name="email"
+        label="Account e-mail"
+        autoComplete="email"
+        returnKeyType="send"
+        onSubmitEditing={() => void submit()}
+      />
       <FieldError message={form.formState.errors.root?.message} />
     </FormScreen>
   );

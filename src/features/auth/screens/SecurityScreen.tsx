@@ -60,7 +60,9 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>) {
             />
           )}
         </ListCard>
-        <SectionHeader title={sessions.data ? `Signed-in devices · ${sessions.data.items.length}` : 'Signed-in devices'} />
+        <SectionHeader
+          title={sessions.data ? `Signed-in devices · ${sessions.data.items.length}` : 'Signed-in devices'}
+        />
         <QueryStateView query={sessions} subject="your devices" isCompact>
           {({ items }) => (
             <>

@@ -68,18 +68,37 @@ export function TwoStepCodeScreen({ route, navigation }: ScreenProps<'TwoStepCod
           <StepIntro icon={KeyRound} title="Enter a recovery code">
             Use one of the codes that you saved when you turned on two-step sign-in. Each works once.
           </StepIntro>
-          <FormField label="Recovery code" value={code} error={error} maxLength={40} autoFocus autoCapitalize="none" autoCorrect={false} onChangeText={setCode} />
+          <FormField
+            label="Recovery code"
+            value={code}
+            error={error}
+            maxLength={40}
+            autoFocus
+            autoCapitalize="none"
+            autoCorrect={false}
+            onChangeText={setCode}
+          />
         </>
       ) : (
         <>
           <StepIntro icon={ShieldCheck} title="Enter your code">
             Use the 6-digit code from your authenticator app for <AppText variant="bodyStrong">{email}</AppText>.
           </StepIntro>
-          <AuthenticatorCodeField value={code} error={error} autoFocus onChangeText={setCode} onComplete={verification.mutate} />
+          <AuthenticatorCodeField
+            value={code}
+            error={error}
+            autoFocus
+            onChangeText={setCode}
+            onComplete={verification.mutate}
+          />
         </>
       )}
       <Row style={styles.switchLink}>
-        <TextLink label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'} icon={isRecovery ? ShieldCheck : KeyRound} onPress={switchCodeKind} />
+        <TextLink
+          label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'}
+          icon={isRecovery ? ShieldCheck : KeyRound}
+          onPress={switchCodeKind}
+        />
       </Row>
     </FormScreen>
   );

@@ -37,12 +37,25 @@ export function TwoStepSetupScreen({ route: { params } }: ScreenProps<'TwoStepSe
   return (
     <FormScreen
       header={<StackHeader title="Two-step sign-in" leadingButton="close" />}
-      footer={<ActionButton flex={1} label="Turn on" disabled={code.length < OTP_LENGTH} isBusy={confirmation.isPending} onPress={() => confirmCode(code)} />}
+      footer={
+        <ActionButton
+          flex={1}
+          label="Turn on"
+          disabled={code.length < OTP_LENGTH}
+          isBusy={confirmation.isPending}
+          onPress={() => confirmCode(code)}
+        />
+      }
     >
       <SectionHeader title="1 · Add Nocturn to your authenticator" />
       <SurfaceCard>
         <Column gap="lg">
-          <ActionButton label="Open authenticator app" icon={ExternalLink} variant="tinted" onPress={() => openAuthenticator(params.otpauthUrl)} />
+          <ActionButton
+            label="Open authenticator app"
+            icon={ExternalLink}
+            variant="tinted"
+            onPress={() => openAuthenticator(params.otpauthUrl)}
+          />
           <AppText variant="label" color="textSecondary">
             Or enter this key in the app, as a time-based account:
           </AppText>
@@ -50,7 +63,12 @@ export function TwoStepSetupScreen({ route: { params } }: ScreenProps<'TwoStepSe
         </Column>
       </SurfaceCard>
       <SectionHeader title="2 · Enter the code that it shows" />
-      <AuthenticatorCodeField value={code} error={confirmation.error?.detail} onChangeText={setCode} onComplete={confirmCode} />
+      <AuthenticatorCodeField
+        value={code}
+        error={confirmation.error?.detail}
+        onChangeText={setCode}
+        onComplete={confirmCode}
+      />
     </FormScreen>
   );
 }

@@ -1,15 +1,47 @@
+import { useQueryClient } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { ActionButton } from '../../../components/ActionButton';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { SectionHeader } from '../../../components/SectionHeader';
+import type { TabProps } from '../../../navigation/types';
+import { useCurrentUser, useHasPermission } from '../../auth/hooks/useCurrentUser';
 import { useSignOut } from '../../auth/hooks/useSignOut';
+import { MembersProfileRow } from '../../members/components/MembersProfileRow';
+import { AppSection } from '../components/AppSection';
+import { ConnectedAccounts } from '../components/ConnectedAccounts';
+import { ProfileCard } from '../components/ProfileCard';
 
-export function ProfileScreen() {
+export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
+  const queryClient = useQueryClient();
+  const { totpEnabled } = useCurrentUser();
+  const canManageMembers = useHasPermission('admin_members');
   const { requestSignOut, isSigningOut } = useSignOut();
+
   return (
     <ScreenLayout>
-      <ScreenScrollView>
+      <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <ConnectionBanner />
+        <ProfileCard />
+        <ConnectedAccounts />
+        <SectionHeader title="Personal" />
+        <ListCard>
+          <ListRow
+            icon={ShieldCheck}
+            tone="success"
+            title="Security"
+            value={totpEnabled ? 'Two-step on' : 'Two-step off'}
+            onPress={() => navigation.navigate('Security')}
+          />
+        </ListCard>
+        <SectionHeader title="Company" />
+        <ListCard>{canManageMembers && <MembersProfileRow />}</ListCard>
+        <AppSection />
         <ActionButton
           label="Sign out"
           icon={LogOut}

@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../../api';
+import { ActionButton } from '../../../components/ActionButton';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
+import { ListSkeleton } from '../../../components/ListSkeleton';
+import { QueryStateView } from '../../../components/QueryStateView';
+import { useContentPadding } from '../../../components/useContentPadding';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { spacing } from '../../../theme';
+
+interface PagedCardListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, Schemas['Problem']>;
+  subject: string;
+  header?: ReactElement;
+  emptyState: ReactElement;
+  renderCard: (item: Item) => ReactElement;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function PagedCardList<Item extends { id: string }>(props: PagedCardListProps<Item>) {
+  const { query, subject, header, emptyState, renderCard, onRefresh } = props;
+  const padding = useContentPadding();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  return (
+    <>
+      <ConnectionBanner hasMargins />
+      <FlashList
+        data={query.data?.pages.flatMap((page) => page.items)}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <View style={styles.card}>{renderCard(item)}</View>}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryStateView query={query} subject={subject}>
+            {() => emptyState}
+          </QueryStateView>
+        }
+        ListFooterComponent={
+          query.isFetchingNextPage ? (
+            <ListSkeleton rowCount={1} />
+          ) : query.isFetchNextPageError ? (
+            <ActionButton label="Couldn’t load more. Try again" variant="tinted" isCompact onPress={loadNextPage} />
+          ) : null
+        }
+        contentContainerStyle={padding}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingBottom: spacing.md } });

@@ -1,0 +1,36 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+
+import { useConnection } from '../../../api';
+import { KeyValueRow } from '../../../components/KeyValueRow';
+import { ListCard } from '../../../components/ListCard';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useServices } from '../../../services/ServicesContext';
+import { useThemePreference } from '../../../theme';
+import { formatServerUrl } from '../../auth/serverAddress';
+
+const THEME_OPTIONS = [
+  { value: 'system', label: 'System', icon: SunMoon },
+  { value: 'light', label: 'Light', icon: Sun },
+  { value: 'dark', label: 'Dark', icon: Moon },
+] as const;
+
+export function AppSection() {
+  const { preference, setPreference } = useThemePreference();
+  const { serverUrl } = useConnection();
+  const { deviceInfo } = useServices();
+
+  return (
+    <>
+      <SectionHeader title="Appearance" />
+      <SegmentedControl label="Theme" options={THEME_OPTIONS} value={preference} onChange={setPreference} />
+      <SectionHeader title="About" />
+      <ListCard inset="text">
+        <KeyValueRow label="Server" value={formatServerUrl(serverUrl)} />
+        <KeyValueRow label="Version" value={deviceInfo.appVersion} />
+      </ListCard>
+    </>
+  );
+}
