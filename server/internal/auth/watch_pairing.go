@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"nocturn/server/internal/account"
 	"nocturn/server/internal/apierror"
