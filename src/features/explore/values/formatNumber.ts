@@ -10,9 +10,7 @@ function formatFraction(value: number, digitCount: number): string {
   const rounded = Number(value.toPrecision(digitCount));
   const [mantissa = '', exponent] = Math.abs(rounded).toExponential().split('e');
   const decimalCount = mantissa.replace('.', '').length - 1 - Number(exponent);
-  return decimalCount < SIGNIFICANT_DIGIT_LIMIT
-    ? rounded.toFixed(decimalCount)
-    : formatExponential(rounded, digitCount - 1);
+  return decimalCount < SIGNIFICANT_DIGIT_LIMIT ? rounded.toFixed(decimalCount) : formatExponential(value, digitCount);
 }
 
 /** Rounds `value` to at most `decimalCount` decimals, without trailing zeros. */
