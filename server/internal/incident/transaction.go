@@ -16,6 +16,7 @@ const insertIncidentsSQL = `INSERT INTO incidents SELECT * FROM json_populate_re
 
 const updateIncidentsSQL = `
 	UPDATE incidents SET
+		external_event_id = revised.external_event_id,
 		name = revised.name, description = revised.description, severity = revised.severity,
 		status = revised.status, acknowledged = revised.acknowledged, suppressed = revised.suppressed,
 		hidden_reason = revised.hidden_reason, allows_close = revised.allows_close,

@@ -44,6 +44,27 @@ func getInitialSeverity(problem *change.Problem) int {
 	return problem.Severity
 }
 
+// isOtherProblem detects a reused event id: Zabbix was restored, or the URL names another Zabbix.
+func isOtherProblem(stored *incident.Incident, problem *change.Problem) bool {
+	return stored.SourceKind == incident.SourceKindMonitor &&
+		(stored.TriggerID != problem.TriggerID || stored.StartedAt.Unix() != problem.StartedAt.Unix())
+}
+
+// releaseExternalID frees the event id of stored for a new incident.
+func releaseExternalID(stored *incident.Incident, now time.Time) {
+	stored.ExternalEventID += "~" + stored.ID.String()
+	if stored.Status == incident.StatusProblem {
+		markRemoved(stored, now)
+	}
+}
+
+// markRemoved starts the retention period of an open incident that its source no longer has.
+func markRemoved(target *incident.Incident, now time.Time) {
+	if target.HiddenReason != change.HiddenRemoved {
+		target.HiddenReason, target.LastEventAt = change.HiddenRemoved, now
+	}
+}
+
 func applyProblem(revision *incident.Revision, problem *change.Problem, now time.Time) {
 	if revision.Status == incident.StatusProblem {
 		copyDescriptiveFields(&revision.Incident, problem)

@@ -50,9 +50,8 @@ func (r report) apply(revision *incident.Revision, source origin) {
 	if r.resolution != nil {
 		applyResolution(revision, r.resolution, source)
 	}
-	if r.isRemoved && revision.HiddenReason != change.HiddenRemoved {
-		revision.HiddenReason = change.HiddenRemoved
-		revision.LastEventAt = source.now
+	if r.isRemoved {
+		markRemoved(&revision.Incident, source.now)
 	}
 }
 

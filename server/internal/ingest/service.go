@@ -99,6 +99,10 @@ func applyReports(transaction *incident.Transaction, source origin, externalIDs 
 	}
 	for _, externalID := range externalIDs {
 		report, revision := reports[externalID], revisions[externalID]
+		if revision != nil && report.problem != nil && isOtherProblem(&revision.Incident, report.problem) {
+			releaseExternalID(&revision.Incident, source.now)
+			revision = nil
+		}
 		if revision == nil && report.problem != nil {
 			revision = transaction.Add(newIncident(source, report.problem))
 		}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"time"
 
+	"nocturn/server/internal/acknowledgment"
 	"nocturn/server/internal/incident"
 	"nocturn/server/internal/queue"
 )
@@ -14,6 +15,11 @@ const (
 	TaskMergeIncidentCounters  = "incident:merge_counters"
 	TaskDeleteExpiredIncidents = "incident:delete_expired"
 )
+
+// NewSendZabbixWritesTask is signalled by each action; its interval picks up the retries.
+func NewSendZabbixWritesTask(sender *acknowledgment.Sender) queue.Task {
+	return queue.Task{Name: TaskSendZabbixWrites, Interval: time.Second, Run: sender.SendPending}
+}
 
 // NewMergeIncidentCountersTask keeps the counter tables, which every dashboard reads, short.
 func NewMergeIncidentCountersTask(incidents *incident.Service) queue.Task {

@@ -1,7 +1,6 @@
 package incidents_test
 
 import (
-	"flag"
 	"strconv"
 	"testing"
 	"time"
@@ -11,16 +10,11 @@ import (
 
 	"nocturn/server/internal/change"
 	"nocturn/server/internal/incident"
+	"nocturn/server/test/propertytest"
 )
 
-// TestMain fixes the seed and the length of the property tests. The flags of the same names override them.
 func TestMain(m *testing.M) {
-	for name, value := range map[string]string{"rapid.seed": "20260112", "rapid.checks": "40", "rapid.nofailfile": "true"} {
-		if err := flag.Set(name, value); err != nil {
-			panic(err)
-		}
-	}
-	m.Run()
+	propertytest.RunSeeded(m)
 }
 
 // The value sets are small, so that filters and problems often coincide.

@@ -127,6 +127,17 @@ func TestConcurrentCopiesOfABatchOpenEachIncidentOnce(t *testing.T) {
 	require.Len(t, f.operator.ListIncidents(t, "limit=200"), 150)
 }
 
+func TestReusedZabbixEventIDOpensANewIncident(t *testing.T) {
+	f := startZabbixFixture(t)
+	problem := f.raiseProblem(t, diskTrigger)
+	batch := change.Batch{Problems: []change.Problem{{ExternalID: problem.eventID, Name: "Link down", TriggerID: "other", StartedAt: f.Clock.Now()}}}
+
+	require.NoError(t, f.App.Services().IncidentHandler.Ingest.Apply(t.Context(), f.serverID, batch))
+
+	require.Equal(t, []string{"Link down"}, listNames(t, f.operator, ""))
+	require.Equal(t, new(api.IncidentHiddenReasonRemoved), f.operator.GetIncident(t, problem.incidentID).HiddenReason)
+}
+
 func TestUpdateEventCarriesTheNewStateToAnotherReplica(t *testing.T) {
 	f := startFixture(t)
 	socket := f.operator.WithReplica(f.StartReplica(t)).OpenSocket(t)
