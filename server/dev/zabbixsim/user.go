@@ -23,12 +23,14 @@ type user struct {
 	isSuperAdmin bool
 }
 
-// AddUser creates a user and returns their API token.
+// AddUser creates a user, unless the username exists, and returns their API token.
 func (s *Simulator) AddUser(definition User) string {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	token := hex.EncodeToString(encryption.HashToken(definition.Username))
-	s.users[token] = &user{User: definition, id: s.generateID()}
+	if s.users[token] == nil {
+		s.users[token] = &user{User: definition, id: s.generateID()}
+	}
 	return token
 }
 
