@@ -68,7 +68,5 @@ func Parse(format Format, body []byte, defaults Defaults) (Delivery, error) {
 	if err != nil {
 		return Delivery{}, err
 	}
-	delivery.Batch.UsesDedupKeys = true
-	delivery.Batch.ObservedAt = defaults.ReceivedAt
 	return delivery, nil
 }

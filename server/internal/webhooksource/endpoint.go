@@ -1,0 +1,78 @@
+package webhooksource
+
+import (
+	"context"
+	"crypto/hmac"
+	"errors"
+	"fmt"
+	"io"
+	"net/http"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"nocturn/server/internal/apierror"
+	"nocturn/server/internal/database"
+	"nocturn/server/internal/encryption"
+	"nocturn/server/internal/webhook"
+)
+
+var errWrongSecret = apierror.New(http.StatusUnauthorized, "wrong_secret", "The secret is missing, wrong or expired.")
+
+// endpoint is what a request needs to know of its source.
+type endpoint struct {
+	ID              uuid.UUID
+	Name            string
+	Format          webhook.Format
+	DefaultSeverity int
+	SecretHashes    database.Array[[]byte]
+}
+
+// loadEndpoint answers an unknown source like a wrong secret, so that ids cannot be probed.
+func (r *Receiver) loadEndpoint(ctx context.Context, sourceID uuid.UUID) (endpoint, error) {
+	var target endpoint
+	err := r.db.WithContext(ctx).Table("webhook_sources").Joins("JOIN sources USING (id)").
+		Select(`id, name, format, default_severity,
+			ARRAY(SELECT secret_hash FROM webhook_secrets WHERE source_id = id AND (expires_at IS NULL OR expires_at > ?)) AS secret_hashes`, r.now()).
+		Where("id = ?", sourceID).Take(&target).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return endpoint{}, errWrongSecret
+	}
+	if err != nil {
+		return endpoint{}, fmt.Errorf("load webhook source %s: %w", sourceID, err)
+	}
+	return target, nil
+}
+
+// readAuthenticatedBody reads the body before authentication only for the format that carries its secret there.
+func (e endpoint) readAuthenticatedBody(headerSecret string, body io.Reader) ([]byte, error) {
+	isAuthenticated := e.acceptsSecret(headerSecret)
+	if !isAuthenticated && e.Format != webhook.FormatEventsV2 {
+		return nil, errWrongSecret
+	}
+	content, err := io.ReadAll(body)
+	if err != nil {
+		return nil, fmt.Errorf("read the request body: %w", err)
+	}
+	if isAuthenticated {
+		return content, nil
+	}
+	routingKey, fieldError := webhook.ReadRoutingKey(content)
+	if fieldError != nil {
+		return nil, e.describeMalformedBody(fieldError)
+	}
+	if !e.acceptsSecret(routingKey) {
+		return nil, errWrongSecret
+	}
+	return content, nil
+}
+
+func (e endpoint) acceptsSecret(secret string) bool {
+	hash := encryption.HashToken(secret)
+	return slices.ContainsFunc(e.SecretHashes, func(storedHash []byte) bool { return hmac.Equal(storedHash, hash) })
+}
+
+func (e endpoint) describeMalformedBody(cause *webhook.FieldError) error {
+	return apierror.NewInvalid(cause.Field, fmt.Sprintf("Not a valid %s payload: %s.", e.Format, cause))
+}
