@@ -18,6 +18,7 @@ func (e *environment) newHandler() http.Handler {
 		AllowMethods:    []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
 		AllowHeaders:    []string{"Authorization", "*"},
 	}))
+	e.addPushFeed(router)
 	if e.isEphemeral {
 		e.addControls(router.Group("/dev"))
 	}

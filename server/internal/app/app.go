@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/redis/go-redis/v9"
+	"github.com/redis/go-redis/v9/logging"
 	"gorm.io/gorm"
 
 	"nocturn/server/internal/config"
@@ -26,6 +27,11 @@ import (
 	"nocturn/server/internal/ratelimit"
 	"nocturn/server/internal/socket"
 )
+
+func init() {
+	// go-redis prints a line for every failed dial. The queue reports an outage once a minute.
+	logging.Disable()
+}
 
 // Gateways are what an entry point hands in: the real ones, or the stand-ins of development and tests.
 type Gateways struct {

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"net/netip"
 
 	"github.com/gin-gonic/gin"
 
@@ -16,14 +17,14 @@ func init() {
 }
 
 // NewRouter returns the HTTP API. It reads forwarded client addresses only from trustedProxies.
-func NewRouter(handler *Handler, trustedProxies []string, logger *slog.Logger) (http.Handler, error) {
+func NewRouter(handler *Handler, trustedProxies []netip.Prefix, logger *slog.Logger) (http.Handler, error) {
 	operations, err := indexOperations()
 	if err != nil {
 		return nil, err
 	}
 	router := gin.New()
 	router.ContextWithFallback = true
-	if err := router.SetTrustedProxies(trustedProxies); err != nil {
+	if err := router.SetTrustedProxies(convertEach(trustedProxies, netip.Prefix.String)); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 	router.Use(observeRequests(logger), recoverPanics(), setSecurityHeaders)
