@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Activity from 'lucide-react-native/icons/activity';
+import Plug from 'lucide-react-native/icons/plug';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { ListRow } from '../../../components/ListRow';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { useSources } from '../hooks/useSources';
+import { needsAttention } from '../linkStatus';
+
+function AttentionBadge() {
+  const sourceCount = useSources().data?.filter(needsAttention).length ?? 0;
+  if (sourceCount === 0) return null;
+  const label = `${sourceCount} ${sourceCount === 1 ? 'needs' : 'need'} attention`;
+  return <StatusBadge label={label} tone="warning" icon={TriangleAlert} />;
+}
+
+export function IntegrationsProfileRow() {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={Plug}
+      tone="accent"
+      title="Integrations"
+      trailing={<AttentionBadge />}
+      onPress={() => navigation.navigate('Integrations')}
+    />
+  );
+}
+
+export function ConnectionStatusProfileRow() {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={Activity}
+      tone="teal"
+      title="Connections"
+      trailing={<AttentionBadge />}
+      onPress={() => navigation.navigate('ConnectionStatus')}
+    />
+  );
+}
