@@ -1,5 +1,124 @@
-import type { AlertsService } from '../alerts';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import type { Alert, AlertPermission, AlertResponse, AlertsService } from '../alerts';
+import { canCriticalChannelsBypassDoNotDisturb, createChannels } from './notificationChannels';
+import { createTonePlayer } from './tonePlayer';
+
+const INCIDENT_CATEGORY = 'incident';
+
+// Both actions open the app: a terminated app runs no listener for an action that stays in the background.
+const INCIDENT_ACTIONS: Notifications.NotificationAction[] = [
+  { identifier: 'acknowledge', buttonTitle: 'Acknowledge', options: { opensAppToForeground: true } },
+  {
+    identifier: 'reply',
+    buttonTitle: 'Reply',
+    textInput: { submitButtonTitle: 'Send', placeholder: 'Message' },
+    options: { opensAppToForeground: true },
+  },
+];
+
+/** Returns undefined for a notification that the Nocturn server did not send. */
+function readAlert({ request }: Notifications.Notification): Alert | undefined {
+  const { data } = request.content;
+  return typeof data?.notificationId === 'string' ? (data as Alert) : undefined;
+}
+
+async function getPermission(): Promise<AlertPermission> {
+  const isAndroid = Platform.OS === 'android';
+  if (isAndroid) await createChannels();
+  const { granted, canAskAgain, status, ios } = await Notifications.getPermissionsAsync();
+  const canPrompt = canAskAgain && status === Notifications.PermissionStatus.UNDETERMINED;
+  return {
+    status: granted ? 'granted' : canPrompt ? 'undetermined' : 'denied',
+    canOverrideDoNotDisturb: isAndroid
+      ? await canCriticalChannelsBypassDoNotDisturb()
+      : ios?.allowsCriticalAlerts === true,
+  };
+}
+
+function createTokenSource(): Pick<AlertsService, 'getPushToken' | 'subscribeToTokenChanges'> {
+  let currentToken: string | undefined;
+  return {
+    async getPushToken() {
+      currentToken = String((await Notifications.getDevicePushTokenAsync()).data);
+      return currentToken;
+    },
+    subscribeToTokenChanges(listener) {
+      // The event also fires for each getDevicePushTokenAsync call, which `listener` makes.
+      const subscription = Notifications.addPushTokenListener(({ data }) => {
+        if (currentToken === undefined || data === currentToken) return;
+        currentToken = String(data);
+        listener();
+      });
+      return () => subscription.remove();
+    },
+  };
+}
+
+function subscribeToResponses(listener: (response: AlertResponse) => Promise<void>) {
+  async function reportResponse({ notification, actionIdentifier, userText }: Notifications.NotificationResponse) {
+    const alert = readAlert(notification);
+    const action = actionIdentifier === 'acknowledge' || actionIdentifier === 'reply' ? actionIdentifier : 'open';
+    if (alert) await listener({ alert, action, text: userText });
+    Notifications.clearLastNotificationResponse();
+    // Android keeps a notification after one of its actions.
+    await Notifications.dismissNotificationAsync(notification.request.identifier);
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener((event) => void reportResponse(event));
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) void reportResponse(launchResponse);
+  return () => subscription.remove();
+}
+
+async function dismissAlerts(notificationIds: string[]): Promise<void> {
+  for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+    const alert = readAlert(notification);
+    if (alert && notificationIds.includes(alert.notificationId)) {
+      await Notifications.dismissNotificationAsync(notification.request.identifier);
+    }
+  }
+}
 
 export function createDeviceAlerts(): AlertsService {
-  return {};
+  void Notifications.setNotificationCategoryAsync(INCIDENT_CATEGORY, INCIDENT_ACTIONS);
+  Notifications.setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({ shouldShowBanner: false, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  });
+
+  return {
+    ...createTonePlayer(),
+    ...createTokenSource(),
+    getPermission,
+    subscribeToResponses,
+    dismissAlerts,
+    async requestPermission() {
+      const ios = { allowAlert: true, allowBadge: true, allowSound: true, allowCriticalAlerts: true };
+      await Notifications.requestPermissionsAsync({ ios });
+    },
+    openNotificationSettings: () => Linking.openSettings(),
+    openDoNotDisturbSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.NOTIFICATION_POLICY_ACCESS_SETTINGS')
+        : Linking.openSettings(),
+    subscribeToPushes(listener) {
+      const subscription = Notifications.addNotificationReceivedListener((notification) => {
+        const alert = readAlert(notification);
+        if (alert) listener(alert);
+      });
+      return () => subscription.remove();
+    },
+    async listDeliveredAlerts() {
+      return (await Notifications.getPresentedNotificationsAsync()).flatMap((item) => readAlert(item) ?? []);
+    },
+    async setBadgeCount(count) {
+      await Notifications.setBadgeCountAsync(count);
+    },
+    async clearAll() {
+      Notifications.clearLastNotificationResponse();
+      await Promise.all([Notifications.dismissAllNotificationsAsync(), Notifications.setBadgeCountAsync(0)]);
+    },
+  };
 }

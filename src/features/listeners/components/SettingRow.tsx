@@ -1,0 +1,24 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactNode } from 'react';
+
+import { ListRow } from '../../../components/ListRow';
+
+interface SettingRowProps {
+  icon: LucideIcon;
+  title: string;
+  value: string;
+  /** Highlights a value that differs from the default. */
+  isSet: boolean;
+  renderSheet: (onClose: () => void) => ReactNode;
+}
+
+/** A row of the editor that shows a value and opens the sheet that changes it. */
+export function SettingRow({ icon, title, value, isSet, renderSheet }: SettingRowProps) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow icon={icon} title={title} value={value} isValueHighlighted={isSet} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && renderSheet(() => setIsSheetOpen(false))}
+    </>
+  );
+}

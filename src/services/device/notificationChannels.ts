@@ -1,0 +1,48 @@
+import {
+  AndroidAudioUsage,
+  AndroidImportance,
+  getNotificationChannelAsync,
+  setNotificationChannelAsync,
+  type NotificationChannelInput,
+} from 'expo-notifications';
+
+import { TONE_NAMES, TONES } from '../tones';
+
+const AUDIBLE_URGENCIES: Record<string, NotificationChannelInput & { name: string }> = {
+  normal: { name: 'Normal urgency', importance: AndroidImportance.DEFAULT },
+  high: { name: 'High urgency', importance: AndroidImportance.HIGH, vibrationPattern: [0, 300, 150, 300] },
+  critical: {
+    name: 'Critical urgency',
+    importance: AndroidImportance.MAX,
+    vibrationPattern: [0, 600, 200, 600, 200, 600],
+    bypassDnd: true,
+    // The alarm stream is audible while the ringer is muted.
+    audioAttributes: { usage: AndroidAudioUsage.ALARM },
+  },
+};
+
+/**
+ * Creates the Android channels that the server names as `URGENCY_TONE`; a channel's sound cannot change later.
+ * Android applies `bypassDnd` only while the app has Do Not Disturb access, so call this again after each return from
+ * the system settings.
+ */
+export async function createChannels(): Promise<void> {
+  const audibleChannels = Object.entries(AUDIBLE_URGENCIES).flatMap(([urgency, channel]) =>
+    TONE_NAMES.map((tone) =>
+      setNotificationChannelAsync(`${urgency}_${tone}`, {
+        ...channel,
+        name: `${channel.name} · ${TONES[tone].label}`,
+        sound: `tone_${tone}.wav`,
+      }),
+    ),
+  );
+  await Promise.all([
+    setNotificationChannelAsync('low', { name: 'Low urgency', importance: AndroidImportance.LOW, sound: null }),
+    ...audibleChannels,
+  ]);
+}
+
+export async function canCriticalChannelsBypassDoNotDisturb(): Promise<boolean> {
+  const channels = await Promise.all(TONE_NAMES.map((tone) => getNotificationChannelAsync(`critical_${tone}`)));
+  return channels.every((channel) => channel?.bypassDnd);
+}

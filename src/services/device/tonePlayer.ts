@@ -1,0 +1,24 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+
+import type { AlertsService } from '../alerts';
+import { TONES } from '../tones';
+
+export function createTonePlayer(): Pick<AlertsService, 'playTone' | 'stopTone'> {
+  let player: AudioPlayer | undefined;
+
+  function stopTone(): void {
+    player?.pause();
+    player?.remove();
+    player = undefined;
+  }
+
+  return {
+    stopTone,
+    async playTone(tone) {
+      await setAudioModeAsync({ playsInSilentMode: true });
+      stopTone();
+      player = createAudioPlayer(TONES[tone].asset);
+      player.play();
+    },
+  };
+}
