@@ -61,7 +61,6 @@ type androidFields struct {
 	Message    string `json:"message"`
 	ChannelID  string `json:"channelId"`
 	Tag        string `json:"tag"`
-	Badge      int    `json:"badge"`
 	CategoryID string `json:"categoryId,omitempty"`
 }
 
@@ -111,7 +110,6 @@ func buildAndroidFields(payload Payload) *androidFields {
 		Message:    payload.Body,
 		ChannelID:  getChannelID(payload),
 		Tag:        payload.CollapseID,
-		Badge:      payload.BadgeCount,
 		CategoryID: getCategory(payload),
 	}
 }

@@ -27,10 +27,11 @@ function readAlert({ request }: Notifications.Notification): Alert | undefined {
 async function getPermission(): Promise<AlertPermission> {
   const isAndroid = Platform.OS === 'android';
   if (isAndroid) await createChannels();
-  const { granted, canAskAgain, status, ios } = await Notifications.getPermissionsAsync();
-  const canPrompt = canAskAgain && status === Notifications.PermissionStatus.UNDETERMINED;
+  const { canAskAgain, status, ios } = await Notifications.getPermissionsAsync();
+  // Android 13 reports "denied" before the first prompt, so canAskAgain decides.
+  const statusWithoutGrant = canAskAgain ? 'undetermined' : 'denied';
   return {
-    status: granted ? 'granted' : canPrompt ? 'undetermined' : 'denied',
+    status: status === Notifications.PermissionStatus.GRANTED ? 'granted' : statusWithoutGrant,
     canOverrideDoNotDisturb: isAndroid
       ? await canCriticalChannelsBypassDoNotDisturb()
       : ios?.allowsCriticalAlerts === true,
@@ -114,7 +115,8 @@ export function createDeviceAlerts(): AlertsService {
       return (await Notifications.getPresentedNotificationsAsync()).flatMap((item) => readAlert(item) ?? []);
     },
     async setBadgeCount(count) {
-      await Notifications.setBadgeCountAsync(count);
+      // Android derives the badge from the delivered notifications, and a count of 0 would dismiss all of them.
+      if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
     },
     async clearAll() {
       Notifications.clearLastNotificationResponse();

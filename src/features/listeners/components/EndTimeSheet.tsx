@@ -81,7 +81,9 @@ export function EndTimeSheet({ title, verb, isBusy, onConfirm, onClose, children
         <ListCard inset="text">
           <ListRow
             title="Until"
-            trailing={<DateTimePicker accessibilityLabel="Until" value={endsAt} minimumDate={now} onChange={setEndsAt} />}
+            trailing={
+              <DateTimePicker accessibilityLabel="Until" value={endsAt} minimumDate={now} onChange={setEndsAt} />
+            }
           />
         </ListCard>
       </FieldGroup>

@@ -39,7 +39,10 @@ function ListenerBadges({ listener }: { listener: Listener }) {
   return (
     <Row wrap gap="sm" style={styles.badges}>
       <StateBadge listener={listener} />
-      <StatusBadge icon={Music} label={listener.effectiveUrgency === 'low' ? 'Silent' : TONES[listener.effectiveTone].label} />
+      <StatusBadge
+        icon={Music}
+        label={listener.effectiveUrgency === 'low' ? 'Silent' : TONES[listener.effectiveTone].label}
+      />
       <StatusBadge icon={SCOPE_STYLES[scope].icon} label={SCOPE_STYLES[scope].label} />
       {listener.reminders && !hasEscalation && <StatusBadge icon={Repeat} label="Reminds" />}
       {hasEscalation && <StatusBadge icon={TrendingUp} label="Escalates" />}

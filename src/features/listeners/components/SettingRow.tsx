@@ -17,7 +17,13 @@ export function SettingRow({ icon, title, value, isSet, renderSheet }: SettingRo
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <ListRow icon={icon} title={title} value={value} isValueHighlighted={isSet} onPress={() => setIsSheetOpen(true)} />
+      <ListRow
+        icon={icon}
+        title={title}
+        value={value}
+        isValueHighlighted={isSet}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && renderSheet(() => setIsSheetOpen(false))}
     </>
   );

@@ -22,7 +22,9 @@ function ListenerFacts({ listener }: { listener: Listener }) {
     <ListCard inset="text">
       <KeyValueRow label="Shared by" value={listener.ownerName} />
       <KeyValueRow label="Rule" value={listener.ruleSummary} />
-      {activeHours && <KeyValueRow label="Hours" value={`${formatActiveHours(activeHours)}, ${activeHours.timeZone}`} />}
+      {activeHours && (
+        <KeyValueRow label="Hours" value={`${formatActiveHours(activeHours)}, ${activeHours.timeZone}`} />
+      )}
       {reminders && <KeyValueRow label="Reminders" value={formatReminders(reminders)} />}
       {escalationSteps.length > 0 && (
         <KeyValueRow label="Escalates to" value={escalationSteps.map(getTargetName).join(', then ')} />

@@ -31,7 +31,11 @@ export function SharingSection({ control, subscriberNames }: ListenerFieldProps 
           value={teams.find(({ id }) => id === sharing.teamId)?.name ?? SCOPE_STYLES[sharing.scope].label}
           isSet={sharing.scope !== 'private'}
           renderSheet={(onClose) => (
-            <ModalSheet title="Sharing" onClose={onClose} footer={<ActionButton flex={1} label="Done" onPress={onClose} />}>
+            <ModalSheet
+              title="Sharing"
+              onClose={onClose}
+              footer={<ActionButton flex={1} label="Done" onPress={onClose} />}
+            >
               <ScopePicker value={sharing} onChange={onChange} teams={teams} />
               <AppText variant="label" color="textSecondary">
                 Sharing offers this listener. Each colleague turns it on, pauses it and sets its urgency for themselves.

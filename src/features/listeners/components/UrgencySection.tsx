@@ -34,7 +34,11 @@ function ToneRow({ urgency, tone, onChange }: ToneRowProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Row style={styles.toneRow}>
-      <PressableScale aria-label={`Tone: ${TONES[tone].label}`} onPress={() => setIsPickerOpen(true)} style={styles.tone}>
+      <PressableScale
+        aria-label={`Tone: ${TONES[tone].label}`}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.tone}
+      >
         <AppIcon icon={Music} />
         <Row gap="sm">
           <AppText>Tone</AppText>
@@ -50,7 +54,11 @@ function ToneRow({ urgency, tone, onChange }: ToneRowProps) {
   );
 }
 
-function OptionSwitch({ control, name, label }: ListenerFieldProps & { name: 'notifyOnResolve' | 'bundleStorms'; label: string }) {
+function OptionSwitch({
+  control,
+  name,
+  label,
+}: ListenerFieldProps & { name: 'notifyOnResolve' | 'bundleStorms'; label: string }) {
   const { value, onChange } = useController({ control, name }).field;
   return <ToggleSwitch label={label} value={value} onChange={onChange} />;
 }

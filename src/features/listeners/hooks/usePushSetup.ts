@@ -28,7 +28,9 @@ function useRegistrationOptions() {
     queryFn: async ({ client: queryClient }) => {
       const isGranted = (await alerts.getPermission()).status === 'granted';
       if (isGranted) {
-        await client.PUT('/push-device', { body: { platform: deviceInfo.platform, token: await alerts.getPushToken() } });
+        await client.PUT('/push-device', {
+          body: { platform: deviceInfo.platform, token: await alerts.getPushToken() },
+        });
       } else {
         await client.DELETE('/push-device');
       }

@@ -21,7 +21,12 @@ export function ListenerEditorScreen({ route }: ScreenProps<'ListenerEditor'>) {
       <ScreenScrollView>
         <QueryStateView query={query} subject="the listener">
           {() => (
-            <EmptyStateView icon={BellOff} tone="neutral" title="No longer available" message="This listener was deleted." />
+            <EmptyStateView
+              icon={BellOff}
+              tone="neutral"
+              title="No longer available"
+              message="This listener was deleted."
+            />
           )}
         </QueryStateView>
       </ScreenScrollView>

@@ -62,7 +62,12 @@ export function ListenersScreen({ navigation }: ScreenProps<'Listeners'>) {
         </QueryStateView>
       </ScreenScrollView>
       <BottomActionBar>
-        <ActionButton flex={1} icon={Plus} label="New listener" onPress={() => navigation.navigate('ListenerEditor', {})} />
+        <ActionButton
+          flex={1}
+          icon={Plus}
+          label="New listener"
+          onPress={() => navigation.navigate('ListenerEditor', {})}
+        />
       </BottomActionBar>
     </ScreenLayout>
   );

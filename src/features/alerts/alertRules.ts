@@ -1,0 +1,25 @@
+import type { Alert } from '../../services/alerts';
+import { exceedsUrgency } from '../listeners/urgency';
+
+const KINDS_THAT_AWAIT_AN_ANSWER: Alert['kind'][] = ['incident', 'reminder', 'escalation', 'mute_end'];
+
+/** The deep link that a tap on `alert` opens. */
+export function getAlertLink({ kind, incidentId, conversationId }: Alert): string {
+  if (incidentId) return `nocturn://incidents/${incidentId}`;
+  if (conversationId) return `nocturn://conversations/${conversationId}`;
+  if (kind === 'gap_start' || kind === 'gap_end') return 'nocturn://connection-status';
+  return kind === 'test' ? 'nocturn://readiness' : 'nocturn://incidents';
+}
+
+/** The incident whose acknowledgment or resolution makes `alert` obsolete, if there is one. */
+export function getAwaitedIncidentId({ kind, incidentId }: Alert): string | undefined {
+  return KINDS_THAT_AWAIT_AN_ANSWER.includes(kind) ? incidentId : undefined;
+}
+
+/** Adds `alert` in place of an earlier one about the same subject. The most urgent comes first, then the newest. */
+export function insertAlert(alerts: Alert[], alert: Alert): Alert[] {
+  const subject = alert.incidentId ?? alert.notificationId;
+  const others = alerts.filter((other) => (other.incidentId ?? other.notificationId) !== subject);
+  const isMoreUrgent = (other: Alert) => exceedsUrgency(other.urgency, alert.urgency);
+  return [...others.filter(isMoreUrgent), alert, ...others.filter((other) => !isMoreUrgent(other))];
+}

@@ -1,0 +1,101 @@
+import { useQueryClient } from '@tanstack/react-query';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Play from 'lucide-react-native/icons/play';
+
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { BottomActionBar } from '../../../components/BottomActionBar';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
+import { IconTile } from '../../../components/IconTile';
+import { ListCard } from '../../../components/ListCard';
+import { QueryStateView } from '../../../components/QueryStateView';
+import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Column, Row } from '../../../components/Stack';
+import { StackHeader } from '../../../components/StackHeader';
+import { SurfaceCard } from '../../../components/SurfaceCard';
+import type { ScreenProps } from '../../../navigation/types';
+import { formatQuantity } from '../../../utils/formatCount';
+import { useHasPermission } from '../../auth/hooks/useCurrentUser';
+import { ReadinessCheckRow } from '../components/ReadinessCheckRow';
+import { TeamReadinessSection } from '../components/TeamReadinessSection';
+import { useReadiness } from '../hooks/useReadiness';
+import { useReadinessFixes } from '../hooks/useReadinessFixes';
+import { countFailures, type ReadinessCheck } from '../readinessChecks';
+
+function VerdictCard({ failureCount }: { failureCount: number }) {
+  const isReady = failureCount === 0;
+  return (
+    <SurfaceCard>
+      <Row gap="lg" aria-live="polite">
+        <IconTile size={44} icon={isReady ? BellRing : BellOff} tone={isReady ? 'success' : 'danger'} />
+        <Column fill>
+          <AppText variant="heading">{isReady ? 'Yes, alerts can reach you' : 'You could miss an alert'}</AppText>
+          <AppText variant="label" color="textSecondary">
+            {isReady ? 'From your sources to this phone' : `${formatQuantity(failureCount, 'problem')} to fix`}
+          </AppText>
+        </Column>
+      </Row>
+    </SurfaceCard>
+  );
+}
+
+interface CheckSectionProps {
+  title: string;
+  checks: ReadinessCheck[];
+  fixes: ReturnType<typeof useReadinessFixes>;
+}
+
+function CheckSection({ title, checks, fixes }: CheckSectionProps) {
+  if (checks.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListCard>
+        {checks.map((check) => (
+          <ReadinessCheckRow key={check.title} check={check} fix={check.fix && fixes[check.fix]} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+export function ReadinessScreen({ navigation }: ScreenProps<'Readiness'>) {
+  const queryClient = useQueryClient();
+  const readiness = useReadiness();
+  const fixes = useReadinessFixes();
+  const canCallTeam = useHasPermission('call_team');
+
+  return (
+    <ScreenLayout>
+      <StackHeader title="Will I be alerted?" />
+      <ConnectionBanner hasMargins />
+      <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <QueryStateView query={readiness} subject="the checks">
+          {(checks) => (
+            <>
+              <VerdictCard failureCount={countFailures(checks)} />
+              <CheckSection
+                title="Needs fixing"
+                fixes={fixes}
+                checks={checks.filter(({ status }) => status === 'failed')}
+              />
+              <CheckSection title="Checked" fixes={fixes} checks={checks.filter(({ status }) => status !== 'failed')} />
+              {canCallTeam && <TeamReadinessSection />}
+            </>
+          )}
+        </QueryStateView>
+      </ScreenScrollView>
+      <BottomActionBar>
+        <ActionButton
+          variant="secondary"
+          label="Listeners"
+          onPress={() => navigation.navigate('Listeners', undefined, { pop: true })}
+        />
+        <ActionButton flex={1} icon={Play} {...fixes.sendTest} label="Test my alerts" />
+      </BottomActionBar>
+    </ScreenLayout>
+  );
+}
