@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"nocturn/server/internal/chat"
 	"nocturn/server/internal/listener"
 	"nocturn/server/internal/view"
 )
@@ -21,5 +22,9 @@ func releaseOwnedRows(tx *gorm.DB, userID, newOwnerID uuid.UUID) error {
 			return fmt.Errorf("delete %s of user %s: %w", table, userID, err)
 		}
 	}
-	return errors.Join(view.TransferShared(tx, userID, newOwnerID), listener.TransferShared(tx, userID, newOwnerID))
+	return errors.Join(
+		view.TransferShared(tx, userID, newOwnerID),
+		listener.TransferShared(tx, userID, newOwnerID),
+		chat.RemoveUser(tx, userID),
+	)
 }
