@@ -19,5 +19,8 @@ export function formatNumber(value: number, decimalCount: number): string {
   if (magnitude === 0) return '0';
   if (magnitude < 1) return formatFraction(value, decimalCount);
   if (magnitude >= 10 ** SIGNIFICANT_DIGIT_LIMIT) return formatExponential(value, decimalCount);
-  return String(Number(Number(value.toFixed(decimalCount)).toPrecision(SIGNIFICANT_DIGIT_LIMIT)));
+  // Rounding to the reliable digits first makes 679.545 round up, although its float64 is slightly lower.
+  const scale = 10 ** decimalCount;
+  const rounded = Math.round(Number((magnitude * scale).toPrecision(SIGNIFICANT_DIGIT_LIMIT))) / scale;
+  return String(Math.sign(value) * Number(rounded.toPrecision(SIGNIFICANT_DIGIT_LIMIT)));
 }

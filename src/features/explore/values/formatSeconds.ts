@@ -4,9 +4,10 @@ import { formatNumber } from './formatNumber';
 
 // Zabbix counts a year as 365 days and a month as 30.
 const SECONDS_IN_YEAR = 365 * secondsInDay;
+const SECONDS_IN_MONTH = 30 * secondsInDay;
 const DURATION_UNITS = [
   { suffix: 'y', seconds: SECONDS_IN_YEAR },
-  { suffix: 'M', seconds: 30 * secondsInDay },
+  { suffix: 'M', seconds: SECONDS_IN_MONTH },
   { suffix: 'd', seconds: secondsInDay },
   { suffix: 'h', seconds: secondsInHour },
   { suffix: 'm', seconds: secondsInMinute },
@@ -31,7 +32,11 @@ export function formatSeconds(value: number): string {
   const magnitude = Math.abs(value);
   if (magnitude > Number.MAX_SAFE_INTEGER) return `${sign}${formatNumber(Math.floor(magnitude / SECONDS_IN_YEAR), 2)}y`;
 
-  const parts = splitDuration(magnitude);
+  // Twelve of Zabbix's months read as a whole year.
+  const isNearlyWholeYears = magnitude % SECONDS_IN_YEAR >= 12 * SECONDS_IN_MONTH;
+  const parts = splitDuration(
+    isNearlyWholeYears ? Math.ceil(magnitude / SECONDS_IN_YEAR) * SECONDS_IN_YEAR : magnitude,
+  );
   const firstIndex = parts.findIndex(({ count }) => count > 0);
   const labels = parts
     .slice(firstIndex, firstIndex + DURATION_PART_COUNT)

@@ -47,8 +47,13 @@ function ExportBar({ timeline, disabled }: { timeline: Schemas['Timeline']; disa
 }
 
 export function IncidentTimelineScreen({ route }: ScreenProps<'IncidentTimeline'>) {
+  // A link can replace the params of this screen; the key drops the previous incident's timeline.
+  return <IncidentTimeline key={route.params.incidentId} incidentId={route.params.incidentId} />;
+}
+
+function IncidentTimeline({ incidentId }: { incidentId: string }) {
   const [includesWarRoom, setIncludesWarRoom] = useState(true);
-  const query = useIncidentTimeline(route.params.incidentId, includesWarRoom);
+  const query = useIncidentTimeline(incidentId, includesWarRoom);
   const timeline = query.data;
 
   const header = (
