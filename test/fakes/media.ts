@@ -36,7 +36,7 @@ export function createFakeMedia() {
     pickDocuments: jest.fn<ReturnType<MediaService['pickDocuments']>, []>(async () => []),
     useRecorder: () => recorder,
     createPlayer: () => player,
-    requestPermission: jest.fn(async () => true),
+    requestPermission: jest.fn(async (): Promise<boolean> => true),
     openSettings: jest.fn(async () => undefined),
   } satisfies MediaService;
 

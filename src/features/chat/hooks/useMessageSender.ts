@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
-import { ApiError, useConnection, useOutboxSender } from '../../../api';
-import { showErrorToast } from '../../../components/toast';
+import { ApiError, hasErrorCode, useConnection, useOutboxSender } from '../../../api';
+import { showErrorToast, showToast } from '../../../components/toast';
 import type { OutgoingFile } from '../../../services/media';
 import { useServices } from '../../../services/ServicesContext';
 import { useChatStore } from '../store/chatStore';
@@ -34,8 +34,14 @@ export function useMessageSender(): void {
   }
 
   useOutboxSender('message', async ({ id, payload: { file, ...command } }) => {
-    const attachmentId = file && (await uploadOnce(id, command.conversationId, file));
-    receiveMessage(queryClient, await socket.request('message.send', { ...command, id, attachmentId }));
+    try {
+      const attachmentId = file && (await uploadOnce(id, command.conversationId, file));
+      receiveMessage(queryClient, await socket.request('message.send', { ...command, id, attachmentId }));
+    } catch (error) {
+      // A failure is shown in its conversation, which the user can no longer open in this case.
+      if (!hasErrorCode(error, 'not_found')) throw error;
+      showToast('Message not sent', { kind: 'error', detail: 'You’re no longer in that conversation.' });
+    }
     if (file) await media.deleteFile(file);
   });
 

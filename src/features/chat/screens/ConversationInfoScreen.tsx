@@ -81,7 +81,7 @@ function ConversationInfo({ conversation }: { conversation: Conversation }) {
             icon={BellOff}
             tone="violet"
             title="Mute"
-            subtitle="Mentions and call-outs still notify you"
+            subtitle="Except mentions and call-outs"
             trailing={
               <ToggleSwitch
                 label="Mute"

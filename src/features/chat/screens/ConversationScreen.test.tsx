@@ -47,6 +47,17 @@ describe('sending', () => {
     expect(screen.getByText('Hello')).toBeOnTheScreen();
   });
 
+  test('tells the user of a message to a conversation that they were removed from', async () => {
+    const app = await renderConversation();
+    app.socketServer.handleRequest('message.send', () => {
+      throw new ApiError({ status: 404, code: 'not_found', title: 'Not found', detail: 'Gone.' });
+    });
+
+    await sendMessage('Hello');
+
+    expect(await screen.findByText('You’re no longer in that conversation.')).toBeOnTheScreen();
+  });
+
   test('keeps the draft across a restart', async () => {
     const app = await renderConversation();
     typeMessage('Half a thought');
@@ -168,6 +179,12 @@ describe('call-outs', () => {
 
     expect(await screen.findByText('Confirmation pending')).toBeOnTheScreen();
   });
+});
+
+test('names the member who confirmed a mention', async () => {
+  await renderConversation({ messages: [buildMessage(1, { mentions: [TOMAS_ID], acknowledgedBy: [TOMAS_ID] })] });
+
+  expect(await screen.findByText('Acknowledged by Tomás')).toBeOnTheScreen();
 });
 
 test('offers no deletion of another member’s message', async () => {

@@ -30,7 +30,7 @@ export function EntitySummary({ leading, title, metadata, badges, isLive, ...pre
       {leading}
       <Column gap="xs" fill>
         <Row style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
           {isLive && isOnline ? (

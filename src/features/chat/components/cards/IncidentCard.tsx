@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Schemas } from '../../../../api';
 import { ActionButton } from '../../../../components/ActionButton';
@@ -62,10 +63,12 @@ export function IncidentCard({ incidentId, isPinned, onLongPress }: IncidentCard
 function AcknowledgeButton({ incident }: { incident: Schemas['Incident'] }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isPending = useIsAcknowledgmentPending(incident.id);
+  // With the keyboard open, the messages need the space.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isOffered = incident.canAcknowledge && incident.status === 'problem' && !incident.acknowledged && !isPending;
   return (
     <>
-      {isOffered && (
+      {isOffered && !isKeyboardVisible && (
         <ActionButton
           label="Acknowledge"
           icon={Check}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
@@ -11,6 +12,7 @@ import { spacing } from '../../../../theme';
 import { formatChartRange } from '../../../explore/chart/describeSeries';
 import { SeriesView } from '../../../explore/chart/SeriesView';
 import { HostProblemBadge } from '../../../explore/components/HostProblemBadge';
+import { TriggerSheet } from '../../../explore/components/TriggerSheet';
 import { TriggerStateBadge } from '../../../explore/components/TriggerStateBadge';
 import { useHost, useItem, useTrigger } from '../../../explore/hooks/useInventory';
 import { useItemSeries } from '../../../explore/hooks/useItemHistory';
@@ -64,7 +66,7 @@ function HostCard({ card: { sourceId: serverId, targetId: hostId }, onLongPress 
 
 function TriggerCard({ card: { sourceId, targetId }, onLongPress }: CardProps) {
   const query = useTrigger(sourceId, targetId);
-  const navigation = useNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <CardStateView query={query}>
       {(trigger) => (
@@ -75,9 +77,12 @@ function TriggerCard({ card: { sourceId, targetId }, onLongPress }: CardProps) {
             metadata={<SeverityAndHost {...trigger} />}
             badges={<TriggerStateBadge trigger={trigger} />}
             isLive={!query.isError}
-            onPress={() => navigation.navigate('HostDetail', { serverId: sourceId, hostId: trigger.hostId })}
+            onPress={() => setIsSheetOpen(true)}
             onLongPress={onLongPress}
           />
+          {isSheetOpen && (
+            <TriggerSheet serverId={sourceId} trigger={trigger} hasHostLink onClose={() => setIsSheetOpen(false)} />
+          )}
         </>
       )}
     </CardStateView>

@@ -84,7 +84,7 @@ describe('documents', () => {
     await attachDocument(app);
     await screen.findByText('notes.pdf');
 
-    await app.socketServer.emit('session.revoked', {});
+    await app.socketServer.emit('session.revoked', { reason: 'revoked' });
 
     await waitFor(() => expect(app.services.media.uris.size).toBe(0));
   });

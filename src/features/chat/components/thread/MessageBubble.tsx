@@ -18,6 +18,7 @@ import { getPalette, SURFACE_PALETTE, type BubblePalette } from '../palette';
 import { PhotoAttachment } from '../PhotoAttachment';
 import { getReceiptStatus } from '../receiptStatus';
 import { VoiceNotePlayer } from '../VoiceNotePlayer';
+import { MentionConfirmations } from './MentionConfirmations';
 import { MessageText } from './MessageText';
 import { UploadProgress } from './OutgoingStatus';
 import { TeamCallStatus } from './TeamCallStatus';
@@ -97,6 +98,9 @@ export function MessageBubble(props: MessageBubbleProps) {
       )}
       {message.teamCall && !message.outgoing && (
         <TeamCallStatus message={message} members={members} onShowReceipts={() => onShowReceipts(message)} />
+      )}
+      {!message.teamCall && !message.deleted && (
+        <MentionConfirmations message={message} members={members} palette={palette} />
       )}
       {message.outgoing && <UploadProgress messageId={message.id} />}
       {!hasHeader && <View style={styles.footer}>{meta}</View>}

@@ -8,6 +8,7 @@ import { Column } from '../../../../components/Stack';
 import { spacing } from '../../../../theme';
 import { useCurrentUser } from '../../../auth/hooks/useCurrentUser';
 import { useReadReceipt } from '../../hooks/useReadReceipt';
+import { useUnreadReveal } from '../../hooks/useUnreadReveal';
 import { findMember } from '../../model/receipts';
 import type { ThreadRow } from '../../model/threadRows';
 import type { Conversation, Message } from '../../types';
@@ -41,12 +42,7 @@ export function MessageList({ conversation, rows, historyStatus, onReachOldest, 
   }, []);
 
   const unreadIndex = rows.findIndex((row) => row.isFirstUnread);
-  const hasRevealedUnread = useRef(false);
-  function revealUnreadMarker() {
-    if (hasRevealedUnread.current || unreadIndex < 0 || isScrolledUp) return;
-    hasRevealedUnread.current = true;
-    list.current?.scrollToIndex({ index: unreadIndex, viewPosition: 1, animated: false });
-  }
+  const unreadReveal = useUnreadReveal(list, unreadIndex);
 
   const scrollToNewest = () => list.current?.scrollToOffset({ offset: 0 });
   const newestOutgoingId = rows[0]?.message.outgoing && rows[0].message.id;
@@ -76,12 +72,7 @@ export function MessageList({ conversation, rows, historyStatus, onReachOldest, 
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onContentSizeChange={revealUnreadMarker}
-        onScrollToIndexFailed={() => {
-          // The marker's row is not measured yet.
-          hasRevealedUnread.current = false;
-          requestAnimationFrame(revealUnreadMarker);
-        }}
+        {...unreadReveal}
         onEndReached={onReachOldest}
         onEndReachedThreshold={1}
         onScroll={({ nativeEvent }) => setIsScrolledUp(nativeEvent.contentOffset.y > AUTO_SCROLL_THRESHOLD)}

@@ -83,10 +83,10 @@ function EventLine({ message, tone, icon }: { message: Message; tone: Tone; icon
   const styles = useStyles();
   const { tones } = useAppTheme();
   return (
-    <Row gap="sm" style={[styles.event, icon && { backgroundColor: tones[tone].tint }]}>
+    <Row gap="sm" style={[styles.event, icon && [styles.incidentEvent, { backgroundColor: tones[tone].tint }]]}>
       {icon && <AppIcon icon={icon} size={14} tone={tone} />}
       <AppText variant="caption" tone={tone} isCentered style={styles.eventText}>
-        {message.body} · {formatClockTime(message.sentAt)}
+        {icon ? `${formatClockTime(message.sentAt)} · ${message.body}` : message.body}
       </AppText>
     </Row>
   );
@@ -107,8 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignSelf: 'center',
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.button,
   },
+  incidentEvent: { paddingVertical: spacing.sm, borderRadius: radii.button },
   eventText: { flexShrink: 1 },
 }));
