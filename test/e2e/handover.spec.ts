@@ -5,7 +5,8 @@ test('a handover summary is posted to a conversation', async ({ server, openPhon
   await server.control('/incidents', { incidents: [{ name: 'Disk is full', hostName: 'db-01', severity: 5 }] });
   const api = await server.createApiClient(LEAD);
   const colleagues = await api.GET('/colleagues');
-  const memberIds = colleagues.data?.items.filter(({ displayName }) => displayName === 'Tomás Reyes').map(({ id }) => id) ?? [];
+  const memberIds =
+    colleagues.data?.items.filter(({ displayName }) => displayName === 'Tomás Reyes').map(({ id }) => id) ?? [];
   await api.POST('/conversations', { body: { type: 'group', title: 'Day shift', memberIds } });
   const page = await openPhone({ account: OPERATOR });
   await openLink(page, 'nocturn://handover');
@@ -14,7 +15,9 @@ test('a handover summary is posted to a conversation', async ({ server, openPhon
   await page.getByRole('radio', { name: 'Day shift' }).click();
   await page.getByRole('button', { name: 'Send to Day shift' }).click();
 
-  await expect.poll(async () => JSON.stringify((await api.GET('/conversations')).data)).toContain('Still open: 1 (1 unacknowledged)');
+  await expect
+    .poll(async () => JSON.stringify((await api.GET('/conversations')).data))
+    .toContain('Still open: 1 (1 unacknowledged)');
 });
 
 test('a timeline is exported as Markdown', async ({ server, openPhone }) => {

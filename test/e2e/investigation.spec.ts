@@ -85,7 +85,10 @@ test('an incident can be acknowledged while Zabbix is unreachable', async ({ ser
   await expect(page.getByText('Zabbix Bergen can’t be reached.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Acknowledge', exact: true }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Acknowledge/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Acknowledge/ })
+    .click();
 
   await expect(page.getByText('Not yet in Zabbix')).toBeVisible();
 });

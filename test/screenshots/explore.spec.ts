@@ -12,6 +12,11 @@ async function captureWithText(page: Page, name: string, text: string | RegExp):
   await captureScreen(page, name);
 }
 
+async function closeSheet(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 test('explore without a server', async ({ openPhone }) => {
   const page = await openPhone({ account: OPERATOR });
   await openTab(page, 'Explore');
@@ -66,10 +71,10 @@ test.describe('with demo data', () => {
     await captureWithText(page, 'host-triggers', 'Problem');
     await page.getByRole('button', { name: /^\/pgdata/ }).click();
     await captureWithText(page, 'host-trigger-sheet', 'Open chart');
-    await page.getByRole('button', { name: 'Close' }).click();
+    await closeSheet(page);
     await page.getByText('5 followers').click();
     await captureWithText(page, 'host-followers', 'Unfollow');
-    await page.getByRole('button', { name: 'Close' }).click();
+    await closeSheet(page);
     await page.context().setOffline(true);
     await captureWithText(page, 'host-offline', /^Offline, as of/);
   });
@@ -98,10 +103,10 @@ test.describe('with demo data', () => {
     await captureScreen(page, 'chart-30-days');
     await page.getByRole('button', { name: 'Image' }).click();
     await captureWithText(page, 'chart-image', 'Other apps');
-    await page.getByRole('button', { name: 'Close' }).click();
+    await closeSheet(page);
     await enterCustomRange(page, subDays(new Date(), 120), new Date());
     await captureWithText(page, 'chart-range-limit', 'Maximum 90 days');
-    await page.getByRole('button', { name: 'Close' }).click();
+    await closeSheet(page);
     await failRequests(page, /\/series$/);
     await page.getByRole('tab', { name: '7 d' }).click();
     await captureWithText(page, 'chart-error', 'Couldn’t load the chart');
@@ -115,7 +120,7 @@ test.describe('with demo data', () => {
 
   test('chart of other items', async ({ openPhone }) => {
     const page = await openPhone({ account: OPERATOR });
-    await page.route('**/series?*', async (route) => {
+    await page.route(/\/series\?/, async (route) => {
       const series = (await (await route.fetch()).json()) as Schemas['Series'];
       const points = series.points.map((point, index) => ({ ...point, isAfterGap: index === 200 }));
       await route.fulfill({ json: { ...series, points: points.filter((_, index) => index < 150 || index >= 200) } });
@@ -150,7 +155,9 @@ test.describe('with demo data', () => {
     await zabbix.raise(trigger);
     await zabbix.setFault('unreachable');
     const api = await server.createApiClient(OPERATOR);
-    const { data } = await api.GET('/incidents', { params: { query: { sourceIds: [zabbix.serverId], status: 'problem' } } });
+    const { data } = await api.GET('/incidents', {
+      params: { query: { sourceIds: [zabbix.serverId], status: 'problem' } },
+    });
     await openLink(page, `nocturn://incidents/${data?.items[0]?.id}`);
     await captureWithText(page, 'incident-flapping', 'Couldn’t load the chart');
   });

@@ -46,13 +46,18 @@ test.describe('with demo data', () => {
     await captureScreen(page, 'handover-scrolled');
     await page.getByText('Median to resolve').scrollIntoViewIfNeeded();
     await page.context().setOffline(true);
-    await page.getByText(/^Offline, as of/).last().scrollIntoViewIfNeeded();
+    await page
+      .getByText(/^Offline, as of/)
+      .last()
+      .scrollIntoViewIfNeeded();
     await captureScreen(page, 'handover-offline');
   });
 
   test('timeline', async ({ server, openPhone }) => {
     const api = await server.createApiClient(OPERATOR);
-    const { data } = await api.GET('/incidents', { params: { query: { status: 'problem', text: 'pgdata db-prod-01' } } });
+    const { data } = await api.GET('/incidents', {
+      params: { query: { status: 'problem', text: 'pgdata db-prod-01' } },
+    });
     const page = await openPhone({ account: OPERATOR });
     await openLink(page, `nocturn://incidents/${data?.items[0]?.id}/timeline`);
     await expect(page.getByText(/^Started as/)).toBeVisible();

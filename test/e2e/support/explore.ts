@@ -11,11 +11,16 @@ export async function searchExplore(page: Page, text: string): Promise<void> {
 /** Opens the chart of the first item whose host and name match, on the demo's first server. */
 export async function openItemChart(page: Page, hostName: string, itemName: string): Promise<void> {
   await searchExplore(page, `${hostName} ${itemName}`);
-  await page.getByRole('button', { name: `${itemName} ${hostName}` }).first().click();
+  await page
+    .getByRole('button', { name: `${itemName} ${hostName}` })
+    .first()
+    .click();
 }
 
 export async function enterCustomRange(page: Page, from: Date, to: Date): Promise<void> {
   await page.getByRole('tab', { name: 'Custom' }).click();
+  // A click waits for the sheet to stop moving; focusing a field that is still off screen would scroll the page.
+  await page.getByRole('heading', { name: 'Custom range' }).click();
   await page.getByLabel('From', { exact: true }).fill(format(from, "yyyy-MM-dd'T'HH:mm"));
   await page.getByLabel('To', { exact: true }).fill(format(to, "yyyy-MM-dd'T'HH:mm"));
 }

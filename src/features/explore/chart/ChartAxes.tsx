@@ -8,7 +8,7 @@ import type { ChartLayout } from './chartLayout';
 const LABEL_HEIGHT = 13;
 const LABEL_BASELINE_OFFSET = 4;
 const axisFont = { fontFamily: typography.caption.fontFamily, fontSize: typography.badge.fontSize };
-export const annotationFont = { fontFamily: typography.badge.fontFamily, fontSize: typography.badge.fontSize };
+const annotationFont = { fontFamily: typography.badge.fontFamily, fontSize: typography.badge.fontSize };
 
 export function ChartAxes({ layout }: { layout: ChartLayout }) {
   const { colors } = useAppTheme();
@@ -39,6 +39,29 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
   );
 }
 
+interface ChartAnnotationProps {
+  x: number;
+  y: number;
+  textAnchor?: 'start' | 'end';
+  label: string;
+  color: string;
+}
+
+/** A label inside the plot. Its outline keeps it readable where the line crosses it. */
+export function ChartAnnotation({ label, color, ...position }: ChartAnnotationProps) {
+  const { colors } = useAppTheme();
+  return (
+    <G>
+      <Text {...annotationFont} {...position} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
+        {label}
+      </Text>
+      <Text {...annotationFont} {...position} fill={color}>
+        {label}
+      </Text>
+    </G>
+  );
+}
+
 interface ThresholdLinesProps {
   layout: ChartLayout;
   thresholds: Threshold[];
@@ -63,9 +86,7 @@ export function ThresholdLines({ layout, thresholds, units }: ThresholdLinesProp
     <G key={value}>
       {isVisible && <Line x1={0} x2={right} y1={y} y2={y} stroke={colors.dangerText} strokeDasharray="4 4" />}
       {Math.abs((lines[index + 1]?.labelY ?? Infinity) - labelY) >= LABEL_HEIGHT && (
-        <Text {...annotationFont} x={0} y={labelY} fill={colors.dangerText}>
-          {label}
-        </Text>
+        <ChartAnnotation x={0} y={labelY} label={label} color={colors.dangerText} />
       )}
     </G>
   ));

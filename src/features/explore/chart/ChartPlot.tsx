@@ -1,9 +1,9 @@
 import { useId } from 'react';
-import { ClipPath, Defs, G, Line, Rect, Text } from 'react-native-svg';
+import { ClipPath, Defs, G, Line, Rect } from 'react-native-svg';
 
 import { useAppTheme } from '../../../theme';
 import type { Series } from '../types';
-import { annotationFont, ChartAxes, ThresholdLines } from './ChartAxes';
+import { ChartAnnotation, ChartAxes, ThresholdLines } from './ChartAxes';
 import type { ChartLayout } from './chartLayout';
 import { SeriesPaths } from './SeriesPaths';
 import { isUpperThreshold } from './thresholds';
@@ -45,9 +45,7 @@ function OnsetMarker({ layout, onsetAt }: { layout: ChartLayout; onsetAt: string
   return (
     <G>
       <Line x1={x} x2={x} y1={layout.top} y2={layout.bottom} stroke={colors.borderStrong} strokeDasharray="2 3" />
-      <Text {...annotationFont} {...labelPosition} y={layout.bottom - 5} fill={colors.textSecondary}>
-        Started
-      </Text>
+      <ChartAnnotation {...labelPosition} y={layout.bottom - 5} label="Started" color={colors.textSecondary} />
     </G>
   );
 }

@@ -18,7 +18,7 @@ const TOP_INSET = 10;
 const TIME_AXIS_HEIGHT = 24;
 const AXIS_CHARACTER_WIDTH = 6.8;
 const VALUE_AXIS_MARGIN = 12;
-const TIME_TICK_SPACING = 80;
+const TIME_TICK_SPACING = 72;
 const TIME_LABEL_HALF_WIDTH = 18;
 
 function formatTimeTick(tick: Date, rangeHours: number): string {

@@ -12,6 +12,7 @@ export interface ValueAxis {
 
 /** A threshold widens the axis only while the data keeps this share of the height. */
 const MIN_DATA_HEIGHT_RATIO = 0.12;
+const TICK_SPACING = 56;
 const TICK_DECIMAL_COUNTS = [2, 4, 6];
 /** Values above this are scaled down, since the difference of two could overflow. */
 const OVERFLOW_LIMIT = 1e300;
@@ -25,11 +26,15 @@ function getDomain({ statistics, thresholds }: Series): [number, number] {
   return [Math.min(min, ...nearValues), Math.max(max, ...nearValues)];
 }
 
+function isDuration(units: string): boolean {
+  return units === 's' || units === 'uptime';
+}
+
 /** Returns the unit whose round multiples make round labels, such as 1 GB or 1 h. */
 function getTickUnit(units: string, low: number, high: number): number {
   const magnitude = Math.max(Math.abs(low), Math.abs(high), 1);
   if (magnitude > OVERFLOW_LIMIT) return OVERFLOW_LIMIT;
-  if (units === 's' || units === 'uptime') {
+  if (isDuration(units)) {
     return [secondsInDay, secondsInHour, secondsInMinute].find((seconds) => high - low >= 2 * seconds) ?? 1;
   }
   const base = getUnitBase(units);
@@ -54,9 +59,12 @@ function buildTicks(values: number[], units: string): ValueAxis['ticks'] {
 export function buildValueAxis(series: Series, units: string, top: number, bottom: number): ValueAxis {
   const [low, high] = getDomain(series);
   const unit = getTickUnit(units, low, high);
-  const tickCount = Math.max(2, Math.round((bottom - top) / 48));
+  const tickCount = Math.max(2, Math.round((bottom - top) / TICK_SPACING));
   const scale = scaleLinear(widenFlatDomain(low / unit, high / unit), [bottom, top]).nice(tickCount);
-  const tickValues = scale.ticks(tickCount).map((tick) => tick * unit);
+  // A duration such as "1m 30s" makes a wide label, so whole units are preferred.
+  const wholeTicks = scale.ticks(tickCount).filter(Number.isInteger);
+  const ticks = isDuration(units) && wholeTicks.length >= 3 ? wholeTicks : scale.ticks(tickCount);
+  const tickValues = ticks.map((tick) => tick * unit);
   const getY = (value: number) => scale(value / unit);
 
   return {

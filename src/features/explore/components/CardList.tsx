@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -18,6 +18,16 @@ interface CardListProps<Row> {
   placeholder: ReactElement;
   onRefresh: () => Promise<unknown>;
   onEndReached?: () => void;
+}
+
+/** The empty last child turns the gap into a bottom margin that a header without content does not have. */
+export function ListHeader({ children }: { children: ReactNode }) {
+  return (
+    <Column gap="lg">
+      {children}
+      <View />
+    </Column>
+  );
 }
 
 /** Looks like one ListCard, but mounts only the visible rows. */
@@ -42,13 +52,7 @@ export function CardList<Row>({
           {renderRow(item)}
         </View>
       )}
-      ListHeaderComponent={
-        header && (
-          <Column gap="lg" style={styles.header}>
-            {header}
-          </Column>
-        )
-      }
+      ListHeaderComponent={<ListHeader>{header}</ListHeader>}
       ListEmptyComponent={placeholder}
       ListFooterComponent={footer}
       contentContainerStyle={useContentPadding()}
@@ -65,7 +69,6 @@ export function CardList<Row>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { paddingBottom: spacing.lg },
   row: { backgroundColor: colors.surface },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },

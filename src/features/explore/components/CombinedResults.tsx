@@ -15,7 +15,8 @@ import { TriggerRow } from './TriggerRow';
 
 export type ResultKind = 'hosts' | 'triggers' | 'items';
 
-const PREVIEW_ROW_COUNT = 3;
+const HOST_ROW_COUNT = 3;
+const ROW_COUNT = 2;
 const SECTION_TITLES: Record<ResultKind, string> = { hosts: 'Hosts', triggers: 'Triggers', items: 'Latest data' };
 
 interface ResultSectionProps<Row extends { id: string }> {
@@ -61,8 +62,8 @@ interface CombinedResultsProps {
 
 /** The first matches of each kind. The sections load independently, since hosts answer long before items. */
 export function CombinedResults({ serverId, text, onSeeAll }: CombinedResultsProps) {
-  const scope = { serverId, text, pageSize: PREVIEW_ROW_COUNT };
-  const hosts = useHostSearch(scope);
+  const scope = { serverId, text, pageSize: ROW_COUNT };
+  const hosts = useHostSearch({ ...scope, pageSize: HOST_ROW_COUNT });
   const triggers = useTriggerSearch(scope);
   const items = useItemSearch(scope);
   const searches = [hosts, triggers, items];

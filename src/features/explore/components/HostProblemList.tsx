@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { QueryStateView } from '../../../components/QueryStateView';
-import { Column } from '../../../components/Stack';
 import { useContentPadding } from '../../../components/useContentPadding';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { spacing } from '../../../theme';
 import { IncidentListItem } from '../../incidents/components/IncidentListItem';
 import { useIncidentList } from '../../incidents/hooks/useIncidents';
 import type { IncidentFilter } from '../../incidents/types';
+import { ListHeader } from './CardList';
 
 export function buildHostProblemFilter(serverId: string, hostId: string): IncidentFilter {
   return { status: 'problem', hosts: [`${serverId}:${hostId}`] };
@@ -28,11 +28,7 @@ export function HostProblemList({ filter, header }: { filter: IncidentFilter; he
           <IncidentListItem incident={item} />
         </View>
       )}
-      ListHeaderComponent={
-        <Column gap="lg" style={styles.header}>
-          {header}
-        </Column>
-      }
+      ListHeaderComponent={<ListHeader>{header}</ListHeader>}
       ListEmptyComponent={
         <QueryStateView query={query} subject="problems" isCompact>
           {() => (
@@ -54,6 +50,5 @@ export function HostProblemList({ filter, header }: { filter: IncidentFilter; he
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: spacing.lg },
   row: { paddingBottom: spacing.md },
 });

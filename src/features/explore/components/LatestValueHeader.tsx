@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { StatusBanner } from '../../../components/StatusBanner';
+import type { TextVariant } from '../../../theme';
 import { formatTimeAgo } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
 import { findBreachedThreshold, isUpperThreshold } from '../chart/thresholds';
@@ -14,6 +15,12 @@ import type { Item, Threshold } from '../types';
 import { formatItemValue } from '../values/formatValue';
 
 const MAX_DISPLAY_LENGTH = 12;
+const MAX_TITLE_LENGTH = 28;
+
+function getValueVariant({ length }: string): TextVariant {
+  if (length <= MAX_DISPLAY_LENGTH) return 'display';
+  return length <= MAX_TITLE_LENGTH ? 'title' : 'bodyStrong';
+}
 
 export function LatestValueHeader({ item, thresholds = [] }: { item: Item; thresholds?: Threshold[] }) {
   const now = useNow();
@@ -25,7 +32,7 @@ export function LatestValueHeader({ item, thresholds = [] }: { item: Item; thres
     <Column gap="lg">
       <Row wrap style={styles.valueRow}>
         <Column style={styles.value}>
-          <AppText selectable variant={valueText.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'} numberOfLines={3}>
+          <AppText selectable variant={getValueVariant(valueText)} numberOfLines={3}>
             {valueText}
           </AppText>
           <AppText variant="label" color="textSecondary">

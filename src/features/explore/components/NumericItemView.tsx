@@ -1,14 +1,12 @@
 import Scissors from 'lucide-react-native/icons/scissors';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatusBanner } from '../../../components/StatusBanner';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { spacing } from '../../../theme';
 import { IncidentListItem } from '../../incidents/components/IncidentListItem';
-import { formatChartRange } from '../chart/describeSeries';
 import { CHART_PERIODS } from '../chart/periods';
 import { SeriesView } from '../chart/SeriesView';
 import { useItemIncidents, useItemSeries } from '../hooks/useItemHistory';
@@ -19,7 +17,7 @@ import { PeriodSelector } from './PeriodSelector';
 import { SeriesStatisticsRow } from './SeriesStatisticsRow';
 import { StaleDataBanner } from './StaleDataBanner';
 
-const CHART_HEIGHT = 250;
+const CHART_HEIGHT = 236;
 const MAX_LISTED_INCIDENT_COUNT = 10;
 
 export interface ItemViewProps {
@@ -43,10 +41,9 @@ export function NumericItemView({ serverId, item, range, onChangeRange, refetchI
       <ScreenScrollView onRefresh={() => Promise.all([refetchItem(), seriesQuery.refetch(), incidentsQuery.refetch()])}>
         <StaleDataBanner query={seriesQuery} />
         <SurfaceCard style={styles.card}>
-          <LatestValueHeader item={item} thresholds={series?.thresholds} />
-          <AppText variant="caption" color="textSecondary">
-            {series ? formatChartRange(series) : ' '}
-          </AppText>
+          <View style={styles.header}>
+            <LatestValueHeader item={item} thresholds={series?.thresholds} />
+          </View>
           <SeriesView
             {...chartProps}
             key={JSON.stringify(range)}
@@ -84,5 +81,7 @@ export function NumericItemView({ serverId, item, range, onChangeRange, refetchI
 }
 
 const styles = StyleSheet.create({
+  // Leaves room for the tooltip above the chart.
+  header: { paddingBottom: spacing.xxxl },
   card: { gap: spacing.md, paddingBottom: spacing.lg },
 });

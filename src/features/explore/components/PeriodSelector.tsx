@@ -4,9 +4,11 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
 
 import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
 import { DateRangeField, type DateRange } from '../../../components/DateRangeField';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { formatChartRange } from '../chart/describeSeries';
 import type { TimeRange } from '../types';
 
 const MAX_RANGE_DAYS = 90;
@@ -43,6 +45,11 @@ export function PeriodSelector<Period>({ presets, value, shownRange, onChange }:
         value={'period' in value ? value.period : null}
         onChange={(period) => (period === null ? openSheet() : onChange({ period }))}
       />
+      {shownRange && !('period' in value) && (
+        <AppText variant="label" color="textSecondary" isCentered>
+          {formatChartRange(shownRange)}
+        </AppText>
+      )}
       {draft && (
         <ModalSheet
           title="Custom range"

@@ -61,7 +61,7 @@ export function ServerOverviewView({ serverId, onBrowseHosts, onChooseServer }: 
             <EmptyStateView
               icon={Compass}
               title="Look up anything"
-              message="Search by host, IP address, trigger or item. Hosts that you follow or open will appear here."
+              message="Search by host, IP address, trigger or item. Followed and recent hosts appear here."
               action={{ label: 'Browse hosts', icon: HardDrive, onPress: onBrowseHosts }}
             />
           ) : (
