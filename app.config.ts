@@ -69,6 +69,7 @@ const config: ExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
     'expo-web-browser',
+    '@bacons/apple-targets',
     '@react-native-community/datetimepicker',
   ],
 };

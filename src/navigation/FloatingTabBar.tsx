@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppIcon } from '../components/AppIcon';
 import { AppText } from '../components/AppText';
 import { CountBadge } from '../components/CountBadge';
 import { PressableScale } from '../components/PressableScale';
-import { createStyles, radii, sizes, spacing } from '../theme';
+import { createStyles, radii, sizes, spacing, useAppTheme } from '../theme';
 import { playHaptic } from '../utils/haptics';
 import type { TabRoute } from './types';
 
@@ -52,6 +53,7 @@ export function FloatingTabBar({
   descriptors,
 }: BottomTabBarProps & { tabs: TabRoute[] }) {
   const styles = useStyles();
+  const { colors } = useAppTheme();
   const options = descriptors[state.routes[state.index]?.key ?? '']?.options;
   if (StyleSheet.flatten(options?.tabBarStyle as ViewStyle | undefined)?.display === 'none') return null;
 
@@ -64,20 +66,21 @@ export function FloatingTabBar({
     navigation.navigate(route.name, route.params);
   }
 
+  const bottom = Math.max(insets.bottom, sizes.tabBarBottomMargin);
   return (
-    <View
-      role="tablist"
-      testID="tab-bar"
-      style={[styles.bar, { bottom: Math.max(insets.bottom, sizes.tabBarBottomMargin) }]}
-    >
+    <>
+      <LinearGradient colors={[`${colors.background}00`, colors.background]} locations={[0, 0.55]} style={[styles.fade, { height: bottom + sizes.tabBar + spacing.xl }]} />
+      <View role="tablist" testID="tab-bar" style={[styles.bar, { bottom }]}>
       {tabs.map((tab, index) => (
         <TabButton key={tab.name} tab={tab} isSelected={index === state.index} onPress={() => selectTab(index)} />
       ))}
-    </View>
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.xl,

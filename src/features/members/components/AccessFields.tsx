@@ -94,7 +94,7 @@ export function AccessFields({
 
   return (
     <>
-      <FieldGroup label="Role" hint="A role sets the permissions below. You can then adjust them.">
+      <FieldGroup label="Role" hint="Sets the permissions below, which you can adjust.">
         <SegmentedControl
           label="Role"
           options={presets.map(({ role }) => ({ value: role, label: ROLE_LABELS[role] }))}

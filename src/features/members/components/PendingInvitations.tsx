@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextLink } from '../../../components/TextLink';
-import { formatAge } from '../../../utils/formatTime';
+import { formatDay } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
 import { ROLE_LABELS } from '../../auth/roles';
 import { useDestructiveAction } from '../hooks/useDestructiveAction';
@@ -31,7 +31,7 @@ function InvitationRow({ invitation: { id, email, role, expiresAt } }: { invitat
       icon={Mail}
       tone={isExpired ? 'neutral' : 'warning'}
       title={email}
-      subtitle={`${ROLE_LABELS[role]} · ${isExpired ? 'expired' : `expires in ${formatAge(now, expiresAt)}`}`}
+      subtitle={`${ROLE_LABELS[role]} · ${isExpired ? 'expired' : `expires ${formatDay(expiresAt, now)}`}`}
       trailing={
         <TextLink
           label="Revoke"

@@ -2,7 +2,6 @@ import Server from 'lucide-react-native/icons/server';
 import Webhook from 'lucide-react-native/icons/webhook';
 import { useState } from 'react';
 
-import { useApi } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -11,6 +10,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { SelectableRow } from '../../../components/SelectableRow';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
 import { toggleItem } from '../../../utils/toggleItem';
+import { useSources } from '../../integrations/hooks/useSources';
 import { describeSources, type Permission, type PermissionOption } from '../permissions';
 
 interface SourceListProps {
@@ -19,10 +19,10 @@ interface SourceListProps {
 }
 
 function SourceList({ permission, onChange }: SourceListProps) {
-  const sources = useApi().useQuery('get', '/sources');
+  const sources = useSources();
   return (
     <QueryStateView query={sources} subject="sources" isCompact>
-      {({ items }) =>
+      {(items) =>
         items.length > 0 && (
           <ListCard inset="icon">
             {items.map(({ id, name, kind }) => (

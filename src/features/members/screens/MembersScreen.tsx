@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -6,45 +5,24 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
-import { useApi, type Schemas } from '../../../api';
+import { useApi } from '../../../api';
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { HeaderIconButton } from '../../../components/HeaderIconButton';
-import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Column } from '../../../components/Stack';
 import { StackHeader } from '../../../components/StackHeader';
-import { StatusBadge } from '../../../components/StatusBadge';
-import { UserAvatar } from '../../../components/UserAvatar';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
-import { ROLE_LABELS } from '../../auth/roles';
 import { CompanyRows } from '../components/CompanyRows';
+import { MemberCard } from '../components/MemberCard';
 import { PagedCardList } from '../components/PagedCardList';
 import { PendingInvitations } from '../components/PendingInvitations';
 import { useRefreshMembers } from '../hooks/useRefreshMembers';
 
 const SEARCH_DELAY_MS = 250;
-const ROLE_TONES = { operator: 'neutral', lead: 'teal', admin: 'accent' } as const;
-
-function MemberCard({ member: { id, displayName, email, role } }: { member: Schemas['Member'] }) {
-  const navigation = useNavigation();
-  return (
-    <ListCard>
-      <ListRow
-        leading={<UserAvatar name={displayName} />}
-        title={displayName}
-        subtitle={email}
-        trailing={<StatusBadge label={ROLE_LABELS[role]} tone={ROLE_TONES[role]} />}
-        hasChevron={false}
-        onPress={() => navigation.navigate('Member', { memberId: id })}
-      />
-    </ListCard>
-  );
-}
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>) {
   const refreshMembers = useRefreshMembers();

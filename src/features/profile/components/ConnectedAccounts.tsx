@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
-import Server from 'lucide-react-native/icons/server';
 
-import { useApi, type Schemas } from '../../../api';
+import { useApi } from '../../../api';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ListSkeleton } from '../../../components/ListSkeleton';
@@ -10,7 +8,8 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useCorporateLink } from '../../auth/hooks/useCorporateLink';
 import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
-import { AccountLinkBadge } from './AccountLinkBadge';
+import { AccountLinkBadge } from '../../integrations/components/AccountLinkBadge';
+import { PersonalTokenRow } from '../../integrations/components/PersonalTokenRow';
 
 function CorporateAccountRow() {
   const { email, corporateLinked } = useCurrentUser();
@@ -24,21 +23,6 @@ function CorporateAccountRow() {
       trailing={<AccountLinkBadge status={corporateLinked ? 'linked' : 'not_linked'} />}
       hasChevron={false}
       onPress={corporateLinked || link.isPending ? undefined : () => link.mutate()}
-    />
-  );
-}
-
-function ZabbixAccountRow({ token: { serverId, serverName, status, username } }: { token: Schemas['PersonalToken'] }) {
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      icon={Server}
-      tone="neutral"
-      title={serverName}
-      subtitle={status === 'not_linked' ? 'Using the company’s token' : username || 'Your own token'}
-      trailing={<AccountLinkBadge status={status} />}
-      hasChevron={false}
-      onPress={() => navigation.navigate('PersonalToken', { serverId })}
     />
   );
 }
@@ -58,7 +42,7 @@ export function ConnectedAccounts() {
         <ListCard>
           {hasCorporateSignIn && <CorporateAccountRow />}
           {tokens.map((token) => (
-            <ZabbixAccountRow key={token.serverId} token={token} />
+            <PersonalTokenRow key={token.serverId} token={token} />
           ))}
         </ListCard>
       )}

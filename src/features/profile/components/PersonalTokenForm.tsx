@@ -16,7 +16,7 @@ import { StackHeader } from '../../../components/StackHeader';
 import { showToast } from '../../../components/toast';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { formatDateTime } from '../../../utils/formatTime';
-import { AccountLinkBadge } from './AccountLinkBadge';
+import { AccountLinkBadge } from '../../integrations/components/AccountLinkBadge';
 import { LinkedTokenActions } from './LinkedTokenActions';
 
 const formSchema = z.object({

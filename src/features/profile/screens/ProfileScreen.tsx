@@ -10,9 +10,14 @@ import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import type { TabProps } from '../../../navigation/types';
+import { MutesProfileRow, ReadinessProfileRow } from '../../alerts/components/ProfileRows';
 import { useCurrentUser, useHasPermission } from '../../auth/hooks/useCurrentUser';
 import { useSignOut } from '../../auth/hooks/useSignOut';
+import { HandoverRow } from '../../handover/components/HandoverRow';
+import { ConnectionStatusProfileRow, IntegrationsProfileRow } from '../../integrations/components/ProfileRows';
+import { ListenersProfileRow } from '../../listeners/components/ListenersProfileRow';
 import { MembersProfileRow } from '../../members/components/MembersProfileRow';
+import { SavedViewsProfileRow } from '../../views/components/SavedViewsProfileRow';
 import { AppSection } from '../components/AppSection';
 import { ConnectedAccounts } from '../components/ConnectedAccounts';
 import { ProfileCard } from '../components/ProfileCard';
@@ -20,6 +25,7 @@ import { ProfileCard } from '../components/ProfileCard';
 export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
   const queryClient = useQueryClient();
   const { totpEnabled } = useCurrentUser();
+  const canManageIntegrations = useHasPermission('admin_integrations');
   const canManageMembers = useHasPermission('admin_members');
   const { requestSignOut, isSigningOut } = useSignOut();
 
@@ -31,6 +37,10 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
         <ConnectedAccounts />
         <SectionHeader title="Personal" />
         <ListCard>
+<ListenersProfileRow />
+<ReadinessProfileRow />
+<MutesProfileRow />
+<SavedViewsProfileRow />
           <ListRow
             icon={ShieldCheck}
             tone="success"
@@ -40,7 +50,12 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
           />
         </ListCard>
         <SectionHeader title="Company" />
-        <ListCard>{canManageMembers && <MembersProfileRow />}</ListCard>
+        <ListCard>
+          <HandoverRow />
+          <ConnectionStatusProfileRow />
+          {canManageIntegrations && <IntegrationsProfileRow />}
+          {canManageMembers && <MembersProfileRow />}
+        </ListCard>
         <AppSection />
         <ActionButton
           label="Sign out"

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import type { Schemas } from '../../../api';
+import { AppText } from '../../../components/AppText';
+import { Column, Row } from '../../../components/Stack';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { SurfaceCard } from '../../../components/SurfaceCard';
+import { UserAvatar } from '../../../components/UserAvatar';
+import { spacing } from '../../../theme';
+import { ROLE_LABELS } from '../../auth/roles';
+
+const ROLE_TONES = { operator: 'neutral', lead: 'teal', admin: 'accent' } as const;
+
+export function MemberCard({ member: { id, displayName, email, role } }: { member: Schemas['Member'] }) {
+  const navigation = useNavigation();
+  return (
+    <SurfaceCard style={styles.card} onPress={() => navigation.navigate('Member', { memberId: id })}>
+      <Row gap="lg">
+        <UserAvatar name={displayName} />
+        <Column fill>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {displayName}
+          </AppText>
+          <AppText variant="label" color="textSecondary" numberOfLines={1}>
+            {email}
+          </AppText>
+        </Column>
+        <StatusBadge label={ROLE_LABELS[role]} tone={ROLE_TONES[role]} />
+      </Row>
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.lg } });
