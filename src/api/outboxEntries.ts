@@ -1,5 +1,4 @@
 /** The JSON payload of each kind of queued action. A feature adds its kinds by declaration merging. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface OutboxActions {}
 
 export type OutboxKind = keyof OutboxActions;

@@ -9,7 +9,6 @@ export interface SocketEvents {
 }
 
 /** The `data` and `reply` of each client event, by type. A feature adds its events by declaration merging. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface SocketRequests {}
 
 type RequestField<Type extends keyof SocketRequests, Field extends string> =

@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { useConfirmStore } from '../components/confirm';
 import { OverlayHost } from '../components/OverlayHost';
 import { useAppTheme } from '../theme';
 import { getLinkAction } from './linkActions';
@@ -26,6 +27,9 @@ export function NavigationRoot({ features, canOpenLinks, children }: PropsWithCh
     navigationRef.dispatch(action);
     setUrl(null);
   }, [isReady, canOpenLinks, url, setUrl, features, navigationRef]);
+
+  // An open question must not outlive the session that asked it.
+  useEffect(() => () => useConfirmStore.getState().request?.answer(false), []);
 
   return (
     <NavigationContainer

@@ -12,7 +12,6 @@ export interface ScreenParams {
 }
 
 /** Params of each tab. A feature adds its tab by declaration merging in its routes.ts. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
 export interface TabParams {}
 
 // React Navigation requires an index signature, which a mapped type has implicitly and an interface does not.
@@ -59,9 +58,7 @@ export interface FeatureRoutes {
 }
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends ScreenParamList {}
   }
 }

@@ -4,6 +4,7 @@ import type { CrashReporter } from '../types';
 
 /** Starts Bugsnag when `apiKey` is set. Reports hold no message bodies, request URLs or console output. */
 export function startCrashReporter(apiKey: string | undefined): CrashReporter {
+  // eslint-disable-next-line no-console -- without Bugsnag, the device log is the only record
   if (!apiKey) return { reportError: (error) => console.error(error) };
 
   Bugsnag.start({

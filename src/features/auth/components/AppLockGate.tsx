@@ -1,5 +1,6 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { useConnection } from '../../../api';
@@ -30,7 +31,11 @@ function LockableContent({ children }: PropsWithChildren) {
       <View aria-hidden={isHidden} style={[styles.content, isHidden && styles.hidden]}>
         {children}
       </View>
-      {isLocked ? <LockScreen /> : isHidden && <BrandCover />}
+      {isHidden && (
+        <View style={StyleSheet.absoluteFill}>
+          <Portal.Host>{isLocked ? <LockScreen /> : <BrandCover />}</Portal.Host>
+        </View>
+      )}
     </>
   );
 }

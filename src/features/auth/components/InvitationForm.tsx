@@ -68,7 +68,7 @@ export function InvitationForm({ server: { client, serverUrl }, token, invitatio
       }
     >
       <StepIntro icon={UserRoundPlus} title={`Join ${companyName}`}>
-        Set up your account to see incidents and get alerts.
+        Set up your account to get started.
       </StepIntro>
       <ListCard inset="text">
         <KeyValueRow label="E-mail" value={email} />

@@ -54,7 +54,7 @@ export function RecoveryCodesView({ recoveryCodes }: { recoveryCodes: string[] }
         Two-step sign-in is on. If you lose your authenticator, each of these codes signs you in once. Keep them
         somewhere other than this phone.
       </StepIntro>
-      <SurfaceCard style={styles.codes}>
+      <SurfaceCard>
         {recoveryCodes.map((code) => (
           <AppText key={code} testID="recovery-code" selectable variant="code" isCentered style={styles.code}>
             {code}
@@ -66,6 +66,5 @@ export function RecoveryCodesView({ recoveryCodes }: { recoveryCodes: string[] }
 }
 
 const styles = StyleSheet.create({
-  codes: { flexDirection: 'row', flexWrap: 'wrap', gap: 0 },
-  code: { flexGrow: 1, minWidth: '50%', paddingVertical: spacing.md, fontSize: typography.body.fontSize },
+  code: { paddingVertical: spacing.sm, fontSize: typography.body.fontSize },
 });

@@ -17,14 +17,24 @@ function getSignOutWarning(unsentActionCount: number, isOnline: boolean): string
 export function useSignOut() {
   const connection = useConnection();
   const isOnline = useIsOnline();
-  const [isSigningOut, setIsSigningOut] = useState(false);
+  const [step, setStep] = useState<'idle' | 'confirming' | 'signingOut'>('idle');
 
   async function confirmAndSignOut() {
     const message = getSignOutWarning(connection.outbox.countUnsentActions(), isOnline);
-    if (!(await confirmAction({ title: 'Sign out?', message, confirmLabel: 'Sign out', isDestructive: true }))) return;
-    setIsSigningOut(true);
-    await connection.signOut();
+    setStep('confirming');
+    const isConfirmed = await confirmAction({
+      title: 'Sign out?',
+      message,
+      confirmLabel: 'Sign out',
+      isDestructive: true,
+    });
+    setStep(isConfirmed ? 'signingOut' : 'idle');
+    if (isConfirmed) await connection.signOut();
   }
 
-  return { requestSignOut: () => void confirmAndSignOut(), isSigningOut };
+  return {
+    requestSignOut: () => void confirmAndSignOut(),
+    isConfirming: step === 'confirming',
+    isSigningOut: step === 'signingOut',
+  };
 }

@@ -29,13 +29,13 @@ export function LockScreen() {
   const user = useCurrentUser();
   const insets = useSafeAreaInsets();
   const { biometricFailure, unlockWithBiometrics, unlockWithStepUp } = useUnlock();
-  const { requestSignOut } = useSignOut();
+  const { requestSignOut, isConfirming } = useSignOut();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Without this, Android's back button would navigate the screens underneath.
   useHardwareBack(() => BackHandler.exitApp());
 
   return (
-    <BrandGradient aria-modal style={StyleSheet.absoluteFill}>
+    <BrandGradient style={StyleSheet.absoluteFill}>
       <StatusBar style="light" />
       <ScrollView
         contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.xxl }]}
@@ -89,7 +89,8 @@ export function LockScreen() {
           headerAction={<TextLink label="Sign out" color="dangerText" onPress={requestSignOut} />}
         />
       )}
-      {isSheetOpen && <ConfirmDialog />}
+      {/* Mounted for this question only: a dialog of the locked content must not be answerable here. */}
+      {isConfirming && <ConfirmDialog />}
     </BrandGradient>
   );
 }
