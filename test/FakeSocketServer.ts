@@ -38,10 +38,10 @@ export class FakeSocketServer {
     await waitFor(() => expect(this.getOpenClients()).not.toHaveLength(0));
   }
 
-  /** Waits for the app to connect, then sends it an event. */
-  async emit<Type extends keyof SocketEvents>(type: Type, data: SocketEvents[Type]): Promise<void> {
+  /** Waits for the app to connect, then sends it one frame for each of `events`. */
+  async emit<Type extends keyof SocketEvents>(type: Type, ...events: SocketEvents[Type][]): Promise<void> {
     await this.waitForConnection();
-    act(() => this.server.emit('message', JSON.stringify({ type, data })));
+    act(() => events.forEach((data) => this.server.emit('message', JSON.stringify({ type, data }))));
   }
 
   disconnectClients(): void {

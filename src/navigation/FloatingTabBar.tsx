@@ -69,11 +69,15 @@ export function FloatingTabBar({
   const bottom = Math.max(insets.bottom, sizes.tabBarBottomMargin);
   return (
     <>
-      <LinearGradient colors={[`${colors.background}00`, colors.background]} locations={[0, 0.55]} style={[styles.fade, { height: bottom + sizes.tabBar + spacing.xl }]} />
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.55]}
+        style={[styles.fade, { height: bottom + sizes.tabBar + spacing.xl }]}
+      />
       <View role="tablist" testID="tab-bar" style={[styles.bar, { bottom }]}>
-      {tabs.map((tab, index) => (
-        <TabButton key={tab.name} tab={tab} isSelected={index === state.index} onPress={() => selectTab(index)} />
-      ))}
+        {tabs.map((tab, index) => (
+          <TabButton key={tab.name} tab={tab} isSelected={index === state.index} onPress={() => selectTab(index)} />
+        ))}
       </View>
     </>
   );

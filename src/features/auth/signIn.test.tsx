@@ -1,19 +1,154 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import type { RequestHandler } from 'msw';
 
-import { http } from '../../../test/InMemoryServer';
-import { renderApp } from '../../../test/render';
-import { profileRoutes } from '../profile/routes';
+import { createProblemResponse, http } from '../../../test/InMemoryServer';
+import { fillField, pressButton } from '../../../test/interactions';
+import { renderApp, renderWithProviders } from '../../../test/render';
+import { authRoutes } from './routes';
 
-test('signs in', async () => {
-  const app = await renderApp({
-    isSignedIn: false,
-    features: [profileRoutes],
-    handlers: [http.post('/auth/login', ({ response }) => response(200).json({ accessToken: 'a', refreshToken: 'r' }))],
+const acceptSignIn = http.post('/auth/login', ({ response }) =>
+  response(200).json({ accessToken: 'access', refreshToken: 'refresh' }),
+);
+const requireCode = http.post('/auth/login', ({ response }) => response(200).json({ totpToken: 'challenge' }));
+const startCorporateFlow = http.post('/auth/corporate', ({ response }) =>
+  response(200).json({ authorizationUrl: 'https://login.acme.test', flowToken: 'flow' }),
+);
+
+function rejectRequest(
+  path: '/auth/login' | '/auth/totp' | '/invitations/preview',
+  status: number,
+  code: string,
+  detail: string,
+) {
+  return http.post(path, ({ response }) => response.untyped(createProblemResponse(status, code, detail)));
+}
+
+async function renderSignedOut(...handlers: RequestHandler[]) {
+  const app = await renderApp({ isSignedIn: false, features: [authRoutes], handlers });
+  await screen.findByText('Sign in to your company');
+  return app;
+}
+
+async function submitCredentials() {
+  await fillField('Work e-mail', ' ada@acme.test ');
+  await fillField('Password', 'correct horse');
+  await pressButton('Sign in');
+}
+
+test('sends the credentials with the device name', async () => {
+  const app = await renderSignedOut(acceptSignIn);
+
+  await submitCredentials();
+
+  await app.socketServer.waitForConnection();
+  expect(await app.server.getRequestBodies('POST', '/auth/login')).toEqual([
+    { email: 'ada@acme.test', password: 'correct horse', deviceName: 'Test phone', platform: 'ios' },
+  ]);
+});
+
+test('shows a rejection and keeps the typed address', async () => {
+  await renderSignedOut(rejectRequest('/auth/login', 401, 'invalid_credentials', 'Wrong e-mail or password.'));
+
+  await submitCredentials();
+
+  expect(await screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(/ada@acme.test/);
+});
+
+test('sends no credentials to an address that is not a Nocturn server', async () => {
+  const app = await renderSignedOut(acceptSignIn);
+  await pressButton('Change server');
+  await fillField('Server address', 'zabbix.acme.test');
+
+  await submitCredentials();
+
+  expect(await screen.findByText('zabbix.acme.test isn’t a Nocturn server.')).toBeOnTheScreen();
+  expect(app.server.getRequests('POST', '/auth/login')).toEqual([]);
+});
+
+test('shows "No authorised company" for an account without one', async () => {
+  await renderSignedOut(rejectRequest('/auth/login', 403, 'no_authorised_company', 'Ask your admin.'));
+
+  await submitCredentials();
+
+  expect(await screen.findByRole('heading', { name: 'No authorised company' })).toBeOnTheScreen();
+});
+
+test('opens a link only after the sign-in', async () => {
+  const app = await renderSignedOut(acceptSignIn);
+  app.openLink('nocturn://security');
+  app.openLink('nocturn://auth/corporate?code=1');
+
+  await submitCredentials();
+
+  expect(await screen.findByRole('heading', { name: 'Security' })).toBeOnTheScreen();
+});
+
+test('clears a wrong two-step code and shows why', async () => {
+  await renderSignedOut(requireCode, rejectRequest('/auth/totp', 400, 'invalid_code', 'That code isn’t right.'));
+  await submitCredentials();
+
+  await fillField('6-digit code', '123 456');
+
+  expect(await screen.findByText('That code isn’t right.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('returns to sign-in when the two-step challenge expires', async () => {
+  await renderSignedOut(requireCode, rejectRequest('/auth/totp', 401, 'totp_challenge_expired', 'Start again.'));
+  await submitCredentials();
+
+  await fillField('6-digit code', '123456');
+
+  expect(await screen.findByText('Start again.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Enter your code')).toBeNull());
+});
+
+test('explains a refusal by the corporate provider', async () => {
+  const app = await renderSignedOut(startCorporateFlow);
+  app.services.browserSignIn.authorize.mockResolvedValue('nocturn://auth/corporate?error=access_denied');
+
+  await fillField('Work e-mail', 'ada@acme.test');
+  await pressButton('Use corporate account');
+
+  expect(await screen.findByText(/sign-in page didn’t let you in/)).toBeOnTheScreen();
+});
+
+test('says so when the server cannot mail a reset link', async () => {
+  await renderSignedOut(
+    http.get('/instance', ({ response }) => response(200).json({ product: 'nocturn', mailConfigured: false })),
+  );
+  await pressButton('Forgot password?');
+
+  await fillField('Account e-mail', 'ada@acme.test');
+  await pressButton('Send reset link');
+
+  expect(await screen.findByText('This server can’t send mail')).toBeOnTheScreen();
+});
+
+describe('invitation link', () => {
+  test('contacts an unknown server only after confirmation', async () => {
+    const app = await renderSignedOut();
+
+    app.openLink('nocturn://invitation/abc?server=https://other.test');
+
+    expect(await screen.findByText('Connect to other.test?')).toBeOnTheScreen();
+    expect(app.server.getRequests('GET', '/instance')).toEqual([]);
   });
-  fireEvent.changeText(await screen.findByLabelText('Work e-mail'), 'ada@acme.test');
-  fireEvent.changeText(screen.getByLabelText('Password'), 'secret');
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-  await screen.findByRole('button', { name: 'Sign out' });
-  await app.socketServer.emit('session.revoked', { reason: 'revoked' });
-  await screen.findByText('This device was signed out');
+
+  test('explains that it has expired', async () => {
+    const app = await renderSignedOut(rejectRequest('/invitations/preview', 410, 'link_expired', 'Expired.'));
+
+    app.openLink('nocturn://invitation/abc?server=https://nocturn.test');
+
+    expect(await screen.findByText('This invitation has expired')).toBeOnTheScreen();
+  });
+
+  test('does not change the server of a signed-in app', async () => {
+    const app = await renderWithProviders(<></>, { features: [authRoutes] });
+
+    app.openLink('nocturn://invitation/abc?server=https://other.test');
+
+    expect(await screen.findByText('You’re already signed in')).toBeOnTheScreen();
+  });
 });

@@ -37,10 +37,10 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
         <ConnectedAccounts />
         <SectionHeader title="Personal" />
         <ListCard>
-<ListenersProfileRow />
-<ReadinessProfileRow />
-<MutesProfileRow />
-<SavedViewsProfileRow />
+          <ListenersProfileRow />
+          <ReadinessProfileRow />
+          <MutesProfileRow />
+          <SavedViewsProfileRow />
           <ListRow
             icon={ShieldCheck}
             tone="success"
