@@ -45,7 +45,7 @@ export function ListRow({
     <>
       {leading}
       {icon && (tone ? <IconTile icon={icon} tone={tone} /> : <AppIcon icon={icon} color={titleColor} />)}
-      <Column fill>
+      <Column fill style={subtitle !== undefined && styles.twoLines}>
         <AppText variant={hasBareIcon ? 'body' : 'bodyStrong'} color={titleColor} numberOfLines={2}>
           {title}
         </AppText>
@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
+  twoLines: { paddingVertical: spacing.xxs },
   value: { maxWidth: '50%' },
 });

@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useContext, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -33,6 +34,16 @@ interface ModalSheetProps {
 
 /** A bottom sheet that is open while it is mounted. */
 export function ModalSheet(props: ModalSheetProps) {
+  const isInScreen = useContext(NavigationContext) !== undefined;
+  return isInScreen ? <ScreenSheet {...props} /> : <SheetOverlay {...props} />;
+}
+
+/** Hides while an alert or a link has opened another screen. */
+function ScreenSheet(props: ModalSheetProps) {
+  return useIsFocused() ? <SheetOverlay {...props} /> : null;
+}
+
+function SheetOverlay(props: ModalSheetProps) {
   const { title, onClose, hasUnsavedChanges } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -42,6 +53,8 @@ export function ModalSheet(props: ModalSheetProps) {
   };
   const requestClose = () => void closeAfterConfirmation();
   useHardwareBack(requestClose);
+  // The sheet rises above the keyboard only for its own inputs.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
@@ -121,6 +134,6 @@ const useStyles = createStyles(({ colors }) => ({
   header: { paddingHorizontal: spacing.xl },
   fill: { flex: 1 },
   scrollView: { flexGrow: 0 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 }));

@@ -19,7 +19,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Renders confirm dialogs and toasts. Mount it once, after the navigator. */
 export function OverlayHost() {
   const insets = useSafeAreaInsets();
-  const bottomOffset = Math.max(insets.bottom, sizes.tabBarBottomMargin) + sizes.tabBar + spacing.lg;
+  const bottomOffset = Math.max(insets.bottom, sizes.tabBarBottomMargin) + sizes.tabBar + spacing.xxl;
   return (
     <>
       <ConfirmDialog />

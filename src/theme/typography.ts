@@ -28,6 +28,7 @@ export const typography = {
   bodyStrong: defineTextStyle('Inter_600SemiBold', 15, 20, -0.1),
   body: defineTextStyle('Inter_400Regular', 15, 20),
   labelStrong: defineTextStyle('Inter_600SemiBold', 13, 18),
+  labelMedium: defineTextStyle('Inter_500Medium', 13, 18),
   label: defineTextStyle('Inter_400Regular', 13, 18),
   caption: defineTextStyle('Inter_500Medium', 12, 16),
   overline: { ...defineTextStyle('Inter_600SemiBold', 12, 16, 0.5), textTransform: 'uppercase' },

@@ -1,8 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { ADMIN, expect, LEAD, openLink, openTab, OPERATOR, test } from '../e2e/support/fixtures';
-import { buildIncidentFixtures, getIncidentRows, openIncident, openIncidents, scrollIncidentList, selectIncidents, submitAcknowledgment, type IncidentFixture } from '../e2e/support/incidents';
+import {
+  buildIncidentFixtures,
+  getIncidentRows,
+  openIncident,
+  openIncidents,
+  scrollIncidentList,
+  selectIncidents,
+  submitAcknowledgment,
+  type IncidentFixture,
+} from '../e2e/support/incidents';
 import type { TestServer } from '../e2e/support/server';
+import { ZabbixSimulator } from '../e2e/support/zabbix';
 import { captureScreen, failRequests, stallRequests } from './capture';
 
 const DISK_INCIDENT = '/pgdata: Disk space is critically low (used > 90%)';
@@ -22,13 +32,23 @@ const INCIDENTS: IncidentFixture[] = (
     ['Backup job ran longer than usual', 1, 'backup-01', 'Storage', 800],
     ['System name has changed', 0, 'edge-rtr-01', 'Network edge', 1100],
   ] as const
-).map(([name, severity, hostName, hostGroup, ageMinutes]) => ({ name, severity, hostName, hostGroups: [hostGroup], ageSeconds: ageMinutes * 60, tags: { env: 'prod', service: 'orders' } }));
+).map(([name, severity, hostName, hostGroup, ageMinutes]) => ({
+  name,
+  severity,
+  hostName,
+  hostGroups: [hostGroup],
+  ageSeconds: ageMinutes * 60,
+  tags: { env: 'prod', service: 'orders' },
+}));
 
 async function seedIncidents(server: TestServer): Promise<string[]> {
   const { ids } = await openIncidents(server, INCIDENTS);
   const client = await server.createApiClient(LEAD);
   await client.POST('/incidents/ack', { body: { ids: [ids[3], ids[6]].map(String) } });
-  await client.POST('/incidents/{id}/actions', { params: { path: { id: String(ids[0]) } }, body: { action: 'message', message: 'WAL uploads stopped at 02:10.' } });
+  await client.POST('/incidents/{id}/actions', {
+    params: { path: { id: String(ids[0]) } },
+    body: { action: 'message', message: 'WAL uploads stopped at 02:10.' },
+  });
   await client.POST('/views', { body: { name: 'Databases', scope: 'company', filter: { hostGroups: ['Databases'] } } });
   await client.POST('/views', { body: { name: 'Payments', scope: 'company', filter: { tags: 'service=payments' } } });
   return ids;
@@ -83,6 +103,7 @@ test('list, filters and search', async ({ server, openPhone }) => {
   await captureScreen(page, 'incidents-filters-custom-range');
   await pressButton(page, /^Show/);
   await pressButton(page, 'Search');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await page.getByRole('searchbox').fill('kafka');
   await captureWhenVisible(page, 'No matching incidents', 'incidents-no-match');
 });
@@ -130,9 +151,34 @@ test('incident detail', async ({ server, openPhone }) => {
   await captureWhenVisible(page, 'No longer available', 'incident-unavailable');
 });
 
+test.describe('with Zabbix data', () => {
+  test.use({ hasDemoData: true });
+
+  test('dashboard, list and detail', async ({ server, openPhone }) => {
+    await new ZabbixSimulator(server, 'oslo').stopConnector();
+    await server.advanceClock(180);
+    const page = await openPhone({ account: ADMIN });
+    await captureWhenVisible(page, /^Possible gap/, 'dashboard-gap');
+    await openTab(page, 'Incidents');
+    await captureWhenVisible(page, 'Replication lag', 'incidents-gap');
+    await getIncidentRows(page, '/pgdata').first().click();
+    await captureWhenVisible(page, 'Threshold', 'incident-zabbix');
+    await page.getByText('Event ID').scrollIntoViewIfNeeded();
+    await captureScreen(page, 'incident-zabbix-scrolled');
+  });
+});
+
 test('storm', async ({ server, openPhone }) => {
-  const longName = { name: 'Репликация отстаёт 数据库复制延迟 '.repeat(6), hostName: 'very-long-host-name.'.repeat(4), severity: 5, hostGroups: ['Production databases in the Frankfurt data centre'] };
-  await openIncidents(server, [longName, ...buildIncidentFixtures(9999).map((fixture) => ({ ...fixture, hostGroups: ['Kubernetes'] }))]);
+  const longName = {
+    name: 'Репликация отстаёт 数据库复制延迟 '.repeat(6),
+    hostName: 'very-long-host-name.'.repeat(4),
+    severity: 5,
+    hostGroups: ['Production databases in the Frankfurt data centre'],
+  };
+  await openIncidents(server, [
+    longName,
+    ...buildIncidentFixtures(9999).map((fixture) => ({ ...fixture, hostGroups: ['Kubernetes'] })),
+  ]);
   const page = await openPhone({ account: OPERATOR });
   await captureWhenVisible(page, 'of 10,000 active', 'dashboard-storm');
   await openTab(page, 'Incidents');
@@ -163,9 +209,15 @@ test('empty states', async ({ server, openPhone }) => {
   await captureWhenVisible(quietPage, 'No saved views yet', 'views-empty');
 });
 
-for (const [state, interceptRequests] of [['loading', stallRequests], ['error', failRequests]] as const) {
+for (const [state, interceptRequests] of [
+  ['loading', stallRequests],
+  ['error', failRequests],
+] as const) {
   test(`${state} states`, async ({ openPhone }) => {
-    const page = await openPhone({ account: OPERATOR, prepare: (newPage) => interceptRequests(newPage, INCIDENT_PATHS) });
+    const page = await openPhone({
+      account: OPERATOR,
+      prepare: (newPage) => interceptRequests(newPage, INCIDENT_PATHS),
+    });
     await captureWhenVisible(page, 'Dashboard', `dashboard-${state}`);
     await openTab(page, 'Incidents');
     await captureScreen(page, `incidents-${state}`);

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useApiClient, useOutboxSender, useSocketEvent, type Schemas } from '../../api';
-import { showToast } from '../../components/toast';
+import { ApiError, useApiClient, useOutboxSender, useSocketEvent, type Schemas } from '../../api';
+import { showErrorToast, showToast } from '../../components/toast';
 import { formatCount, formatQuantity } from '../../utils/formatCount';
 import { playHaptic } from '../../utils/haptics';
 import { useIncidentRefresh } from './hooks/useIncidentRefresh';
@@ -29,6 +29,14 @@ function reportAcknowledgment(results: Schemas['AcknowledgeResult'][]): void {
   showToast(`${formatQuantity(results.length, 'incident')} acknowledged`, { detail });
 }
 
+/** Returns a rejection handler that shows a refusal, then lets the outbox record it. */
+function reportRefusal(title: string) {
+  return (error: unknown): never => {
+    if (error instanceof ApiError && !error.isTransient && error.status < 500) showErrorToast(title, error);
+    throw error;
+  };
+}
+
 /** Keeps the cached incidents current, and sends the queued acknowledgments and messages. */
 export function IncidentEffects(): null {
   const client = useApiClient();
@@ -39,13 +47,14 @@ export function IncidentEffects(): null {
     patchCachedIncidents(queryClient, incidents.map(convertStateToPatch));
     requestRefresh();
   });
+  useSocketEvent('source.update', requestRefresh);
   useSocketEvent('incident.action_failed', ({ action, incidentName, reason }) => {
     playHaptic('error');
     showToast(`Zabbix refused ${ACTION_NAMES[action]}`, { kind: 'error', detail: `${incidentName}: ${reason}` });
   });
 
   useOutboxSender('incident.ack', async (entry) => {
-    const results = await sendAcknowledgment(client, entry);
+    const results = await sendAcknowledgment(client, entry).catch(reportRefusal('Couldn’t acknowledge'));
     const patches = results.filter((result) => result.ok).map(({ id }) => ({ id, acknowledged: true }));
     patchCachedIncidents(queryClient, patches);
     requestRefresh();
@@ -54,7 +63,9 @@ export function IncidentEffects(): null {
   });
   useOutboxSender('incident.message', async ({ id: clientId, payload: { incidentId, message } }) => {
     const body = { action: 'message', message, clientId } as const;
-    await client.POST('/incidents/{id}/actions', { params: { path: { id: incidentId } }, body });
+    await client
+      .POST('/incidents/{id}/actions', { params: { path: { id: incidentId } }, body })
+      .catch(reportRefusal('Couldn’t add your message'));
     // The pending row stays until the history has its replacement.
     await queryClient.invalidateQueries({ queryKey: ['get', '/incidents/{id}/history', incidentId] });
   });

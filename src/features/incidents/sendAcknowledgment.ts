@@ -31,8 +31,12 @@ export async function sendAcknowledgment(
 export function groupRejections(payload: AcknowledgePayload, results: AcknowledgeResult[]) {
   const failedResults = results.filter((result) => !result.ok);
   const reasons = new Set(failedResults.map((result) => result.reason));
-  return [...reasons].map((reason) => ({
-    reason: reason ?? 'The server refused it',
-    payload: { ...payload, ids: failedResults.filter((result) => result.reason === reason).map(({ id }) => id) },
-  }));
+  return [...reasons].map((reason) => {
+    const group = failedResults.filter((result) => result.reason === reason);
+    const isFinal = group.every(({ code }) => code === 'already_resolved');
+    return {
+      reason: reason ?? 'The server refused it',
+      payload: { ...payload, ids: group.map(({ id }) => id), isFinal },
+    };
+  });
 }

@@ -8,6 +8,8 @@ export interface AcknowledgePayload {
   ids: string[];
   message: string;
   close: boolean;
+  /** Set on a failure that a retry cannot fix. */
+  isFinal?: boolean;
 }
 
 export interface MessagePayload {

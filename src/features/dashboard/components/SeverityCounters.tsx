@@ -28,7 +28,6 @@ function SeverityCounter({ severity, count }: { severity: number; count: number 
         <AppText
           variant={getCountVariant(count)}
           color={count === 0 ? 'textSecondary' : 'textPrimary'}
-          isTabular
           numberOfLines={1}
           adjustsFontSizeToFit
           style={styles.count}

@@ -45,12 +45,7 @@ export function UnacknowledgedSummaryCard({ dashboard }: { dashboard: Schemas['D
   const openIncidents = useOpenIncidents();
   const { unacknowledgedCount, totalCount, worstIncident } = dashboard;
   const countText = (
-    <AppText
-      variant={unacknowledgedCount < 100 ? 'metric' : 'display'}
-      color="onAccent"
-      isTabular
-      maxFontSizeMultiplier={1.2}
-    >
+    <AppText variant={unacknowledgedCount < 100 ? 'metric' : 'display'} color="onAccent" maxFontSizeMultiplier={1.2}>
       {formatCount(unacknowledgedCount)}
     </AppText>
   );

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { useApi, type Schemas } from '../../../api';
 import { LargeTitleHeader } from '../../../components/LargeTitleHeader';
+import { ListCard } from '../../../components/ListCard';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
@@ -9,9 +10,11 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { formatTimeAgo } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
 import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
+import { HandoverRow } from '../../handover/components/HandoverRow';
 import { IncidentBanners } from '../../incidents/components/IncidentBanners';
 import { NoSourcesView } from '../../incidents/components/NoSourcesView';
-import { useSources } from '../../incidents/hooks/useSources';
+import { GapBanner } from '../../integrations/components/GapBanner';
+import { useSources } from '../../integrations/hooks/useSources';
 import { ActivityCard } from '../components/ActivityCard';
 import { DashboardSkeleton } from '../components/DashboardSkeleton';
 import { HostGroupBarChart } from '../components/HostGroupBarChart';
@@ -30,13 +33,16 @@ function DashboardHeader({ updatedAt }: { updatedAt: number }) {
 }
 
 function DashboardSections({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
-  const sourceCount = useSources().data?.items.length;
+  const sourceCount = useSources().data?.length;
   if (sourceCount === 0 && dashboard.totalCount === 0) return <NoSourcesView />;
   return (
     <>
       <UnacknowledgedSummaryCard dashboard={dashboard} />
       <SeverityCounters severityCounts={dashboard.severityCounts} />
       <ActivityCard activity={dashboard.activity} />
+      <ListCard>
+        <HandoverRow />
+      </ListCard>
       {dashboard.hostGroups.length > 0 && (
         <>
           <SectionHeader title="By host group" />
@@ -56,6 +62,7 @@ export function DashboardScreen() {
       <DashboardHeader updatedAt={query.dataUpdatedAt} />
       <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <IncidentBanners query={query} />
+        <GapBanner />
         <QueryStateView query={query} subject="the dashboard" skeleton={<DashboardSkeleton />}>
           {(dashboard) => <DashboardSections dashboard={dashboard} />}
         </QueryStateView>

@@ -44,7 +44,11 @@ function FailureGroup({ failure }: { failure: FailedAction }) {
             ? 'Message not added'
             : `${formatQuantity(incidentIds.length, 'incident')} not acknowledged`
         }
-        trailing={<TextLink label="Try again" color="dangerText" onPress={() => void outbox.retryFailure(id)} />}
+        trailing={
+          !failure.isFinal && (
+            <TextLink label="Try again" color="dangerText" onPress={() => void outbox.retryFailure(id)} />
+          )
+        }
       />
       <ListCard inset="text">
         {incidentIds.slice(0, MAX_LISTED_INCIDENT_COUNT).map((incidentId) => (

@@ -6,7 +6,7 @@ import { Fragment, useState } from 'react';
 
 import { ListDivider } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { useSources } from '../hooks/useSources';
+import { useSources } from '../../integrations/hooks/useSources';
 import { useFilterOptionsByKey } from '../hooks/useFilterOptions';
 import type { IncidentFilter } from '../types';
 import { ObjectPicker, SourcePicker } from './FilterPickers';
@@ -31,7 +31,7 @@ function formatSelection(keys: string[], firstName: string | undefined): string 
 
 function useFirstNames({ sourceIds, hostGroups, hosts = [], triggers = [] }: ObjectFilter) {
   return {
-    sourceIds: useSources().data?.items.find(({ id }) => id === sourceIds?.[0])?.name,
+    sourceIds: useSources().data?.find(({ id }) => id === sourceIds?.[0])?.name,
     hostGroups: hostGroups?.[0],
     hosts: useFilterOptionsByKey('host', hosts.slice(0, 1))[0]?.name,
     triggers: useFilterOptionsByKey('trigger', triggers.slice(0, 1))[0]?.name,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import type { Schemas } from '../../../api';
-import { useSources } from '../hooks/useSources';
+import { useSources } from '../../integrations/hooks/useSources';
 import { SEARCH_DELAY_MS } from '../filter';
 import { useFilterOptionsByKey, useFilterOptionSearch } from '../hooks/useFilterOptions';
 import { OptionPickerSheet, type PickerProps } from './OptionPickerSheet';
@@ -10,8 +10,8 @@ import { OptionPickerSheet, type PickerProps } from './OptionPickerSheet';
 export function SourcePicker(pickerProps: PickerProps) {
   const [searchText, setSearchText] = useState('');
   const sourcesQuery = useSources();
-  const options = sourcesQuery.data?.items
-    .filter(({ name }) => name.toLowerCase().includes(searchText.trim().toLowerCase()))
+  const options = sourcesQuery.data
+    ?.filter(({ name }) => name.toLowerCase().includes(searchText.trim().toLowerCase()))
     .map(({ id, name, kind }) => ({ key: id, name, detail: kind === 'monitor' ? 'Zabbix' : 'Webhook' }));
 
   return (

@@ -19,8 +19,8 @@ export function IncidentBadges({ incident }: { incident: Incident }) {
       {incident.suppressed && <StatusBadge label="Maintenance" icon={Wrench} />}
       {incident.isStale && <StatusBadge label="No update for 24 h" tone="warning" icon={Hourglass} />}
       {incident.warRoomId !== undefined && <StatusBadge label="War room" tone="accent" icon={MessagesSquare} />}
-      {isPending && <StatusBadge label="Pending" icon={Clock} />}
-      {incident.acknowledged && !isPending && <StatusBadge label="ACK" tone="success" icon={Check} />}
+      {isPending && !incident.acknowledged && <StatusBadge label="Pending" icon={Clock} />}
+      {incident.acknowledged && <StatusBadge label="ACK" tone="success" icon={Check} />}
     </>
   );
 }

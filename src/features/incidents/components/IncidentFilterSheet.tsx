@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { ActionButton } from '../../../components/ActionButton';
-import { FormField } from '../../../components/FormField';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
+import { SearchField } from '../../../components/SearchField';
 import { TextLink } from '../../../components/TextLink';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
 import { formatQuantity } from '../../../utils/formatCount';
@@ -56,6 +56,11 @@ export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveVie
         </>
       }
     >
+      <SearchField
+        placeholder="Search name, host or tag"
+        value={filter.text ?? ''}
+        onChangeText={(text) => setFilter({ ...filter, text })}
+      />
       {onSaveView && <StatusField {...fieldProps} />}
       <AcknowledgmentField {...fieldProps} />
       <SeverityField {...fieldProps} />
@@ -74,15 +79,6 @@ export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveVie
           }
         />
       </ListCard>
-      <FormField
-        label="Text"
-        placeholder="Words in the name, host, group or tags"
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxLength={200}
-        value={filter.text ?? ''}
-        onChangeText={(text) => setFilter({ ...filter, text })}
-      />
     </ModalSheet>
   );
 }

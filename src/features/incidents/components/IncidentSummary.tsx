@@ -20,11 +20,11 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
         </AppText>
         <Row wrap gap="xs" style={styles.footer}>
           <Row gap="xs" style={styles.metadata}>
-            <AppText variant="label" tone={tone}>
+            <AppText variant="labelMedium" tone={tone}>
               {label}
             </AppText>
             {incident.hostName !== '' && (
-              <AppText variant="label" numberOfLines={1} style={styles.hostName}>
+              <AppText variant="labelMedium" numberOfLines={1} style={styles.hostName}>
                 · {incident.hostName}
               </AppText>
             )}

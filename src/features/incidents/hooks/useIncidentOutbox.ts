@@ -35,6 +35,7 @@ export interface FailedAction {
   reason: string;
   incidentIds: string[];
   message: string;
+  isFinal?: boolean;
 }
 
 export function useFailedActions(): FailedAction[] {
@@ -44,6 +45,7 @@ export function useFailedActions(): FailedAction[] {
     reason,
     incidentIds: payload.ids,
     message: payload.message,
+    isFinal: payload.isFinal,
   }));
   const messages = useOutboxFailures('incident.message').map(({ id, reason, payload }): FailedAction => ({
     id,

@@ -10,8 +10,8 @@ import { EmptyStateView } from '../../../components/EmptyStateView';
 import { formatQuantity } from '../../../utils/formatCount';
 import { NoSourcesView } from '../../incidents/components/NoSourcesView';
 import { ACTIVE_FILTER, areFiltersEqual, RESOLVED_FILTER, UNACKNOWLEDGED_FILTER } from '../../incidents/filter';
-import { useSources } from '../../incidents/hooks/useSources';
 import type { IncidentFilter } from '../../incidents/types';
+import { useSources } from '../../integrations/hooks/useSources';
 
 interface EmptyIncidentListProps {
   filter: IncidentFilter;
@@ -19,7 +19,7 @@ interface EmptyIncidentListProps {
 }
 
 export function EmptyIncidentList({ filter, onChangeFilter }: EmptyIncidentListProps) {
-  const sources = useSources().data?.items;
+  const sources = useSources().data;
   const showActive = { label: 'Show all active', onPress: () => onChangeFilter(ACTIVE_FILTER) };
 
   if (sources?.length === 0) return <NoSourcesView />;
@@ -50,7 +50,7 @@ export function EmptyIncidentList({ filter, onChangeFilter }: EmptyIncidentListP
 function NoActiveIncidents({ onShowResolved }: { onShowResolved: () => void }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const sources = useSources().data?.items;
+  const sources = useSources().data;
 
   if (!isOnline || !sources?.every((source) => source.gap === undefined && source.linkStatus === 'ok')) {
     return (

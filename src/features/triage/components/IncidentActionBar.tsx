@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { BottomActionBar } from '../../../components/BottomActionBar';
+import { WarRoomButton } from '../../chat/components/WarRoomButton';
 import { AcknowledgeSheet } from '../../incidents/components/AcknowledgeSheet';
 import { useIsAcknowledgmentPending } from '../../incidents/hooks/useIncidentOutbox';
 import type { Incident } from '../../incidents/types';
@@ -27,8 +28,9 @@ export function IncidentActionBar({ incident }: { incident: Incident }) {
           onPress={() => incidentAction.mutate({ action: 'unack' })}
         />
       )}
+      <WarRoomButton incident={incident} variant={canAcknowledge ? 'tinted' : 'primary'} flex={2} />
       {canAcknowledge && (
-        <ActionButton flex={3} icon={Check} label="Acknowledge" onPress={() => setIsSheetOpen(true)} />
+        <ActionButton flex={4} icon={Check} label="Acknowledge" onPress={() => setIsSheetOpen(true)} />
       )}
       {isSheetOpen && <AcknowledgeSheet incidents={[incident]} onClose={() => setIsSheetOpen(false)} />}
     </BottomActionBar>

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
 import Link from 'lucide-react-native/icons/link';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { useState } from 'react';
@@ -17,6 +19,7 @@ import { ChangeSeveritySheet } from './ChangeSeveritySheet';
 
 /** The header button with the secondary actions on `incident`. */
 export function IncidentMenu({ incident }: { incident: Incident }) {
+  const navigation = useNavigation();
   const { serverUrl } = useConnection();
   const incidentAction = useIncidentAction(incident.id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'message' | 'severity' | null>(null);
@@ -47,6 +50,11 @@ export function IncidentMenu({ incident }: { incident: Incident }) {
       icon: ArrowUpDown,
       isHidden: !incident.canAcknowledge || incident.status === 'resolved',
       onPress: () => setOpenSheet('severity'),
+    },
+    {
+      label: 'Export timeline',
+      icon: FileText,
+      onPress: () => navigation.navigate('IncidentTimeline', { incidentId: incident.id }),
     },
     {
       label: 'Copy link',

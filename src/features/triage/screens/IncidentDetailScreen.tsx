@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
 import { EmptyStateView } from '../../../components/EmptyStateView';
+import { HeaderIconButton } from '../../../components/HeaderIconButton';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
@@ -42,6 +45,21 @@ function IncidentSections({ incident }: { incident: Incident }) {
   );
 }
 
+function HeaderActions({ incident }: { incident: Incident }) {
+  const navigation = useNavigation();
+  const card = { type: 'incident', sourceId: incident.sourceId, targetId: incident.id } as const;
+  return (
+    <>
+      <HeaderIconButton
+        icon={Share}
+        label="Share card"
+        onPress={() => navigation.navigate('ShareToConversation', { card, label: incident.name })}
+      />
+      <IncidentMenu incident={incident} />
+    </>
+  );
+}
+
 function UnavailableIncident() {
   return (
     <ScreenLayout>
@@ -69,7 +87,7 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
 
   return (
     <ScreenLayout>
-      <StackHeader {...titleProps} actions={incident && <IncidentMenu incident={incident} />} />
+      <StackHeader {...titleProps} actions={incident && <HeaderActions incident={incident} />} />
       <ScreenScrollView
         onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
         onScroll={(event) => setIsHeadingHidden(event.nativeEvent.contentOffset.y > HEADING_HEIGHT)}
