@@ -9,6 +9,7 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { formatTimeAgo } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
+import { AlertBell } from '../../alerts/components/AlertBell';
 import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
 import { HandoverRow } from '../../handover/components/HandoverRow';
 import { IncidentBanners } from '../../incidents/components/IncidentBanners';
@@ -29,7 +30,7 @@ function DashboardHeader({ updatedAt }: { updatedAt: number }) {
   const { company } = useCurrentUser();
   const now = useNow();
   const subtitle = updatedAt > 0 ? `${company.name} · updated ${formatTimeAgo(updatedAt, now)}` : company.name;
-  return <LargeTitleHeader title="Dashboard" subtitle={subtitle} />;
+  return <LargeTitleHeader title="Dashboard" subtitle={subtitle} actions={<AlertBell />} />;
 }
 
 function DashboardSections({ dashboard }: { dashboard: Schemas['Dashboard'] }) {

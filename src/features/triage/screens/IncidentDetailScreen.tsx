@@ -13,6 +13,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { getSeverityStyle } from '../../../components/severity';
 import { StackHeader } from '../../../components/StackHeader';
 import type { ScreenProps } from '../../../navigation/types';
+import { IncidentAlertsSection } from '../../alerts/components/IncidentAlertsSection';
 import { IncidentContextSections } from '../../explore/components/IncidentContextSections';
 import { IncidentFollowersCard } from '../../explore/components/IncidentFollowersCard';
 import { IncidentHostCard } from '../../explore/components/IncidentHostCard';
@@ -38,6 +39,7 @@ function IncidentSections({ incident }: { incident: Incident }) {
       <IncidentMetricCard incident={incident} />
       <IncidentFollowersCard incident={incident} />
       <HistorySection incident={incident} />
+      <IncidentAlertsSection incident={incident} />
       <IncidentContextSections incident={incident} />
       <SectionHeader title="Details" />
       <IncidentDetailsCard incident={incident} />

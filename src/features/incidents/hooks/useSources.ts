@@ -1,0 +1,5 @@
+import { useApi } from '../../../api';
+
+export function useSources() {
+  return useApi().useQuery('get', '/sources');
+}
