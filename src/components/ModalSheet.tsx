@@ -5,7 +5,7 @@ import { useContext, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radii, spacing } from '../theme';
@@ -47,6 +47,9 @@ function SheetOverlay(props: ModalSheetProps) {
   const { title, onClose, hasUnsavedChanges } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The index moves from -1 (closed) to 0 (open), also during a drag.
+  const sheetIndex = useSharedValue(-1);
+  const backdropOpacity = useAnimatedStyle(() => ({ opacity: sheetIndex.get() + 1 }), [sheetIndex]);
 
   const closeAfterConfirmation = async () => {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
@@ -65,12 +68,13 @@ function SheetOverlay(props: ModalSheetProps) {
         exiting={FadeOut.duration(200)}
         style={StyleSheet.absoluteFill}
       >
-        <Animated.View entering={FadeIn.duration(300)} style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]}>
           <Pressable accessible={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
         </Animated.View>
         <BottomSheet
           accessible={false}
           accessibilityRole="none"
+          animatedIndex={sheetIndex}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handleIndicator}
           enableContentPanningGesture={false}
