@@ -1,5 +1,12 @@
 import { expect, openTab, OPERATOR, test } from './support/fixtures';
-import { buildIncidentFixtures, getIncidentRows, openIncidents, scrollIncidentList, selectIncidents, submitAcknowledgment } from './support/incidents';
+import {
+  buildIncidentFixtures,
+  getIncidentRows,
+  openIncidents,
+  scrollIncidentList,
+  selectIncidents,
+  submitAcknowledgment,
+} from './support/incidents';
 
 test('a list of 10,000 incidents pages on and mounts fewer than 50 rows', async ({ server, openPhone }) => {
   await openIncidents(server, buildIncidentFixtures(10_000));
@@ -24,7 +31,10 @@ test('new incidents wait behind a button while the list is scrolled', async ({ s
   await expect(row).toBeInViewport();
   const expectedBox = await row.boundingBox();
 
-  await openIncidents(server, ['A', 'B', 'C'].map((letter) => ({ name: `Outage ${letter}`, severity: 5 })));
+  await openIncidents(
+    server,
+    ['A', 'B', 'C'].map((letter) => ({ name: `Outage ${letter}`, severity: 5 })),
+  );
   const newIncidentsButton = page.getByRole('button', { name: '3 new' });
   await expect(newIncidentsButton).toBeVisible();
 
@@ -33,7 +43,10 @@ test('new incidents wait behind a button while the list is scrolled', async ({ s
   await expect(getIncidentRows(page, 'Outage B')).toBeInViewport();
 });
 
-test('"Acknowledge all matching" skips an incident that opens after the confirmation', async ({ server, openPhone }) => {
+test('"Acknowledge all matching" skips an incident that opens after the confirmation', async ({
+  server,
+  openPhone,
+}) => {
   await openIncidents(server, buildIncidentFixtures(250));
   const page = await openPhone({ account: OPERATOR });
   await openTab(page, 'Incidents');

@@ -1,5 +1,12 @@
 import { expect, openTab, OPERATOR, test } from '../support/fixtures';
-import { buildIncidentFixtures, getHistoryItems, getIncidentRows, openIncidents, selectIncidents, submitAcknowledgment } from '../support/incidents';
+import {
+  buildIncidentFixtures,
+  getHistoryItems,
+  getIncidentRows,
+  openIncidents,
+  selectIncidents,
+  submitAcknowledgment,
+} from '../support/incidents';
 
 test('a bulk acknowledgment marks each incident and records user, time and message', async ({ server, openPhone }) => {
   await openIncidents(server, buildIncidentFixtures(4));

@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openTab, OPERATOR, test } from '../support/fixtures';
-import { getHistoryItems, getIncidentRows, openIncident, openIncidents, submitAcknowledgment } from '../support/incidents';
+import {
+  getHistoryItems,
+  getIncidentRows,
+  openIncident,
+  openIncidents,
+  submitAcknowledgment,
+} from '../support/incidents';
 
 /** Unlike `setOffline`, this still lets the preview's own files load, so the app can restart. */
 function blockApiRequests(page: Page) {

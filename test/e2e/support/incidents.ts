@@ -31,7 +31,9 @@ export function buildIncidentFixtures(count: number): IncidentFixture[] {
 
 export function createMember(server: TestServer, permissionKeys: string[]): Promise<Account & { id: string }> {
   const permissions = permissionKeys.map((key) => ({ key, allSources: true, sourceIds: [] }));
-  return server.control<Account & { id: string }>('/members', { permissions }).then(({ id, email, password }) => ({ id, email, password }));
+  return server
+    .control<Account & { id: string }>('/members', { permissions })
+    .then(({ id, email, password }) => ({ id, email, password }));
 }
 
 export function getIncidentRows(page: Page, text?: string): Locator {
