@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../../navigation/types';
+import { WatchScreen } from './screens/WatchScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
@@ -7,5 +8,5 @@ declare module '../../navigation/types' {
 }
 
 export const watchRoutes: FeatureRoutes = {
-  screens: [],
+  screens: [{ name: 'Watch', component: WatchScreen, path: 'watch' }],
 };

@@ -1,0 +1,18 @@
+#!/usr/bin/env bash
+# Runs a command of the Swift toolchain in the repository's root: from PATH, or inside the
+# Debian 13 chroot that SWIFT_CHROOT names, which needs root. The chroot's mounts end with the command.
+set -euo pipefail
+cd "$(dirname "$0")/.."
+
+if [[ -z "${SWIFT_CHROOT:-}" ]]; then
+  if ! command -v swift >/dev/null; then
+    echo "swift is not on PATH. Install Swift 6, or set SWIFT_CHROOT; see docs/watch.md." >&2
+    exit 1
+  fi
+  exec "$@"
+fi
+
+exec unshare --mount bash -ec '
+  mount -t proc proc "$SWIFT_CHROOT/proc"
+  mount --bind . "$SWIFT_CHROOT/mnt"
+  exec chroot "$SWIFT_CHROOT" env --chdir=/mnt --unset=TMPDIR "$@"' bash "$@"

@@ -1,0 +1,10 @@
+/** @type {import('@bacons/apple-targets/app.plugin').Config} */
+module.exports = {
+  type: 'watch',
+  displayName: 'Nocturn',
+  bundleIdentifier: '.watchkitapp',
+  deploymentTarget: '10.0',
+  icon: '../../assets/icon.png',
+  images: { AppMark: '../../assets/icon.png' },
+  frameworks: ['WatchConnectivity', 'Security'],
+};
