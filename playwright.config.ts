@@ -5,6 +5,7 @@ export default defineConfig({
   globalSetup: './test/e2e/support/buildProduct.ts',
   fullyParallel: true,
   workers: 2,
+  maxFailures: process.env.CI ? 0 : 3,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 30_000 },

@@ -50,7 +50,6 @@ func (e *environment) addControls(routes gin.IRoutes) {
 	e.addAccountControls(routes)
 	e.addSourceControls(routes)
 	e.addIncidentControls(routes)
-	e.addExploreControls(routes)
 	e.addAlertControls(routes)
 	e.addChatControls(routes)
 }

@@ -20,7 +20,10 @@ export async function fillServerForm(page: Page, { url, apiToken }: { url: strin
 
 /** Presses the copy button of the topmost value with this label, and returns what it copied. */
 export async function copyValue(page: Page, label: string): Promise<string> {
-  await page.getByRole('button', { name: `Copy ${label}` }).last().click();
+  await page
+    .getByRole('button', { name: `Copy ${label}` })
+    .last()
+    .click();
   await page.getByText(`${label} copied`).waitFor();
   return page.evaluate(() => navigator.clipboard.readText());
 }
