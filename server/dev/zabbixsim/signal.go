@@ -34,9 +34,11 @@ func (i *item) listSamples(first, last time.Time) []Sample {
 	}
 	hash := fnv.New64a()
 	hash.Write([]byte(i.Host + i.Key))
-	decimalCount := 4
+	decimalCount := 1
 	if i.ValueType == ValueTypeUnsigned {
 		decimalCount = 0
+	} else if i.Signal.Baseline < 1 {
+		decimalCount = 4
 	}
 	var samples []Sample
 	for at := first.Add(sampleInterval - 1).Truncate(sampleInterval); !at.After(last); at = at.Add(sampleInterval) {

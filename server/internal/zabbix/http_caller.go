@@ -90,8 +90,8 @@ func (c *HTTPCaller) buildRequest(ctx context.Context, request Request) (*http.R
 	header := http.Header{"Content-Type": {"application/json"}}
 	token := cmp.Or(request.PersonalToken, c.token)
 	switch {
-	case request.Method == methodGetVersion:
-		// Zabbix refuses this method with credentials.
+	case request.Method == methodGetVersion || token == "":
+		// Zabbix refuses credentials in a call that needs none.
 	case request.Version.usesAuthorizationHeader():
 		header.Set("Authorization", "Bearer "+token)
 	default:
