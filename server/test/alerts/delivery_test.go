@@ -28,7 +28,7 @@ func commitWithoutDelivery(t *testing.T, f *fixture) {
 	f.Stop()
 	killed, err := app.New(t.Context(), settings, app.Gateways{Now: f.getTime, Logger: slog.New(slog.DiscardHandler)})
 	require.NoError(t, err)
-	batch := change.Batch{ObservedAt: f.getTime(), Problems: []change.Problem{f.buildProblem(severityHigh)}}
+	batch := change.Batch{Problems: []change.Problem{f.buildProblem(severityHigh)}}
 	require.NoError(t, killed.Services().Ingest.Apply(t.Context(), f.source.ID, batch))
 	require.NoError(t, killed.Close())
 }

@@ -123,7 +123,6 @@ func (f *fixture) buildProblem(severity int) change.Problem {
 
 func (f *fixture) applyBatch(t *testing.T, batch change.Batch) {
 	t.Helper()
-	batch.ObservedAt = f.getTime()
 	require.NoError(t, f.App.Services().Ingest.Apply(t.Context(), f.source.ID, batch))
 }
 

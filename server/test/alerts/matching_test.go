@@ -41,7 +41,7 @@ func TestTwoReplicasNotifyOncePerIncidentAndUserAtTheHighestUrgency(t *testing.T
 			user.CreateListener(t, api.ListenerInput{Urgency: urgency})
 		}
 	}
-	poll := change.Batch{ObservedAt: f.getTime()}
+	var poll change.Batch
 	for range 20 {
 		poll.Problems = append(poll.Problems, f.buildProblem(severityHigh))
 	}
