@@ -27,7 +27,7 @@ export function createPreviewMedia(): MediaService {
     pickPhotos: async () => Promise.all((await chooseFiles('image/*', true)).map(importPhoto)),
     takePhoto: async () => Promise.all((await chooseFiles('image/*', false)).map(importPhoto)),
     pickDocuments: async () => (await chooseFiles('', true)).map((file) => importOutgoingBlob(file, file.name)),
-    requestPermission: async (permission) => localStorage.getItem(DENIED_PERMISSION_KEY) !== permission,
-    openSettings: async () => localStorage.removeItem(DENIED_PERMISSION_KEY),
+    requestPermission: (permission) => Promise.resolve(localStorage.getItem(DENIED_PERMISSION_KEY) !== permission),
+    openSettings: () => Promise.resolve(localStorage.removeItem(DENIED_PERMISSION_KEY)),
   };
 }

@@ -24,6 +24,7 @@ class ToneRecorder implements VoiceRecorder {
     const recorder = new MediaRecorder(destination.stream);
     recorder.start();
     this.recording = { context, gain, recorder };
+    await context.resume();
   }
 
   getStatus() {

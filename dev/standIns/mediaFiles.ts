@@ -36,12 +36,14 @@ function uploadFile({ file, url, headers, signal, onProgress }: UploadRequest) {
 }
 
 export const previewMediaFiles: MediaFiles = {
-  findUri: async (file) => storedFiles.get(getKey(file))?.uri ?? null,
-  writeFile: async (file, content) => storeBlob(file, new Blob([content])),
-  copyFile: async (source, destination) => storeBlob(destination, getStoredFile(source).blob),
-  deleteFile: async (file) => void storedFiles.delete(getKey(file)),
-  eraseFiles: async () => storedFiles.clear(),
+  findUri: (file) => storedFiles.get(getKey(file))?.uri ?? null,
+  writeFile: (file, content) => Promise.resolve(storeBlob(file, new Blob([content]))),
+  copyFile: (source, destination) => Promise.resolve(storeBlob(destination, getStoredFile(source).blob)),
+  deleteFile: (file) => void storedFiles.delete(getKey(file)),
+  eraseFiles: () => storedFiles.clear(),
   uploadFile,
-  openFile: async (file) =>
-    Object.assign(document.createElement('a'), { href: getStoredFile(file).uri, download: file.name }).click(),
+  openFile: (file) => {
+    Object.assign(document.createElement('a'), { href: getStoredFile(file).uri, download: file.name }).click();
+    return Promise.resolve();
+  },
 };

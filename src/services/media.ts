@@ -47,12 +47,12 @@ export interface VoicePlayer {
 }
 
 export interface MediaFiles {
-  /** Resolves to null when the file does not exist. */
-  findUri(file: FileRef): Promise<string | null>;
+  /** Returns null when the file does not exist. */
+  findUri(file: FileRef): string | null;
   writeFile(file: FileRef, content: Uint8Array<ArrayBuffer>): Promise<void>;
   copyFile(source: FileRef, destination: FileRef): Promise<void>;
-  deleteFile(file: FileRef): Promise<void>;
-  eraseFiles(): Promise<void>;
+  deleteFile(file: FileRef): void;
+  eraseFiles(): void;
   /** Streams the file as the request body. Resolves for every HTTP status; rejects when the connection fails. */
   uploadFile(request: UploadRequest): Promise<{ status: number; body: string }>;
   /** Hands the file to the system, which previews, saves or shares it. */

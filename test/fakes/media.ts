@@ -14,30 +14,30 @@ export function createFakeMedia() {
   }
 
   const recorder = {
-    start: jest.fn(async () => undefined),
+    start: jest.fn(() => Promise.resolve()),
     getStatus: jest.fn(() => ({ durationMs: 3000, level: 0.5 })),
-    stop: jest.fn(async () => addOutgoingFile('Voice note.m4a')),
+    stop: jest.fn(() => Promise.resolve(addOutgoingFile('Voice note.m4a'))),
   } satisfies VoiceRecorder;
   const player = {
-    playFrom: jest.fn(async (_positionMs: number) => undefined),
+    playFrom: jest.fn((_positionMs: number) => Promise.resolve()),
     release: jest.fn(),
   } satisfies VoicePlayer;
 
   const service = {
-    findUri: async (file) => (uris.has(getUri(file)) ? getUri(file) : null),
-    writeFile: async (file) => void uris.add(getUri(file)),
-    copyFile: async (_source, destination) => void uris.add(getUri(destination)),
-    deleteFile: async (file) => void uris.delete(getUri(file)),
-    eraseFiles: async () => uris.clear(),
+    findUri: (file) => (uris.has(getUri(file)) ? getUri(file) : null),
+    writeFile: (file) => Promise.resolve(void uris.add(getUri(file))),
+    copyFile: (_source, destination) => Promise.resolve(void uris.add(getUri(destination))),
+    deleteFile: (file) => void uris.delete(getUri(file)),
+    eraseFiles: () => uris.clear(),
     uploadFile: jest.fn<ReturnType<MediaService['uploadFile']>, Parameters<MediaService['uploadFile']>>(),
-    openFile: jest.fn(async (_file: FileRef, _contentType: string) => undefined),
-    pickPhotos: jest.fn<ReturnType<MediaService['pickPhotos']>, []>(async () => []),
-    takePhoto: jest.fn<ReturnType<MediaService['takePhoto']>, []>(async () => []),
-    pickDocuments: jest.fn<ReturnType<MediaService['pickDocuments']>, []>(async () => []),
+    openFile: jest.fn((_file: FileRef, _contentType: string) => Promise.resolve()),
+    pickPhotos: jest.fn<ReturnType<MediaService['pickPhotos']>, []>(() => Promise.resolve([])),
+    takePhoto: jest.fn<ReturnType<MediaService['takePhoto']>, []>(() => Promise.resolve([])),
+    pickDocuments: jest.fn<ReturnType<MediaService['pickDocuments']>, []>(() => Promise.resolve([])),
     useRecorder: () => recorder,
     createPlayer: () => player,
-    requestPermission: jest.fn(async (): Promise<boolean> => true),
-    openSettings: jest.fn(async () => undefined),
+    requestPermission: jest.fn(() => Promise.resolve(true)),
+    openSettings: jest.fn(() => Promise.resolve()),
   } satisfies MediaService;
 
   return { ...service, uris, recorder, player, addOutgoingFile };

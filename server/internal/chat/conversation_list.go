@@ -15,16 +15,18 @@ import (
 )
 
 // unreadCountColumns stop at 100, so that the cost of a count does not grow with the conversation.
+// With `sender_id <> caller.user_id` and one dominant sender, the planner expects no rows and sorts all unread ones.
 const unreadCountColumns = `
 	(SELECT count(*) FROM (
 		SELECT FROM messages
 		WHERE conversation_id = conversations.id AND sequence > caller.read_sequence
-			AND sender_id <> caller.user_id AND NOT is_deleted
+			AND nullif(sender_id, caller.user_id) IS NOT NULL AND NOT is_deleted
 		ORDER BY sequence LIMIT 100
 	) AS unread) AS unread_count,
 	(SELECT count(*) FROM (
 		SELECT FROM messages
-		WHERE conversation_id = conversations.id AND sequence > caller.read_sequence AND sender_id <> caller.user_id
+		WHERE conversation_id = conversations.id AND sequence > caller.read_sequence
+			AND nullif(sender_id, caller.user_id) IS NOT NULL
 			AND (team_call OR mentions <> '{}') AND (team_call OR caller.user_id = ANY(mentions))
 		ORDER BY sequence LIMIT 100
 	) AS addressed) AS mention_count`

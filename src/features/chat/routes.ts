@@ -34,5 +34,5 @@ export const chatRoutes: FeatureRoutes = {
   ],
   tab: { name: 'Chats', component: ChatsScreen, icon: MessageCircle, path: 'chats', useBadgeCount: useUnreadCount },
   SessionEffects: ChatEffects,
-  eraseLocalData: ({ media }) => media.eraseFiles(),
+  eraseLocalData: ({ media }) => Promise.resolve(media.eraseFiles()),
 };

@@ -36,7 +36,7 @@ export async function importOutgoingFile(temporaryUri: string, name: string): Pr
 }
 
 export const deviceMediaFiles: MediaFiles = {
-  findUri: async (fileRef) => {
+  findUri: (fileRef) => {
     const file = resolveFile(fileRef);
     return file.exists ? file.uri : null;
   },
@@ -47,8 +47,8 @@ export const deviceMediaFiles: MediaFiles = {
     await partialFile.move(resolveFile(fileRef), { overwrite: true });
   },
   copyFile: (source, destination) => resolveFile(source).copy(prepareDestination(destination), { overwrite: true }),
-  deleteFile: async (fileRef) => deleteDirectory(resolveFile(fileRef).parentDirectory),
-  eraseFiles: async () => {
+  deleteFile: (fileRef) => deleteDirectory(resolveFile(fileRef).parentDirectory),
+  eraseFiles: () => {
     deleteDirectory(getAreaDirectory('outgoing'));
     deleteDirectory(getAreaDirectory('cache'));
   },

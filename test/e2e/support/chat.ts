@@ -55,6 +55,8 @@ export async function openConversation(page: Page, title: string): Promise<void>
   await page
     .getByRole('button')
     .filter({ has: page.getByText(title, { exact: true }) })
+    // A notification banner can show the same title; it comes after the list.
+    .first()
     .click();
   await expect(getComposer(page)).toBeVisible();
 }

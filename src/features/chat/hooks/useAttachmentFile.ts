@@ -19,10 +19,10 @@ export function useFileLoader(source: FileSource) {
   const file = getFileRef(source);
 
   return async (signal?: AbortSignal) => {
-    if (file && source.attachment && !(await services.media.findUri(file))) {
+    if (file && source.attachment && !services.media.findUri(file)) {
       await downloadAttachment(connection, services, source.attachment, signal);
     }
-    const uri = file && (await services.media.findUri(file));
+    const uri = file && services.media.findUri(file);
     if (!file || !uri) throw new Error('The file is no longer on this phone.');
     return { file, uri };
   };

@@ -27,7 +27,7 @@ export function useDraft(conversation: Conversation) {
       const rejectionReason = getRejectionReason(candidate);
       if (rejectionReason) {
         showToast(`Couldn’t attach ${candidate.file.name}`, { kind: 'error', detail: rejectionReason });
-        void media.deleteFile(candidate.file);
+        media.deleteFile(candidate.file);
       } else {
         updateDraft(({ attachments }) => ({ attachments: [...attachments, candidate] }));
       }
@@ -36,7 +36,7 @@ export function useDraft(conversation: Conversation) {
 
   function removeAttachment(removed: DraftAttachment): void {
     updateDraft(({ attachments }) => ({ attachments: attachments.filter(({ file }) => file.id !== removed.file.id) }));
-    void media.deleteFile(removed.file);
+    media.deleteFile(removed.file);
   }
 
   /** Empties the composer at once, so that a second press sends nothing. What cannot be queued returns to it. */

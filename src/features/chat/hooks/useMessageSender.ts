@@ -42,7 +42,7 @@ export function useMessageSender(): void {
       if (!hasErrorCode(error, 'not_found')) throw error;
       showToast('Message not sent', { kind: 'error', detail: 'You’re no longer in that conversation.' });
     }
-    if (file) await media.deleteFile(file);
+    if (file) media.deleteFile(file);
   });
 
   useOutboxSender('messageConfirmation', async ({ payload }) => {

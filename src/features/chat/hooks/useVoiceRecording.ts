@@ -30,7 +30,7 @@ export function useVoiceRecording(onEnd: (outcome: RecordingOutcome, note?: Draf
     try {
       const durationMs = Math.round(Math.min(Math.max(recorder.getStatus().durationMs, 1), MAX_VOICE_NOTE_MS));
       const file = await recorder.stop();
-      if (outcome === 'discard') await media.deleteFile(file);
+      if (outcome === 'discard') media.deleteFile(file);
       onEnd(outcome, { kind: 'voice', file, media: { durationMs, waveform: buildWaveform(levels.current) } });
     } catch (error) {
       handleFailure(error);

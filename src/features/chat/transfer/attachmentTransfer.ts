@@ -44,7 +44,7 @@ export async function uploadAttachment(
   media: MediaService,
   { conversationId, ...request }: Omit<UploadRequest, 'url' | 'headers'> & { conversationId: string },
 ): Promise<Attachment> {
-  if (!(await media.findUri(request.file))) {
+  if (!media.findUri(request.file)) {
     throw createUploadError('file_missing', 'The file is no longer on this phone.');
   }
   const url = `${serverUrl}/conversations/${conversationId}/attachments?fileName=${encodeURIComponent(request.file.name)}`;

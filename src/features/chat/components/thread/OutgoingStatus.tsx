@@ -44,7 +44,7 @@ export function SendFailure({ message }: { message: ThreadMessage }) {
       return;
     }
     await outbox.dismissFailures([message.id]);
-    if (file) await media.deleteFile(file);
+    if (file) media.deleteFile(file);
   }
 
   return (
