@@ -18,6 +18,7 @@ import { ConnectionStatusProfileRow, IntegrationsProfileRow } from '../../integr
 import { ListenersProfileRow } from '../../listeners/components/ListenersProfileRow';
 import { MembersProfileRow } from '../../members/components/MembersProfileRow';
 import { SavedViewsProfileRow } from '../../views/components/SavedViewsProfileRow';
+import { WatchProfileRow } from '../../watch/components/WatchProfileRow';
 import { AppSection } from '../components/AppSection';
 import { ConnectedAccounts } from '../components/ConnectedAccounts';
 import { ProfileCard } from '../components/ProfileCard';
@@ -48,6 +49,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
             value={totpEnabled ? 'Two-step on' : 'Two-step off'}
             onPress={() => navigation.navigate('Security')}
           />
+          <WatchProfileRow />
         </ListCard>
         <SectionHeader title="Company" />
         <ListCard>
