@@ -13,12 +13,10 @@ const VARIANTS = {
   onBrand: { background: 'brandButton', text: 'onBrandButton' },
 } satisfies Record<string, { background: ColorName; text: ColorName }>;
 
-export type ActionButtonVariant = keyof typeof VARIANTS;
-
 interface ActionButtonProps {
   label: string;
   onPress: () => void;
-  variant?: ActionButtonVariant;
+  variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
   isCompact?: boolean;
   /** Shows a spinner, keeps the width and ignores presses. */

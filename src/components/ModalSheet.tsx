@@ -78,6 +78,8 @@ function SheetOverlay(props: ModalSheetProps) {
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handleIndicator}
           enableContentPanningGesture={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!hasUnsavedChanges}
           keyboardBlurBehavior="restore"
           onClose={onClose}

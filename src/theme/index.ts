@@ -1,7 +1,7 @@
 export type { ColorName } from './colors';
 export { createStyles } from './createStyles';
 export { radii, sizes, spacing } from './metrics';
-export { useThemePreference, type ThemePreference } from './themePreference';
+export { useThemePreference } from './themePreference';
 export { ThemeProvider, useAppTheme } from './ThemeProvider';
 export type { Tone } from './tones';
 export { fontAssets, typography, type TextVariant } from './typography';

@@ -1,14 +1,14 @@
 import type { Colors } from './colors';
 
 /** A foreground and a background color with a contrast ratio of at least 4.5. */
-export interface ToneColors {
+interface ToneColors {
   text: string;
   tint: string;
 }
 
 type SeverityName = 'notClassified' | 'information' | 'warning' | 'average' | 'high' | 'disaster';
-export type SeverityTone = `${SeverityName}Severity`;
-export type SolidSeverityTone = `${SeverityName}Solid`;
+type SeverityTone = `${SeverityName}Severity`;
+type SolidSeverityTone = `${SeverityName}Solid`;
 
 const solidSeverityTones: Record<SolidSeverityTone, ToneColors> = {
   disasterSolid: { text: '#FFFFFF', tint: '#D42A3B' },

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { ADMIN, expect, LEAD, openLink, openTab, OPERATOR, test } from '../e2e/support/fixtures';
 import {
   buildIncidentFixtures,
+  createMember,
   getIncidentRows,
   openIncident,
   openIncidents,
@@ -136,6 +137,9 @@ test('incident detail', async ({ server, openPhone }) => {
   const page = await openPhone({ account: OPERATOR });
   await openIncident(page, DISK_INCIDENT);
   await captureWhenVisible(page, 'WAL uploads stopped', 'incident');
+  await pressButton(page, 'Add message');
+  await captureWhenVisible(page, 'Add to history', 'incident-message');
+  await pressButton(page, 'Close');
   await pressButton(page, 'More actions');
   await captureScreen(page, 'incident-menu');
   await pressButton(page, 'Change severity');
@@ -155,16 +159,23 @@ test.describe('with Zabbix data', () => {
   test.use({ hasDemoData: true });
 
   test('dashboard, list and detail', async ({ server, openPhone }) => {
-    await new ZabbixSimulator(server, 'oslo').stopConnector();
-    await server.advanceClock(180);
-    const page = await openPhone({ account: ADMIN });
-    await captureWhenVisible(page, /^Possible gap/, 'dashboard-gap');
+    const page = await openPhone({ account: OPERATOR });
+    await captureWhenVisible(page, '/pgdata', 'dashboard-zabbix');
     await openTab(page, 'Incidents');
-    await captureWhenVisible(page, 'Replication lag', 'incidents-gap');
+    await captureWhenVisible(page, 'Replication lag', 'incidents-zabbix');
     await getIncidentRows(page, '/pgdata').first().click();
     await captureWhenVisible(page, 'Threshold', 'incident-zabbix');
     await page.getByText('Event ID').scrollIntoViewIfNeeded();
     await captureScreen(page, 'incident-zabbix-scrolled');
+  });
+
+  test('collection gap', async ({ server, openPhone }) => {
+    await new ZabbixSimulator(server, 'oslo').stopConnector();
+    await server.advanceClock(180);
+    const page = await openPhone({ account: await createMember(server, ['view']) });
+    await captureWhenVisible(page, /^Possible gap/, 'dashboard-gap');
+    await openTab(page, 'Incidents');
+    await captureWhenVisible(page, 'Replication lag', 'incidents-gap');
   });
 });
 

@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { ApiError, useApiClient, useOutboxSender, useSocketEvent, type Schemas } from '../../api';
 import { showErrorToast, showToast } from '../../components/toast';
 import { formatCount, formatQuantity } from '../../utils/formatCount';
 import { playHaptic } from '../../utils/haptics';
-import { useIncidentRefresh } from './hooks/useIncidentRefresh';
-import { convertStateToPatch, patchCachedIncidents } from './incidentCache';
+import { convertStateToPatch } from './incidentCache';
+import { IncidentSynchronizer } from './IncidentSynchronizer';
 import { groupRejections, sendAcknowledgment } from './sendAcknowledgment';
 
 const ACTION_NAMES: Record<Schemas['HistoryAction'], string> = {
@@ -41,13 +42,11 @@ function reportRefusal(title: string) {
 export function IncidentEffects(): null {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  const requestRefresh = useIncidentRefresh();
+  const [synchronizer] = useState(() => new IncidentSynchronizer(queryClient));
+  useEffect(() => synchronizer.watchResponses(), [synchronizer]);
 
-  useSocketEvent('incident.update', ({ incidents }) => {
-    patchCachedIncidents(queryClient, incidents.map(convertStateToPatch));
-    requestRefresh();
-  });
-  useSocketEvent('source.update', requestRefresh);
+  useSocketEvent('incident.update', ({ incidents }) => synchronizer.reportChange(incidents.map(convertStateToPatch)));
+  useSocketEvent('source.update', () => synchronizer.reportChange());
   useSocketEvent('incident.action_failed', ({ action, incidentName, reason }) => {
     playHaptic('error');
     showToast(`Zabbix refused ${ACTION_NAMES[action]}`, { kind: 'error', detail: `${incidentName}: ${reason}` });
@@ -56,8 +55,7 @@ export function IncidentEffects(): null {
   useOutboxSender('incident.ack', async (entry) => {
     const results = await sendAcknowledgment(client, entry).catch(reportRefusal('Couldn’t acknowledge'));
     const patches = results.filter((result) => result.ok).map(({ id }) => ({ id, acknowledged: true }));
-    patchCachedIncidents(queryClient, patches);
-    requestRefresh();
+    synchronizer.reportChange(patches);
     reportAcknowledgment(results);
     return groupRejections(entry.payload, results);
   });

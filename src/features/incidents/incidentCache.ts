@@ -19,6 +19,7 @@ export const INCIDENT_QUERIES: QueryFilters = { predicate: ({ queryKey }) => INC
 
 /** Applies `patches` to the cached lists and details. Other incidents keep their identity, so their rows do not render. */
 export function patchCachedIncidents(queryClient: QueryClient, patches: IncidentPatch[]): void {
+  if (patches.length === 0) return;
   const patchesById = new Map(patches.map((patch) => [patch.id, patch]));
   const isPatched = (incident: Incident) => patchesById.has(incident.id);
   const applyPatch = (incident: Incident) =>

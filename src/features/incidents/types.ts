@@ -12,7 +12,7 @@ export interface AcknowledgePayload {
   isFinal?: boolean;
 }
 
-export interface MessagePayload {
+interface MessagePayload {
   incidentId: string;
   message: string;
 }

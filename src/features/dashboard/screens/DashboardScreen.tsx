@@ -41,9 +41,6 @@ function DashboardSections({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
       <UnacknowledgedSummaryCard dashboard={dashboard} />
       <SeverityCounters severityCounts={dashboard.severityCounts} />
       <ActivityCard activity={dashboard.activity} />
-      <ListCard>
-        <HandoverRow />
-      </ListCard>
       {dashboard.hostGroups.length > 0 && (
         <>
           <SectionHeader title="By host group" />
@@ -51,6 +48,9 @@ function DashboardSections({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
         </>
       )}
       <SavedViewsSection views={dashboard.views} />
+      <ListCard>
+        <HandoverRow />
+      </ListCard>
     </>
   );
 }

@@ -20,12 +20,12 @@ export function AcknowledgeAllButton({ filter, onQueued }: { filter: IncidentFil
       if (ids.length === 0) showToast('Nothing left to acknowledge', { kind: 'info' });
     },
   });
+  const filterName = describeFilter({ ...query, acknowledged: undefined });
   const { ids = [], isTruncated } = listIds.data ?? {};
 
   return (
     <>
       <ActionButton
-        flex={1}
         variant="tinted"
         label="Acknowledge all matching"
         isBusy={listIds.isPending}
@@ -39,8 +39,8 @@ export function AcknowledgeAllButton({ filter, onQueued }: { filter: IncidentFil
           onQueued={onQueued}
           summary={
             <AppText color="textSecondary">
-              {isTruncated ? `The first ${formatCount(ids.length)}` : 'Everything'} in “{describeFilter(query)}” right
-              now. Incidents that arrive later are left alone.
+              {isTruncated ? `The first ${formatCount(ids.length)}` : 'All'} unacknowledged incidents in “{filterName}”.
+              Any that arrive from now on are left alone.
             </AppText>
           }
         />

@@ -10,6 +10,7 @@ import { SearchField } from '../../../components/SearchField';
 import { spacing } from '../../../theme';
 import { formatCount, formatQuantity } from '../../../utils/formatCount';
 import { useHasPermission } from '../../auth/hooks/useCurrentUser';
+import { ACTIVE_FILTER, areFiltersEqual } from '../../incidents/filter';
 import { useIncidentCount } from '../../incidents/hooks/useIncidents';
 import type { IncidentFilter } from '../../incidents/types';
 import type { ListFilter } from '../hooks/useListFilter';
@@ -21,7 +22,7 @@ function useCountText(filter: IncidentFilter): string {
   const { totalCount, unacknowledgedCount } = data;
   if (filter.status === 'resolved') return `${formatCount(totalCount)} resolved`;
   if (filter.status !== 'problem') return formatQuantity(totalCount, 'incident');
-  if (totalCount === 0) return 'No active incidents';
+  if (totalCount === 0) return areFiltersEqual(filter, ACTIVE_FILTER) ? 'No active incidents' : 'No matches';
   return `${formatCount(totalCount)} active · ${formatCount(unacknowledgedCount)} unacknowledged`;
 }
 

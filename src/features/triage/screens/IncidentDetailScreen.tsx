@@ -27,6 +27,7 @@ import { IncidentDetailsCard } from '../components/IncidentDetailsCard';
 import { IncidentHeading } from '../components/IncidentHeading';
 import { IncidentMenu } from '../components/IncidentMenu';
 import { IncidentNotices } from '../components/IncidentNotices';
+import { IncidentSkeleton } from '../components/IncidentSkeleton';
 
 const HEADING_HEIGHT = 80;
 
@@ -95,7 +96,7 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
         onScroll={(event) => setIsHeadingHidden(event.nativeEvent.contentOffset.y > HEADING_HEIGHT)}
       >
         <IncidentBanners query={query} />
-        <QueryStateView query={query} subject="this incident">
+        <QueryStateView query={query} subject="this incident" skeleton={<IncidentSkeleton />}>
           {(loadedIncident) => <IncidentSections incident={loadedIncident} />}
         </QueryStateView>
       </ScreenScrollView>

@@ -1,5 +1,0 @@
-import { useApi } from '../../../api';
-
-export function useSources() {
-  return useApi().useQuery('get', '/sources');
-}
