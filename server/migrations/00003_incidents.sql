@@ -46,7 +46,8 @@ CREATE TABLE incidents (
 -- first column keeps the index order and lets the start time bound each scan.
 
 -- A Zabbix event id names one incident; a webhook dedup key names one open incident.
-CREATE UNIQUE INDEX incidents_external_event_id ON incidents (source_id, external_event_id)
+-- The id comes first: without statistics, the planner would otherwise scan the whole source.
+CREATE UNIQUE INDEX incidents_external_event_id ON incidents (external_event_id, source_id)
     WHERE status = 'problem' OR source_kind = 'monitor';
 CREATE INDEX incidents_open_order ON incidents (severity, company_id, started_at, id)
     WHERE status = 'problem';
