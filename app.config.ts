@@ -40,9 +40,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
     },
     permissions: ['android.permission.ACCESS_NOTIFICATION_POLICY'],
+    // WRITE_EXTERNAL_STORAGE stays: the image picker needs it for the camera on Android 9 and older.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],

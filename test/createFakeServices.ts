@@ -10,8 +10,6 @@ import { createFakeWatchLink } from './fakes/watchLink';
 import type { FakeSocketServer } from './FakeSocketServer';
 import { SERVER_URL, type InMemoryServer } from './InMemoryServer';
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
-
 export function createFakeServices(server: InMemoryServer, socketServer: FakeSocketServer) {
   return {
     settings: { defaultServerUrl: SERVER_URL, allowsHttpServer: false },
