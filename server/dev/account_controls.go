@@ -35,7 +35,7 @@ func (e *environment) createCompany(c *gin.Context) {
 	if c.BindJSON(&request) != nil {
 		return
 	}
-	company, link, err := e.app.Services().AccountHandler.Membership.CreateCompany(c.Request.Context(), request.Name, request.AdminEmail)
+	company, link, err := e.app.Services().Membership.CreateCompany(c.Request.Context(), request.Name, request.AdminEmail)
 	writeControlResult(c, err, gin.H{"id": company.ID, "link": link})
 }
 

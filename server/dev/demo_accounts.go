@@ -79,7 +79,7 @@ func (e *environment) seedAccounts(ctx context.Context) error {
 			return err
 		}
 	}
-	_, settingsError := e.app.Services().AccountHandler.Auth.UpdateSignInSettings(ctx, e.admin, auth.SignInSettingsChange{
+	_, settingsError := e.app.Services().Auth.UpdateSignInSettings(ctx, e.admin, auth.SignInSettingsChange{
 		AllowedSignIn: account.SignInBoth, Issuer: &e.identityProvider.Issuer,
 		ClientID: new(identityprovider.ClientID), ClientSecret: new(identityprovider.ClientSecret),
 	})
@@ -90,7 +90,7 @@ func (e *environment) seedAccounts(ctx context.Context) error {
 
 // createDemoMember adds the demo domain to an Email that has none.
 func (e *environment) createDemoMember(ctx context.Context, member demoMember) (account.Principal, error) {
-	passwordHash, err := e.app.Services().AccountHandler.Auth.HashNewPassword(account.Company{AllowedSignIn: account.SignInLocal}, demoPassword)
+	passwordHash, err := e.app.Services().Auth.HashNewPassword(account.Company{AllowedSignIn: account.SignInLocal}, demoPassword)
 	if err != nil {
 		return account.Principal{}, err
 	}
@@ -115,7 +115,7 @@ func (e *environment) createDemoTeam(ctx context.Context, teamID *uuid.UUID, nam
 	for _, member := range members {
 		memberIDs = append(memberIDs, member.UserID)
 	}
-	team, err := e.app.Services().AccountHandler.Membership.CreateTeam(ctx, e.admin, name, &memberIDs)
+	team, err := e.app.Services().Membership.CreateTeam(ctx, e.admin, name, &memberIDs)
 	*teamID = team.ID
 	for _, member := range members {
 		member.TeamIDs = append(member.TeamIDs, team.ID)

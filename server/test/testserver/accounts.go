@@ -104,7 +104,7 @@ func (c *Company) CreateTeam(t testing.TB, name string, members ...*User) uuid.U
 	for _, member := range members {
 		memberIDs = append(memberIDs, member.ID)
 	}
-	team, err := c.Server.App.Services().AccountHandler.Membership.CreateTeam(t.Context(), account.Principal{CompanyID: c.ID}, name, &memberIDs)
+	team, err := c.Server.App.Services().Membership.CreateTeam(t.Context(), account.Principal{CompanyID: c.ID}, name, &memberIDs)
 	require.NoError(t, err)
 	return team.ID
 }
@@ -125,7 +125,7 @@ func (u *User) SetPermissions(t testing.TB, permissions ...account.Permission) {
 func (u User) SignInAgain(t testing.TB) *User {
 	t.Helper()
 	server := u.Company.Server
-	service := server.App.Services().AccountHandler.Auth
+	service := server.App.Services().Auth
 	var err error
 	u.Tokens, err = service.CreateSession(server.DB, u.ID, auth.Device{Name: "Test phone", Platform: "ios"})
 	require.NoError(t, err)
@@ -155,7 +155,7 @@ func (s *Server) AdvanceClock(t testing.TB, duration time.Duration, users ...*Us
 
 func (c *Company) createUser(t testing.TB, role account.Role, permissions []account.Permission) *User {
 	t.Helper()
-	passwordHash, err := c.Server.App.Services().AccountHandler.Auth.HashNewPassword(c.Company, Password)
+	passwordHash, err := c.Server.App.Services().Auth.HashNewPassword(c.Company, Password)
 	require.NoError(t, err)
 	number := c.Server.sequence.Add(1)
 	user := account.User{
