@@ -4,8 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/gin-gonic/gin"
-
 	"nocturn/server/internal/account"
 	"nocturn/server/internal/explore"
 )
@@ -51,5 +49,3 @@ func (e *environment) findDemoHost(ctx context.Context, member account.Principal
 	}
 	return server, page.Items[0].ID, nil
 }
-
-func (e *environment) addExploreControls(gin.IRoutes) {}

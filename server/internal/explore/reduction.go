@@ -40,11 +40,12 @@ func getMedianInterval(samples []zabbix.Sample) time.Duration {
 	return max(time.Second, intervals[(len(intervals)-1)/2])
 }
 
-// joinPoints concatenates two runs of points, one of which has hourly resolution.
-func joinPoints(older, newer []Point) []Point {
-	points := slices.Concat(older, newer)
-	if len(older) > 0 && len(newer) > 0 {
-		points[len(older)].IsAfterGap = newer[0].At.Sub(older[len(older)-1].At) > gapIntervalFactor*time.Hour
+// joinSamples converts trends and the history that follows them to points.
+func joinSamples(trends, history []zabbix.Sample) []Point {
+	points := slices.Concat(markGaps(trends), markGaps(history))
+	if len(trends) > 0 && len(history) > 0 {
+		maxInterval := gapIntervalFactor * max(time.Hour, getMedianInterval(trends))
+		points[len(trends)].IsAfterGap = history[0].At.Sub(trends[len(trends)-1].At) > maxInterval
 	}
 	return points
 }

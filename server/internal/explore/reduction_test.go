@@ -85,11 +85,16 @@ func TestMarkGapsToleratesOneMissingSample(t *testing.T) {
 	require.Empty(t, listGapEnds(markGaps(samples)))
 }
 
-func TestJoinPointsMarksGapBetweenDistantRuns(t *testing.T) {
-	older := markGaps(buildConstantSamples(2, time.Hour))
-	newer := markGaps([]zabbix.Sample{buildSample(9*time.Hour, 10)})
+func TestJoinSamplesMarksGapBetweenTrendsAndHistory(t *testing.T) {
+	points := joinSamples(buildConstantSamples(2, time.Hour), []zabbix.Sample{buildSample(9*time.Hour, 10)})
 
-	require.Equal(t, []time.Duration{9 * time.Hour}, listGapEnds(joinPoints(older, newer)))
+	require.Equal(t, []time.Duration{9 * time.Hour}, listGapEnds(points))
+}
+
+func TestJoinSamplesMarksNoGapForDailyItem(t *testing.T) {
+	samples := buildConstantSamples(5, 24*time.Hour)
+
+	require.Empty(t, listGapEnds(joinSamples(samples[:4], samples[4:])))
 }
 
 func TestMergePointsWeightsAverageBySampleCount(t *testing.T) {

@@ -41,7 +41,7 @@ func (r *seriesReader) readPoints(ctx context.Context, timeRange TimeRange) ([]P
 			trends[0].At = timeRange.From
 		}
 	}
-	return joinPoints(markGaps(trends), markGaps(history)), nil
+	return joinSamples(trends, history), nil
 }
 
 // readHistoryFirst adds the trends of the hours that end before the oldest raw value.

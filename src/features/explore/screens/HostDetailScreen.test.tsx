@@ -82,6 +82,19 @@ test('searches the items on the server', async () => {
   expect(screen.getByText('Load average')).toBeOnTheScreen();
 });
 
+test('loads the next page of items, and shows an item that is on both pages once', async () => {
+  const firstPage = buildSearchPage([buildItem()], { nextCursor: 'page-2' });
+  const secondPage = buildSearchPage([buildItem(), buildItem({ id: '302', name: 'Load average' })]);
+  await renderHost(
+    http.get('/servers/{id}/hosts/{hostId}/items', ({ query, response }) =>
+      response(200).json(query.has('cursor') ? secondPage : firstPage),
+    ),
+  );
+
+  expect(await screen.findByText('Load average')).toBeOnTheScreen();
+  expect(screen.getAllByText('Space utilization')).toHaveLength(1);
+});
+
 test('shows the expression of a pressed trigger', async () => {
   await renderHost();
 
