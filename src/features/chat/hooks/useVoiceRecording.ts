@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { showErrorToast, showToast } from '../../../components/toast';
 import { useServices } from '../../../services/ServicesContext';
 import { buildWaveform, WAVEFORM_BAR_COUNT } from '../model/waveform';
+import { useChatStore } from '../store/chatStore';
 import type { DraftAttachment } from '../types';
 
 const MAX_VOICE_NOTE_MS = 5 * 60 * 1000;
@@ -14,6 +15,7 @@ export type RecordingOutcome = 'send' | 'keep' | 'discard';
 /** Records from the moment it mounts. The limit, or the app going to the background, ends it with `keep`. */
 export function useVoiceRecording(onEnd: (outcome: RecordingOutcome, note?: DraftAttachment) => void) {
   const { media, appState } = useServices();
+  const store = useChatStore();
   const recorder = media.useRecorder();
   const levels = useRef<number[]>([]);
   const hasEnded = useRef(false);
@@ -50,6 +52,7 @@ export function useVoiceRecording(onEnd: (outcome: RecordingOutcome, note?: Draf
   const keepRecording = useEffectEvent(() => void endRecording('keep'));
 
   useEffect(() => {
+    store.setState({ playingNoteId: undefined });
     recorder.start().catch((error: unknown) => handleStartFailure(error));
     const timer = setInterval(() => takeSample(), SAMPLE_INTERVAL_MS);
     const unsubscribe = appState.subscribe((state) => state === 'background' && keepRecording());
@@ -57,7 +60,7 @@ export function useVoiceRecording(onEnd: (outcome: RecordingOutcome, note?: Draf
       clearInterval(timer);
       unsubscribe();
     };
-  }, [recorder, appState]);
+  }, [recorder, appState, store]);
 
   return { ...progress, endRecording };
 }

@@ -30,14 +30,14 @@ export function ComposerInput(props: ComposerInputProps) {
   const styles = useStyles();
   const input = useRef<TextInput>(null);
   const signalTyping = useTypingSignal(conversation.id);
-  // Counted from the end of the text, which typing at the cursor does not change.
-  const [cursorOffset, setCursorOffset] = useState(0);
-  const cursorIndex = Math.max(0, text.length - cursorOffset);
+  const [selectionEnd, setSelectionEnd] = useState(Infinity);
+  const cursorIndex = Math.min(selectionEnd, text.length);
   const canMention = conversation.type !== 'direct';
   const mention = canMention ? findMentionQuery(text, cursorIndex) : undefined;
 
   function replaceBeforeCursor(startIndex: number, replacement: string) {
     onChangeText(text.slice(0, startIndex) + replacement + text.slice(cursorIndex));
+    setSelectionEnd(startIndex + replacement.length);
     input.current?.focus();
   }
 
@@ -71,9 +71,7 @@ export function ComposerInput(props: ComposerInputProps) {
               placeholder={placeholder}
               value={text}
               onChangeText={handleChangeText}
-              onSelectionChange={({ nativeEvent }) =>
-                setCursorOffset(Math.max(0, text.length - nativeEvent.selection.end))
-              }
+              onSelectionChange={({ nativeEvent }) => setSelectionEnd(nativeEvent.selection.end)}
               style={[StyleSheet.absoluteFill, styles.input]}
             />
           </Column>
