@@ -18,8 +18,8 @@ const unknownAuthorName = "Zabbix user"
 func convertProblem(event zabbix.Event, trigger zabbix.ProblemTrigger, state change.KnownProblem) change.Problem {
 	problem := change.Problem{
 		ExternalID:        event.ID,
-		Name:              event.Name,
-		Description:       trigger.Description,
+		Name:              removeNUL(event.Name),
+		Description:       removeNUL(trigger.Description),
 		Severity:          event.Severity,
 		StartedAt:         time.Unix(event.Clock, 0).UTC(),
 		TriggerID:         event.TriggerID,
@@ -78,10 +78,15 @@ func convertEntry(entry zabbix.HistoryEntry) change.Entry {
 		IsAcknowledge:   entry.Action.Has(zabbix.ActionAcknowledge),
 		IsUnacknowledge: entry.Action.Has(zabbix.ActionUnacknowledge),
 		IsClose:         entry.Action.Has(zabbix.ActionClose),
-		Message:         entry.Message,
+		Message:         removeNUL(entry.Message),
 	}
 	if entry.Action.Has(zabbix.ActionChangeSeverity) {
 		converted.SeverityChange = &change.SeverityChange{Old: entry.OldSeverity, New: entry.NewSeverity}
 	}
 	return converted
+}
+
+// removeNUL keeps one character that MySQL stores and PostgreSQL refuses from failing every poll.
+func removeNUL(text string) string {
+	return strings.ReplaceAll(text, "\x00", "")
 }

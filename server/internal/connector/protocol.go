@@ -33,7 +33,7 @@ type Call struct {
 
 // IsRepeatable reports whether running the call twice is harmless.
 func (c Call) IsRepeatable() bool {
-	return c.Request == nil || c.Request.Method != "event.acknowledge"
+	return c.Request == nil || c.Request.IsRepeatable()
 }
 
 // result is the outcome of a Call.

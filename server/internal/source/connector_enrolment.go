@@ -2,6 +2,7 @@ package source
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/http"
 	"time"
@@ -20,7 +21,10 @@ const (
 	minCredentialLength = 32
 )
 
-var errNotConnectorMode = apierror.New(http.StatusConflict, "not_connector_mode", "This server is reached directly. Switch it to connector mode first.")
+var (
+	errNotConnectorMode = apierror.New(http.StatusConflict, "not_connector_mode", "This server is reached directly. Switch it to connector mode first.")
+	errCredentialInUse  = apierror.New(http.StatusConflict, "credential_in_use", "This connector is already enrolled for another server.")
+)
 
 // Enrolment is a single-use token with the connector configuration that contains it.
 type Enrolment struct {
@@ -82,6 +86,9 @@ func (s *Service) EnrolConnector(ctx context.Context, enrolmentToken, credential
 		enrolled.ServerID = serverIDs[0]
 		return s.replaceConnector(tx, enrolled)
 	})
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
+		return errCredentialInUse
+	}
 	if err != nil {
 		return fmt.Errorf("enrol a connector: %w", err)
 	}

@@ -5,6 +5,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"strings"
 )
 
 const methodGetVersion = "apiinfo.version"
@@ -19,6 +20,11 @@ type Request struct {
 	Version Version         `json:"version"`
 	// PersonalToken replaces the company's token when it is not empty.
 	PersonalToken string `json:"personalToken,omitempty"`
+}
+
+// IsRepeatable reports whether the call only reads, so that sending it twice is harmless.
+func (r Request) IsRepeatable() bool {
+	return r.Method == methodGetVersion || strings.HasSuffix(r.Method, ".get")
 }
 
 // Caller delivers a request to Zabbix, directly or through a connector, and returns the JSON-RPC result.

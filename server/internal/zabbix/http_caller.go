@@ -88,6 +88,10 @@ func (c *HTTPCaller) Call(ctx context.Context, request Request) (json.RawMessage
 func (c *HTTPCaller) buildRequest(ctx context.Context, request Request) (*http.Request, error) {
 	message := map[string]any{"jsonrpc": "2.0", "id": 1, "method": request.Method, "params": request.Params}
 	header := http.Header{"Content-Type": {"application/json"}}
+	if request.IsRepeatable() {
+		// With this key, which is not sent, net/http retries when the web server has just closed an idle connection.
+		header["Idempotency-Key"] = nil
+	}
 	token := cmp.Or(request.PersonalToken, c.token)
 	switch {
 	case request.Method == methodGetVersion || token == "":
@@ -118,7 +122,7 @@ func decodeResponse(body []byte, version Version) (json.RawMessage, error) {
 	switch {
 	case err == nil && message.Error != nil:
 		return nil, message.Error.classify(version)
-	case err != nil || message.Result == nil:
+	case err != nil || message.Result == nil || string(message.Result) == "null":
 		return nil, errNotAPI
 	default:
 		return message.Result, nil
