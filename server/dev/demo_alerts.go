@@ -2,11 +2,13 @@ package main
 
 import (
 	"context"
+	"errors"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
 
 	"nocturn/server/internal/account"
+	"nocturn/server/internal/auth"
 	"nocturn/server/internal/listener"
 	"nocturn/server/internal/push"
 )
@@ -43,7 +45,7 @@ func (e *environment) listDemoListeners() []demoListener {
 		{e.lead, listener.Settings{
 			Name: "Any disaster", Rule: listener.Rule{MinSeverity: 5}, Urgency: push.UrgencyCritical, Tone: "beacon",
 			NotifyOnResolve: true, BundleStorms: true, Sharing: company,
-		}, []demoSubscription{{e.admin, true}, {e.operator, true}, {e.jonas, true}}},
+		}, []demoSubscription{{e.admin, true}, {e.operator, true}, {e.jonas, true}, {e.aiko, true}}},
 		{e.lead, listener.Settings{
 			Name: "Certificates", Rule: listener.Rule{Tags: "scope: tls"}, Urgency: push.UrgencyLow, Sharing: company,
 		}, nil},
@@ -64,7 +66,17 @@ func (e *environment) seedAlerts(ctx context.Context) error {
 			}
 		}
 	}
-	return nil
+	return errors.Join(e.registerDemoPhone(ctx, e.jonas), e.registerDemoPhone(ctx, e.aiko))
+}
+
+func (e *environment) registerDemoPhone(ctx context.Context, member account.Principal) error {
+	services := e.app.Services()
+	tokens, err := services.AccountHandler.Auth.CreateSession(e.app.DB().WithContext(ctx), member.UserID, auth.Device{Name: "Pixel 9", Platform: "android"})
+	if err != nil {
+		return err
+	}
+	member.SessionID = tokens.SessionID
+	return services.Notifications.RegisterDevice(ctx, member, push.PlatformAndroid, tokens.SessionID.String())
 }
 
 // addPushFeed lets the browser preview, which has no push service, collect the pushes of its token.
@@ -82,9 +94,5 @@ func (e *environment) addAlertControls(routes gin.IRoutes) {
 			return
 		}
 		c.JSON(http.StatusOK, append([]push.Payload{}, e.push.ListPayloads(user.ID)...))
-	})
-	routes.POST("/pushes/outage", func(c *gin.Context) {
-		e.push.SetUnavailable(true)
-		c.Status(http.StatusNoContent)
 	})
 }

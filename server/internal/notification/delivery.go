@@ -17,7 +17,9 @@ import (
 const (
 	// maxConcurrentRuns keeps a hanging relay from occupying every worker of the queue.
 	maxConcurrentRuns  = 4
-	maxConcurrentUsers = 8
+	maxConcurrentUsers = 32
+	// maxConcurrentClaims leaves database connections to ingestion and requests during a storm.
+	maxConcurrentClaims = 4
 	// sendTimeBudget is the time after which a claim starts no further attempt.
 	sendTimeBudget = 20 * time.Second
 	eventTypeNew   = "notification.new"
@@ -52,11 +54,7 @@ func (s *Service) deliverToDueUsers(ctx context.Context) (dueCount int64, err er
 	group.SetLimit(maxConcurrentUsers)
 	for _, userID := range userIDs {
 		group.Go(func() error {
-			var claimed *claim
-			err := s.getDB(ctx).Transaction(func(tx *gorm.DB) (err error) {
-				claimed, err = claimDue(tx, userID, s.getTime())
-				return err
-			})
+			claimed, err := s.commitClaim(ctx, userID)
 			if err != nil {
 				return err
 			}
@@ -66,6 +64,18 @@ func (s *Service) deliverToDueUsers(ctx context.Context) (dueCount int64, err er
 	}
 	err = group.Wait()
 	return total.Load(), err
+}
+
+func (s *Service) commitClaim(ctx context.Context, userID uuid.UUID) (claimed *claim, err error) {
+	if err := s.claims.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer s.claims.Release(1)
+	err = s.getDB(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		claimed, err = claimDue(tx, userID, s.getTime())
+		return err
+	})
+	return claimed, err
 }
 
 // sendClaim attempts the leased notifications in order, and releases those that it does not reach.

@@ -43,11 +43,16 @@ type Service struct {
 	dependencies Dependencies
 	rules        listener.RuleCache
 	deliveryRuns *semaphore.Weighted
+	claims       *semaphore.Weighted
 }
 
 // NewService returns a Service. Its queue tasks must be registered for it to deliver anything.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{dependencies: dependencies, deliveryRuns: semaphore.NewWeighted(maxConcurrentRuns)}
+	return &Service{
+		dependencies: dependencies,
+		deliveryRuns: semaphore.NewWeighted(maxConcurrentRuns),
+		claims:       semaphore.NewWeighted(maxConcurrentClaims),
+	}
 }
 
 // SignalDelivery starts delivery without waiting for the sweep. Call it after the commit.

@@ -21,12 +21,18 @@ type relayRequest struct {
 }
 
 type relayNotification struct {
-	ID       string    `json:"notif_id"`
-	Platform int       `json:"platform"`
-	Tokens   []string  `json:"tokens"`
-	Priority string    `json:"priority"`
-	Data     relayData `json:"data"`
+	ID       string         `json:"notif_id"`
+	Platform int            `json:"platform"`
+	Tokens   []string       `json:"tokens"`
+	Priority string         `json:"priority"`
+	Data     relayData      `json:"data"`
+	Android  *androidConfig `json:"android,omitempty"`
 	*apnsFields
+}
+
+// androidConfig is passed to FCM as it is. Without the priority "high", Doze delays a data-only message.
+type androidConfig struct {
+	Priority string `json:"priority"`
 }
 
 type apnsFields struct {
@@ -86,6 +92,7 @@ func (r *Relay) buildNotification(device Device, payload Payload) relayNotificat
 		return notification
 	}
 	notification.Platform = relayPlatformAndroid
+	notification.Android = &androidConfig{Priority: notification.Priority}
 	notification.Data.androidFields = buildAndroidFields(payload)
 	return notification
 }

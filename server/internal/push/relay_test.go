@@ -67,6 +67,7 @@ func TestRelaySendsDataOnlyMessageToAndroid(t *testing.T) {
 
 	require.JSONEq(t, `{"notifications": [{
 		"notif_id": "00000000-0000-0000-0000-00000000000b", "platform": 2, "tokens": ["fcm:token"], "priority": "high",
+		"android": {"priority": "high"},
 		"data": {"title": "Disk full", "message": "db-01", "channelId": "critical_siren", "categoryId": "incident",
 			"tag": "incident-1", "body": `+criticalAlertData+`}}]}`, string(sent.requestBody))
 }

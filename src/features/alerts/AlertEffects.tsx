@@ -8,7 +8,7 @@ import { useIncomingAlerts } from './hooks/useIncomingAlerts';
 export function AlertEffects() {
   const { shownAlerts, dismissAlerts } = useIncomingAlerts();
   useAlertResponses();
-  useBadgeAndCleanup();
+  useBadgeAndCleanup(shownAlerts, dismissAlerts);
   useInvalidateOnEvent('notification.new', ['/incidents/{id}/deliveries', '/mutes']);
   useInvalidateOnEvent('incident.update', ['/incidents/{id}/deliveries']);
 

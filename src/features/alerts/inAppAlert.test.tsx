@@ -100,6 +100,21 @@ test('clears the alert when a colleague acknowledges the incident', async () => 
   await waitFor(() => expect(screen.queryByText(alert.title)).toBeNull());
 });
 
+test('clears an alert whose acknowledgment the socket missed', async () => {
+  const app = await renderHome();
+  await app.socketServer.emit('notification.new', buildAlert());
+  await screen.findByText('Disk is full');
+  app.server.addHandlers(
+    http.get('/notifications/unanswered', ({ query, response }) =>
+      response(200).json({ count: 0, answeredIncidentIds: query.getAll('incidentIds') }),
+    ),
+  );
+
+  app.socketServer.disconnectClients();
+
+  await waitFor(() => expect(screen.queryByText('Disk is full')).toBeNull());
+});
+
 test('removes answered incidents from the system list and the badge', async () => {
   const app = await renderHome();
   const [answered, unanswered] = [buildAlert(), buildAlert()];

@@ -140,7 +140,7 @@ test('a lead sees which team members cannot be reached', async () => {
   await renderScreen('Readiness', undefined, { handlers: [team, ...buildAlertHandlers()], features });
 
   await screen.findByText('Your team · 1 unreachable');
-  expect(screen.getByText('No phone registered')).toBeOnTheScreen();
+  expect(screen.getByText('No phone')).toBeOnTheScreen();
 });
 
 describe('the bell', () => {

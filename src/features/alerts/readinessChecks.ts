@@ -54,6 +54,7 @@ function checkPermission({ permission: { status } }: ReadinessFacts): ReadinessC
 function checkDoNotDisturb({ permission, listeners }: ReadinessFacts): ReadinessCheck {
   const title = 'Do Not Disturb';
   if (permission.canOverrideDoNotDisturb) return buildCheck(title, 'passed', 'Critical alerts ring through it');
+  if (permission.status !== 'granted') return buildCheck(title, 'advice', 'Checked once notifications are allowed.');
   const hasCriticalListener = listeners.some(
     ({ active, effectiveUrgency }) => active && effectiveUrgency === 'critical',
   );

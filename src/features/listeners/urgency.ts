@@ -28,14 +28,14 @@ export const URGENCY_STYLES: Record<Urgency, UrgencyStyle> = {
   },
   high: {
     label: 'High',
-    effect: 'Time-sensitive: shown at once, on top of other apps.',
+    effect: 'Time-sensitive: shown at once, over other apps.',
     icon: BellRing,
     colorTone: 'warning',
     defaultTone: 'pulse',
   },
   critical: {
     label: 'Critical',
-    effect: 'Rings through Do Not Disturb, where your phone allows it.',
+    effect: 'Rings through Do Not Disturb, if you allow it.',
     icon: Siren,
     colorTone: 'danger',
     defaultTone: 'siren',

@@ -36,7 +36,7 @@ export function AlertBell() {
         onPress={() => navigation.navigate('Readiness')}
       />
       <View aria-hidden style={styles.badge}>
-        <CountBadge count={failureCount} tone="danger" />
+        <CountBadge count={failureCount} tone="dangerSolid" />
       </View>
     </View>
   );

@@ -13,7 +13,7 @@ import { PressableScale } from '../../../components/PressableScale';
 import { Column, Row } from '../../../components/Stack';
 import { useOpenLink } from '../../../navigation/links';
 import type { Alert } from '../../../services/alerts';
-import { createStyles, radii, spacing } from '../../../theme';
+import { createStyles, radii, spacing, useAppTheme } from '../../../theme';
 import { formatQuantity } from '../../../utils/formatCount';
 import { useIsLocked } from '../../auth/hooks/useAppLock';
 import { useQueueAction } from '../../incidents/hooks/useIncidentOutbox';
@@ -45,6 +45,7 @@ interface InAppAlertProps {
 
 export function InAppAlert({ alert, otherCount, onHandled, onDismissAll }: InAppAlertProps) {
   const styles = useStyles();
+  const { tones } = useAppTheme();
   const insets = useSafeAreaInsets();
   const openLink = useOpenLink();
   const acknowledge = useQueueAction('incident.ack', onHandled);
@@ -62,7 +63,7 @@ export function InAppAlert({ alert, otherCount, onHandled, onDismissAll }: InApp
       <Animated.View
         testID="in-app-alert"
         entering={FadeIn.duration(250)}
-        style={[styles.card, { top: insets.top + spacing.md }]}
+        style={[styles.card, { top: insets.top + spacing.md, borderColor: tones[colorTone].text }]}
       >
         <Row gap="xs" style={styles.heading}>
           <PressableScale onPress={openAlert} style={styles.summary}>
@@ -110,10 +111,11 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     left: spacing.lg,
     right: spacing.lg,
     borderRadius: radii.summary,
+    borderWidth: 2,
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.overlay,
   },
-  heading: { alignItems: 'flex-start', padding: spacing.xs },
+  heading: { alignItems: 'flex-start', padding: spacing.xs, paddingRight: spacing.lg },
   summary: { flex: 1, flexDirection: 'row', gap: spacing.lg, padding: spacing.md, paddingRight: 0 },
   actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

@@ -43,7 +43,7 @@ export function IncidentAlertsSection({ incident }: { incident: Incident }) {
         <ListRow
           icon={VolumeOff}
           tone="neutral"
-          title={mutes.length > 0 ? 'Mute longer or wider' : 'Mute for me'}
+          title={mutes.length > 0 ? 'Extend or add a mute' : 'Mute for me'}
           subtitle="This incident, its trigger or its host"
           onPress={() => setIsMuteSheetOpen(true)}
         />

@@ -10,9 +10,9 @@ type Member = Schemas['MemberReadiness'];
 
 function listObstacles({ hasPushDevice, hasActiveListener, canViewSources }: Member): string[] {
   return [
-    ...(hasPushDevice ? [] : ['No phone registered']),
-    ...(hasActiveListener ? [] : ['No listener on']),
-    ...(canViewSources ? [] : ['No access to sources']),
+    ...(hasPushDevice ? [] : ['No phone']),
+    ...(hasActiveListener ? [] : ['No listener']),
+    ...(canViewSources ? [] : ['No source']),
   ];
 }
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { getData, useApiClient, useInvalidateOnEvent } from '../../../api';
+import type { Alert } from '../../../services/alerts';
 import { useServices } from '../../../services/ServicesContext';
 import { getAwaitedIncidentId } from '../alertRules';
 import { useConfirmTestReceipt } from './useConfirmTestReceipt';
@@ -9,10 +10,13 @@ const PATH = '/notifications/unanswered';
 const MAX_INCIDENT_ID_COUNT = 100;
 
 /**
- * Sets the badge, and removes the system notifications of answered incidents. It is a query, so it also runs on each
- * reconnect and return to the foreground, for what changed while the app was closed.
+ * Sets the badge, and removes the system notifications and the in-app alerts of answered incidents. It is a query, so
+ * it also runs on each reconnect and return to the foreground, for what changed while the app had no socket.
  */
-export function useBadgeAndCleanup(): void {
+export function useBadgeAndCleanup(
+  shownAlerts: Alert[],
+  dismissShownAlerts: (shouldDismiss: (alert: Alert) => boolean) => void,
+): void {
   const { alerts } = useServices();
   const client = useApiClient();
   const confirmTestReceipt = useConfirmTestReceipt();
@@ -24,13 +28,16 @@ export function useBadgeAndCleanup(): void {
     queryFn: async () => {
       const deliveredAlerts = await alerts.listDeliveredAlerts();
       deliveredAlerts.forEach(confirmTestReceipt);
-      const incidentIds = deliveredAlerts.flatMap((alert) => getAwaitedIncidentId(alert) ?? []);
-      const query = { incidentIds: incidentIds.slice(0, MAX_INCIDENT_ID_COUNT) };
+      const incidentIds = new Set(
+        [...shownAlerts, ...deliveredAlerts].flatMap((alert) => getAwaitedIncidentId(alert) ?? []),
+      );
+      const query = { incidentIds: [...incidentIds].slice(0, MAX_INCIDENT_ID_COUNT) };
       const { count, answeredIncidentIds } = await getData(client.GET(PATH, { params: { query } }));
 
-      const obsoleteAlerts = deliveredAlerts.filter(
-        (alert) => alert.kind === 'test' || answeredIncidentIds.includes(getAwaitedIncidentId(alert) ?? ''),
-      );
+      const isAnswered = (alert: Alert) => answeredIncidentIds.some((id) => id === getAwaitedIncidentId(alert));
+      // An alert that was sent for an incident that was already acknowledged must stay long enough to be read.
+      dismissShownAlerts((alert) => alert.canAcknowledge && isAnswered(alert));
+      const obsoleteAlerts = deliveredAlerts.filter((alert) => alert.kind === 'test' || isAnswered(alert));
       await alerts.dismissAlerts(obsoleteAlerts.map((alert) => alert.notificationId));
       await alerts.setBadgeCount(count);
       return count;

@@ -58,6 +58,7 @@ export function ActiveHoursSheet({ value, onChange, onClose }: ActiveHoursSheetP
               label={weekday.label}
               isSelected={weekdays.includes(weekday.value)}
               onPress={() => setWeekdays(toggleItem(weekdays, weekday.value))}
+              style={styles.weekday}
             />
           ))}
         </Row>
@@ -80,5 +81,6 @@ export function ActiveHoursSheet({ value, onChange, onClose }: ActiveHoursSheetP
 }
 
 const styles = StyleSheet.create({
+  weekday: { flexGrow: 1, flexBasis: '21%', justifyContent: 'center' },
   times: { alignItems: 'flex-start' },
 });

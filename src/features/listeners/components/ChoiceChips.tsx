@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { FieldGroup } from '../../../components/FieldGroup';
 import { FilterChip } from '../../../components/FilterChip';
 import { Row } from '../../../components/Stack';
@@ -21,9 +23,14 @@ export function ChoiceChips({ label, choices, value, formatChoice, onChange }: C
             label={formatChoice(choice)}
             isSelected={choice === value}
             onPress={() => onChange(choice)}
+            style={styles.chip}
           />
         ))}
       </Row>
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, flexBasis: '30%', justifyContent: 'center' },
+});

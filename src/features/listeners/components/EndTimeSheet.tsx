@@ -66,7 +66,7 @@ export function EndTimeSheet({ title, verb, isBusy, onConfirm, onClose, children
       }
     >
       {children}
-      <FieldGroup label="For how long" error={error} hint="What is still open and unacknowledged alerts you then.">
+      <FieldGroup label="For how long">
         <Row wrap role="radiogroup" aria-label="For how long">
           {listPresets(now).map((preset) => (
             <FilterChip
@@ -78,6 +78,8 @@ export function EndTimeSheet({ title, verb, isBusy, onConfirm, onClose, children
             />
           ))}
         </Row>
+      </FieldGroup>
+      <FieldGroup error={error} hint="What is still open and unacknowledged alerts you then.">
         <ListCard inset="text">
           <ListRow
             title="Until"

@@ -32,7 +32,7 @@ export function FollowUpSection({ control }: ListenerFieldProps) {
   return (
     <>
       <SectionHeader title="If nobody answers" />
-      <FieldGroup hint={steps.length > 0 ? 'Times count from the first alert. An acknowledgment stops it.' : undefined}>
+      <FieldGroup hint={steps.length > 0 ? 'Counted from the first alert, until someone answers.' : undefined}>
         <ListCard inset="icon">
           <SettingRow
             icon={Repeat}
