@@ -1,4 +1,6 @@
 version: '2'
+run:
+  build-tags: [alertmanager, faults]
 linters:
   default: standard
   enable: [bodyclose, depguard, errorlint, nilnesserr, rowserrcheck, sqlclosecheck, unconvert, usetesting]

@@ -21,6 +21,7 @@ import (
 	"nocturn/server/internal/event"
 	"nocturn/server/internal/httpapi"
 	"nocturn/server/internal/incident"
+	"nocturn/server/internal/ingest"
 	"nocturn/server/internal/mail"
 	"nocturn/server/internal/push"
 	"nocturn/server/internal/queue"
@@ -126,6 +127,7 @@ func (a *App) wirePlatform() (err error) {
 	a.queue = queue.New(a.redis, a.config.RedisNamespace, a.gateways.Logger)
 	a.limiter = ratelimit.New(a.redis, a.config.RedisNamespace)
 	a.hub = socket.NewHub(a.events, a.gateways.Logger)
+	a.incidentObservers = []incident.Observer{ingest.NewLagObserver(a.gateways.Now)}
 	a.cipher, err = encryption.NewCipher(a.config.SecretKey)
 	return err
 }
