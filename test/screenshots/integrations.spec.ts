@@ -1,19 +1,29 @@
-import { ADMIN, openLink, OPERATOR, test } from '../e2e/support/fixtures';
+import type { Page } from '@playwright/test';
+
+import { ADMIN, expect, openLink, OPERATOR, test } from '../e2e/support/fixtures';
 import { fillServerForm, openIntegrationEditor, openIntegrations } from '../e2e/support/integrations';
 import { ZabbixSimulator } from '../e2e/support/zabbix';
 import { captureScreen, failRequests, stallRequests } from './capture';
+
+const SILENCE_SECONDS = 240;
+
+function followServerClock(page: Page): Promise<void> {
+  return page.clock.setSystemTime(Date.now() + SILENCE_SECONDS * 1000);
+}
 
 test.describe('with demo data', () => {
   test.use({ hasDemoData: true });
 
   test.beforeEach(async ({ server }) => {
     await new ZabbixSimulator(server, 'oslo').stopConnector();
-    await server.advanceClock(240);
+    await server.advanceClock(SILENCE_SECONDS);
+    // The gap notice goes out before a phone is open, so that it covers no screen.
+    await expect.poll(async () => JSON.stringify(await server.control(`/mail?to=${ADMIN.email}`))).toContain('gap');
   });
 
   test('servers and webhooks', async ({ openPhone }) => {
-    const page = await openPhone({ account: ADMIN });
-    const goBack = () => page.getByRole('button', { name: 'Back' }).click();
+    const page = await openPhone({ account: ADMIN, prepare: followServerClock });
+    const goBack = () => page.getByRole('button', { name: 'Back', exact: true }).click();
     await openIntegrations(page);
     await page.getByText('Silent', { exact: true }).waitFor();
     await captureScreen(page, 'integrations');
@@ -50,7 +60,7 @@ test.describe('with demo data', () => {
   });
 
   test('connection status', async ({ openPhone }) => {
-    const page = await openPhone({ account: OPERATOR });
+    const page = await openPhone({ account: OPERATOR, prepare: followServerClock });
     await page.getByTestId('tab-bar').waitFor();
     await openLink(page, 'nocturn://connection-status');
     await page.getByText('Silent', { exact: true }).waitFor();

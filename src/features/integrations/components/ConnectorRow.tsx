@@ -43,7 +43,7 @@ export function ConnectorRow({ connector, serverName, onPress }: ConnectorRowPro
             tone="warning"
             icon={Unplug}
             title={`Last heartbeat ${heartbeatAge}`}
-            detail={`Incidents since ${formatTimestamp(lastHeartbeatAt, now)} may be missing`}
+            detail={`Incidents since ${formatTimestamp(lastHeartbeatAt, now)} may be missing. Check that the connector runs and can reach Nocturn.`}
           />
         </View>
       )}

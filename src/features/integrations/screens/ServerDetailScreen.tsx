@@ -55,7 +55,7 @@ function ServerSections({ server }: { server: Schemas['MonitoringServer'] }) {
       <ListCard>
         <View>
           <ServerStatusRow server={server} />
-          {!server.connector?.isSilent && <LinkIssueBanner link={server} />}
+          <LinkIssueBanner link={server} />
         </View>
       </ListCard>
       {server.mode === 'connector' && <ConnectorSection server={server} />}
