@@ -89,9 +89,11 @@ func (e *environment) buildApp(ctx context.Context, name, attachmentDirectory st
 	if e.config, err = config.Parse(variables); err != nil {
 		return err
 	}
-	e.app, err = app.New(ctx, e.config, app.Gateways{
-		Now: e.clock.Now, Logger: slog.Default(), Mail: e.mail, Push: e.push, PasswordHashCost: bcrypt.MinCost,
-	})
+	gateways := app.Gateways{Now: e.clock.Now, Logger: slog.Default(), Mail: mailPrinter{}, Push: e.push, PasswordHashCost: bcrypt.MinCost}
+	if e.isEphemeral {
+		gateways.Mail = e.mail
+	}
+	e.app, err = app.New(ctx, e.config, gateways)
 	return err
 }
 
