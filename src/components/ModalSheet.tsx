@@ -135,7 +135,12 @@ function SheetContent({ title, onClose, children, footer, headerAction, isFullHe
 
 const useStyles = createStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  background: { backgroundColor: colors.surfaceRaised, borderRadius: radii.sheet },
+  background: {
+    backgroundColor: colors.surfaceRaised,
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
   handleIndicator: { width: 40, backgroundColor: colors.border },
   header: { paddingHorizontal: spacing.xl },
   fill: { flex: 1 },

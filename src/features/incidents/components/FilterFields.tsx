@@ -115,5 +115,5 @@ export function PeriodField({ filter, onChange }: FilterFieldProps) {
 
 const styles = StyleSheet.create({
   chips: { rowGap: spacing.md },
-  chip: { flexGrow: 1, minWidth: '27%', paddingLeft: spacing.sm, paddingRight: spacing.md },
+  chip: { flexGrow: 1, minWidth: '27%', maxWidth: '100%', paddingLeft: spacing.sm, paddingRight: spacing.md },
 });

@@ -6,7 +6,7 @@ import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Column, Row } from '../../../components/Stack';
 import type { Incident } from '../types';
 import { IncidentAge } from './IncidentAge';
-import { IncidentBadges } from './IncidentBadges';
+import { ConditionBadges, IncidentBadges } from './IncidentBadges';
 
 /** The content of an incident card: tile, name, severity, host, age and badges. */
 export function IncidentSummary({ incident }: { incident: Incident }) {
@@ -18,9 +18,9 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {incident.name}
         </AppText>
-        <Row wrap gap="xs" style={styles.footer}>
-          <Row gap="xs" style={styles.metadata}>
-            <AppText variant="labelMedium" tone={tone}>
+        <Row gap="xs" style={styles.footer}>
+          <Row fill gap="xs" style={styles.metadata}>
+            <AppText variant="labelMedium" tone={tone} style={styles.fixedWidth}>
               {label}
             </AppText>
             {incident.hostName !== '' && (
@@ -28,12 +28,13 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
                 · {incident.hostName}
               </AppText>
             )}
-            <AppText variant="label" color="textSecondary" isTabular style={styles.age}>
+            <AppText variant="label" color="textSecondary" isTabular style={styles.fixedWidth}>
               · <IncidentAge incident={incident} />
             </AppText>
           </Row>
           <IncidentBadges incident={incident} />
         </Row>
+        <ConditionBadges incident={incident} />
       </Column>
     </Row>
   );
@@ -43,7 +44,7 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   // As high as a badge, so that an acknowledgment does not move the rows below.
   footer: { minHeight: 22 },
-  metadata: { flexGrow: 1, maxWidth: '100%' },
+  metadata: { overflow: 'hidden' },
   hostName: { flexShrink: 1 },
-  age: { flexShrink: 0 },
+  fixedWidth: { flexShrink: 0 },
 });
