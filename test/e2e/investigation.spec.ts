@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
+import { followWebLink, submitSignIn } from './support/accounts';
 import { enterCustomRange, getChart, openDiskIncident, openItemChart, searchExplore } from './support/explore';
 import { expect, LEAD, openLink, OPERATOR, test } from './support/fixtures';
 import { readSharedFile } from './support/handover';
@@ -8,11 +9,11 @@ import { ZabbixSimulator } from './support/zabbix';
 
 test.use({ hasDemoData: true });
 
-async function copyChartLink(page: Page): Promise<URL> {
+async function copyChartLink(page: Page): Promise<string> {
   await page.getByRole('button', { name: 'Link', exact: true }).click();
   await page.getByRole('button', { name: 'Copy link' }).click();
   await expect(page.getByText('Link copied')).toBeVisible();
-  return new URL(await page.evaluate(() => navigator.clipboard.readText()));
+  return page.evaluate(() => navigator.clipboard.readText());
 }
 
 test('a followed host behind the connector is listed before anything is typed', async ({ openPhone }) => {
@@ -50,16 +51,17 @@ test('a chart is shared as a PNG', async ({ openPhone }) => {
   expect(image.subarray(1, 4).toString()).toBe('PNG');
 });
 
-test('a copied link opens the same chart and range for a colleague', async ({ openPhone }) => {
+test('a copied link opens the same chart and range for a colleague, after sign-in', async ({ openPhone }) => {
   const page = await openPhone({ account: OPERATOR });
   await openItemChart(page, 'db-prod-01', 'CPU utilization');
   await enterCustomRange(page, subDays(new Date(), 80), subDays(new Date(), 2));
   await page.getByRole('button', { name: 'Show this range' }).click();
   const summary = await getChart(page).getAttribute('aria-label');
   const link = await copyChartLink(page);
-  const colleaguePage = await openPhone({ account: LEAD });
+  const colleaguePage = await openPhone();
 
-  await openLink(colleaguePage, link.pathname.replace('/links/', 'nocturn://') + link.search);
+  await followWebLink(colleaguePage, link);
+  await submitSignIn(colleaguePage, LEAD);
 
   await expect(getChart(colleaguePage)).toHaveAttribute('aria-label', summary ?? 'no summary');
 });
