@@ -11,7 +11,7 @@ test('a handover summary is posted to a conversation', async ({ server, openPhon
   const page = await openPhone({ account: OPERATOR });
   await openLink(page, 'nocturn://handover');
 
-  await page.getByRole('button', { name: 'Post to a conversation' }).click();
+  await page.getByRole('button', { name: 'Post to a chat' }).click();
   await page.getByRole('radio', { name: 'Day shift' }).click();
   await page.getByRole('button', { name: 'Send to Day shift' }).click();
 

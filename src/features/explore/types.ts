@@ -2,7 +2,6 @@ import type { Schemas } from '../../api';
 
 export type ChartPeriod = Schemas['ChartPeriod'];
 export type Host = Schemas['Host'];
-export type HostFollower = Schemas['HostFollower'];
 export type Item = Schemas['Item'];
 export type Series = Schemas['Series'];
 export type SeriesPoint = Schemas['SeriesPoint'];

@@ -3,6 +3,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import Image from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { ActionMenuSheet } from '../../../components/ActionMenuSheet';
@@ -12,6 +13,9 @@ import { useLinkActions } from '../hooks/useLinkActions';
 import type { Item } from '../types';
 import { isNumericItem } from '../values/formatValue';
 import { ChartImageSheet } from './ChartImageSheet';
+
+/** On a narrower screen, or with larger text, icons would truncate the three labels. */
+const MIN_WIDTH_FOR_ICONS = 390;
 
 interface ItemShareBarProps {
   serverId: string;
@@ -29,6 +33,8 @@ export function ItemShareBar({ serverId, item, shownRange, content }: ItemShareB
   const linkActions = useLinkActions(
     `servers/${serverId}/items/${item.id}${range ? `?from=${range.from}&to=${range.to}` : ''}`,
   );
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const closeSheet = () => setOpenSheet(undefined);
 
   const shareCard = () => {
@@ -43,13 +49,25 @@ export function ItemShareBar({ serverId, item, shownRange, content }: ItemShareB
           <ActionButton
             flex={1}
             variant="secondary"
-            icon={Image}
+            icon={hasIcons ? Image : undefined}
             label="Image"
             disabled={!content}
             onPress={() => setOpenSheet('image')}
           />
-          <ActionButton flex={1} variant="secondary" icon={Link} label="Link" onPress={() => setOpenSheet('link')} />
-          <ActionButton flex={1} icon={Activity} label="Live card" disabled={!content} onPress={shareCard} />
+          <ActionButton
+            flex={1}
+            variant="secondary"
+            icon={hasIcons ? Link : undefined}
+            label="Link"
+            onPress={() => setOpenSheet('link')}
+          />
+          <ActionButton
+            flex={1}
+            icon={hasIcons ? Activity : undefined}
+            label="Live card"
+            disabled={!content}
+            onPress={shareCard}
+          />
         </BottomActionBar>
       ) : (
         <BottomActionBar>

@@ -2,8 +2,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ComponentProps } from 'react';
 
 import { EmptyStateView } from '../../../components/EmptyStateView';
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { SkeletonBlock } from '../../../components/SkeletonBlock';
+import { radii, sizes } from '../../../theme';
+
+const CARD_HEIGHTS = { host: 176, item: 400 };
 
 type QueryState = ComponentProps<typeof QueryStateView>['query'];
 
@@ -20,6 +25,16 @@ export function getLookupData<Data>(query: {
   return query.error?.status === 404 ? undefined : query.data;
 }
 
+function LookupSkeleton({ cardHeight }: { cardHeight: number }) {
+  return (
+    <>
+      <SkeletonBlock height={cardHeight} radius={radii.card} />
+      <SkeletonBlock height={sizes.touchTarget} radius={radii.button} />
+      <ListSkeleton rowCount={2} />
+    </>
+  );
+}
+
 /** The content of a screen whose lookup has no data. */
 export function LookupStateView({ query, subject }: LookupStateViewProps) {
   return (
@@ -32,7 +47,11 @@ export function LookupStateView({ query, subject }: LookupStateViewProps) {
           message={`This ${subject} was deleted in Zabbix, or you don’t have access to its server.`}
         />
       ) : (
-        <QueryStateView query={query} subject={`this ${subject}`} />
+        <QueryStateView
+          query={query}
+          subject={`this ${subject}`}
+          skeleton={<LookupSkeleton cardHeight={CARD_HEIGHTS[subject]} />}
+        />
       )}
     </ScreenScrollView>
   );

@@ -43,6 +43,7 @@ export function NoisyTriggerSection({ triggers }: { triggers: Schemas['NoisyTrig
             title={name}
             subtitle={[getSeverityStyle(severity).label, hostName].filter(Boolean).join(' · ')}
             trailing={<StatusBadge label={`${formatCount(incidentCount)} times`} />}
+            hasChevron={false}
             onPress={() => navigation.navigate('IncidentDetail', { incidentId: latestIncidentId })}
           />
         ))}

@@ -1,5 +1,4 @@
 import { secondsInHour } from 'date-fns/constants';
-import Copy from 'lucide-react-native/icons/copy';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
@@ -69,14 +68,13 @@ export function HandoverScreen({ navigation }: ScreenProps<'Handover'>) {
         <BottomActionBar>
           <ActionButton
             variant="secondary"
-            icon={Copy}
             label="Copy"
             onPress={() => void copyText(formatSummary(summary, Date.now()), 'Summary')}
           />
           <ActionButton
             flex={1}
             icon={Send}
-            label="Post to a conversation"
+            label="Post to a chat"
             onPress={() => navigation.navigate('ShareToConversation', { text: formatSummary(summary, Date.now()) })}
           />
         </BottomActionBar>

@@ -1,4 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -36,7 +35,6 @@ function ExportBar({ timeline, disabled }: { timeline: Schemas['Timeline']; disa
     <BottomActionBar>
       <ActionButton
         variant="secondary"
-        icon={Copy}
         label="Copy"
         disabled={disabled}
         onPress={() => void copyText(timeline.markdown, 'Timeline')}
