@@ -1,4 +1,4 @@
-import { GRANTED_PERMISSION, listPushes, openScreen, waitUntilRegistered } from './support/alerts';
+import { GRANTED_PERMISSION, listPushes, openScreen, waitUntilRegistered, waitUntilSent } from './support/alerts';
 import { expect, LEAD, OPERATOR, test } from './support/fixtures';
 import { exportTimeline } from './support/handover';
 
@@ -25,10 +25,11 @@ test('an unanswered alert escalates to a colleague, whose acknowledgment ends it
   const { ids } = await server.control<{ ids: string[] }>('/incidents', {
     incidents: [{ name: 'Database is down', severity: 5 }],
   });
-  await expect.poll(() => listPushes(server, LEAD)).toHaveLength(1);
+  const [incidentId = ''] = ids;
+  await waitUntilSent(server, LEAD, incidentId, 1);
   await server.advanceClock(5 * 60);
   await expect(onCall.getByTestId('in-app-alert')).toContainText('Reminder: Database is down');
-  await expect.poll(() => listPushes(server, LEAD)).toHaveLength(2);
+  await waitUntilSent(server, LEAD, incidentId, 2);
   expect(await listPushes(server, OPERATOR)).toEqual([]);
   await server.advanceClock(5 * 60);
 
@@ -36,9 +37,10 @@ test('an unanswered alert escalates to a colleague, whose acknowledgment ends it
   await colleague.getByTestId('in-app-alert').getByRole('button', { name: 'Acknowledge' }).click();
   await expect(onCall.getByTestId('in-app-alert')).toBeHidden();
 
-  await openScreen(onCall, `incidents/${ids[0]}`);
+  await waitUntilSent(server, LEAD, incidentId, 3);
+  await openScreen(onCall, `incidents/${incidentId}`);
   await expect(onCall.getByRole('button', { name: '2 people alerted' })).toContainText('See who, when and how');
-  await openScreen(onCall, `incidents/${ids[0]}/timeline`);
+  await openScreen(onCall, `incidents/${incidentId}/timeline`);
   expect(await exportTimeline(onCall)).toMatch(
     /Alerted Priya Nair.*Reminded Priya Nair.*Escalated to Tomás Reyes.*Tomás Reyes acknowledged/s,
   );

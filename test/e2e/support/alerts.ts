@@ -10,6 +10,16 @@ export function listPushes(server: TestServer, { email }: Account): Promise<Push
   return server.control<Push[]>(`/pushes?email=${encodeURIComponent(email)}`);
 }
 
+/** Waits until `count` notifications are recorded as sent. An earlier jump of the clock would expire their lease. */
+export async function waitUntilSent(server: TestServer, account: Account, id: string, count: number): Promise<void> {
+  const api = await server.createApiClient(account);
+  const listSent = async () => {
+    const { data } = await api.GET('/incidents/{id}/deliveries', { params: { path: { id } } });
+    return data?.items.filter(({ status }) => status === 'sent');
+  };
+  await expect.poll(listSent).toHaveLength(count);
+}
+
 /** The tones that the preview has played on `page`, oldest first. */
 export async function listPlayedTones(page: Page): Promise<string[]> {
   return (await page.evaluate(() => localStorage.getItem('preview.playedTones')))?.split(' ') ?? [];
