@@ -19,6 +19,14 @@ import (
 // 30 s to load, and discovery rules, scripts and media types, which would reach other hosts.
 var requiredRowPattern = regexp.MustCompile(`(?m)^INSERT INTO (role|role_rule|users|usrgrp|users_groups|hstgrp|config|config_autoreg_tls) .*$`)
 
+// idCounterStatement creates the row from which the API allocates each table's ids. Without it,
+// concurrent calls fail when both create that row.
+const idCounterStatement = `
+	INSERT INTO ids (table_name, field_name, nextid)
+	SELECT indrelid::regclass::text, attname, 1000 FROM pg_index
+	JOIN pg_attribute ON attrelid = indrelid AND attnum = indkey[0]
+	WHERE indisprimary AND indnatts = 1 AND atttypid = 'bigint'::regtype;`
+
 func (s *Sandbox) createDatabase(ctx context.Context) error {
 	schema, err := readSQLFile("schema.sql.gz")
 	if err != nil {
@@ -42,7 +50,7 @@ func (s *Sandbox) createDatabase(ctx context.Context) error {
 		return err
 	}
 	s.database.Database = s.databaseName
-	return s.runSQL(ctx, schema)
+	return s.runSQL(ctx, schema+idCounterStatement)
 }
 
 // Analyze updates the planner's statistics. Call it after a bulk load and before a measurement.

@@ -5,6 +5,7 @@ import "time"
 
 // Batch holds the changes of one poll or one webhook request. An external id occurs at most once in each
 // list, and the lists apply in the order of the fields. Absence from a batch never resolves an incident.
+// A Zabbix event id identifies one incident; a webhook dedup key opens a new one after a resolution.
 type Batch struct {
 	// Problems open an incident or update the existing one. A problem that opened and resolved between
 	// two polls is also in Resolutions.
@@ -18,14 +19,8 @@ type Batch struct {
 	// Inventory lists every monitored host of a server, in some polls only. It is empty in the others.
 	Inventory []InventoryHost `json:"inventory,omitempty"`
 
-	// UsesDedupKeys is true for webhook sources, where an external id is reused: a Problem whose incident
-	// is resolved opens a new incident. Otherwise an external id identifies one incident permanently.
-	UsesDedupKeys bool `json:"-"`
 	// IsFirstImport marks the first poll of a server, which notifies nobody.
 	IsFirstImport bool `json:"-"`
-	// ObservedAt is the server's time at the start of the poll or at the receipt of the request.
-	// The batch may lack any write that reached the source later.
-	ObservedAt time.Time `json:"-"`
 }
 
 // IsEmpty reports whether the batch has no change to apply.

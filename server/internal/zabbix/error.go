@@ -68,7 +68,7 @@ func (e rpcError) classify(version Version) *Error {
 		return &Error{Kind: KindUnauthorised, Detail: "The role of the token's user lacks API access. Zabbix says: " + e.Data}
 	case e.Data == "":
 		return &Error{Kind: KindServerFault, Detail: "Zabbix reports an internal error: " + e.Message}
-	case strings.Contains(e.Data, "SQL statement execution has failed"), strings.HasPrefix(e.Data, "Database error"):
+	case strings.Contains(e.Data, "SQL statement execution has failed"), strings.HasPrefix(e.Data, "Database error"), e.Data == "DBEXECUTE_ERROR":
 		return &Error{Kind: KindServerFault, Detail: "Zabbix reports a database error."}
 	default:
 		return &Error{Kind: KindRefused, Detail: e.Data}

@@ -28,6 +28,7 @@ func TestCallClassifiesFailedResponses(t *testing.T) {
 		"role without API":   {200, `{"error":{"code":-32602,"data":"No permissions to call \"host.get\"."}}`, zabbix.KindUnauthorised},
 		"forbidden object":   {200, `{"error":{"code":-32500,"data":"No permissions to referred object or it does not exist!"}}`, zabbix.KindRefused},
 		"database down":      {200, `{"error":{"code":1,"message":"Error connecting to database.","data":""}}`, zabbix.KindServerFault},
+		"failed write":       {200, `{"error":{"code":-32500,"data":"DBEXECUTE_ERROR"}}`, zabbix.KindServerFault},
 		"PHP out of memory":  {500, ``, zabbix.KindServerFault},
 		"gateway timeout":    {504, ``, zabbix.KindUnreachable},
 		"basic auth":         {401, ``, zabbix.KindNotAPI},

@@ -97,7 +97,7 @@ func (i *Installation) StartConnector(t testing.TB, config connector.Config) (st
 // PollNow requests a poll of serverID and waits until it has succeeded or failed.
 func (s *Server) PollNow(t testing.TB, serverID uuid.UUID) {
 	t.Helper()
-	require.NoError(t, s.App.Services().SourceHandler.Sources.RequestPoll(t.Context(), serverID))
+	require.NoError(t, s.App.Services().Sources.RequestPoll(t.Context(), serverID))
 	WaitUntil(t, "the requested poll ends", func() bool {
 		var isIdle bool
 		require.NoError(t, s.DB.Raw("SELECT poll_lease_id IS NULL AND next_poll_at > ? FROM monitoring_servers WHERE id = ?",
