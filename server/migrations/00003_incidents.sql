@@ -26,7 +26,8 @@ CREATE TABLE incidents (
     tags json,
     links json,
     details json,
-    tag_terms text[] COLLATE "C" NOT NULL,
+    -- One "key=value" line per tag, in lower case.
+    tag_text text COLLATE "C" NOT NULL,
     search_text text COLLATE "C" NOT NULL,
     -- The state that the source last reported, without Nocturn's unconfirmed writes.
     source_acknowledged boolean NOT NULL,

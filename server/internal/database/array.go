@@ -2,6 +2,7 @@ package database
 
 import (
 	"database/sql/driver"
+	"strings"
 	"sync"
 
 	"github.com/jackc/pgx/v5/pgtype"
@@ -24,6 +25,12 @@ func (a Array[T]) Value() (driver.Value, error) {
 
 // Scan reads an array column.
 func (a *Array[T]) Scan(source any) error {
+	if elements, isText := any(a).(*Array[string]); isText {
+		if literal, isString := source.(string); isString && isPlainLiteral(literal) {
+			*elements = strings.FieldsFunc(literal[1:len(literal)-1], func(character rune) bool { return character == ',' })
+			return nil
+		}
+	}
 	typeMap := typeMaps.Get().(*pgtype.Map)
 	defer typeMaps.Put(typeMap)
 	elements := (*[]T)(a)
@@ -37,6 +44,12 @@ func (a *Array[T]) Scan(source any) error {
 		return nil
 	}
 	return typeMap.Scan(pgtype.TextArrayOID, pgtype.TextFormatCode, []byte(text), elements)
+}
+
+// isPlainLiteral reports whether an array literal is one list of unquoted elements. Most are, and
+// splitting one is far cheaper than pgtype's parser.
+func isPlainLiteral(literal string) bool {
+	return strings.LastIndexByte(literal, '{') == 0 && !strings.Contains(literal, `"`) && !strings.Contains(literal, "NULL")
 }
 
 // GormDataType makes GORM map the field to a column.

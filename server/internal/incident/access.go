@@ -11,7 +11,7 @@ import (
 	"nocturn/server/internal/database"
 )
 
-const columnsWithSourceName = "incidents.*, (SELECT name FROM sources WHERE sources.id = incidents.source_id) AS source_name"
+const sourceNameColumn = "(SELECT name FROM sources WHERE sources.id = incidents.source_id) AS source_name"
 
 // WhereViewableBy is a GORM scope that keeps the rows of the table or alias "incidents" that
 // belong to the principal's company and to a source that the principal may view.
@@ -23,7 +23,7 @@ func WhereViewableBy(principal account.Principal) func(*gorm.DB) *gorm.DB {
 
 // SelectIncidents starts a query for Incident rows, SourceName included. It does not check access.
 func SelectIncidents(db *gorm.DB) *gorm.DB {
-	return db.Table("incidents").Select(columnsWithSourceName)
+	return db.Table("incidents").Select("incidents.*, " + sourceNameColumn)
 }
 
 // Load returns gorm.ErrRecordNotFound when incidentID is unknown or principal may not view it.

@@ -76,7 +76,8 @@ func (s *Service) selectOptions(principal account.Principal, search OptionQuery)
 	if len(search.SourceIDs) > 0 {
 		query = query.Where("source_id = ANY(?)", database.Array[uuid.UUID](search.SourceIDs))
 	}
-	return whereAllWords(whereViewable(query, principal, "sources.company_id", "source_id"), "search_text", search.Text)
+	query = whereViewable(query, principal, "sources.company_id", "source_id")
+	return whereContainsAll(query, "search_text", splitSearchWords(search.Text))
 }
 
 // OptionSet collects the host groups, hosts and triggers that a source reported.

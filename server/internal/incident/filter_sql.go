@@ -18,10 +18,8 @@ func (f Filter) Apply(query *gorm.DB, now time.Time) *gorm.DB {
 	}
 	query = whereAnyObject(query, f.Hosts, "incidents.host_ids && ?")
 	query = whereAnyObject(query, f.Triggers, "incidents.trigger_id <> '' AND incidents.trigger_id = ANY(?)")
-	query = whereAllWords(query, "incidents.search_text", f.Text)
-	if terms := parseTagTerms(f.Tags); len(terms) > 0 {
-		query = query.Where("incidents.tag_terms @> ?", database.Array[string](terms))
-	}
+	query = whereContainsAll(query, "incidents.search_text", splitSearchWords(f.Text))
+	query = whereContainsAll(query, "incidents.tag_text", parseTagTerms(f.Tags))
 	if earliestStart := f.getEarliestStart(now); earliestStart != nil {
 		query = query.Where("incidents.started_at >= ?", *earliestStart)
 	}
@@ -79,9 +77,9 @@ func whereAnyObject(query *gorm.DB, keys []ObjectKey, idCondition string) *gorm.
 	return query.Where("("+strings.Join(conditions, " OR ")+")", arguments...)
 }
 
-func whereAllWords(query *gorm.DB, column, text string) *gorm.DB {
-	for _, word := range splitSearchWords(text) {
-		query = query.Where(column+" LIKE ?", "%"+database.EscapeLike(word)+"%")
+func whereContainsAll(query *gorm.DB, column string, substrings []string) *gorm.DB {
+	for _, substring := range substrings {
+		query = query.Where(column+" LIKE ?", "%"+database.EscapeLike(substring)+"%")
 	}
 	return query
 }

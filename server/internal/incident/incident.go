@@ -61,9 +61,9 @@ type Incident struct {
 	Links      []change.Link          `json:"links,omitempty" gorm:"serializer:json"`
 	Details    []change.Tag           `json:"details,omitempty" gorm:"serializer:json"`
 
-	// TagTerms and SearchText are derived by UpdateSearchFields.
-	TagTerms   database.Array[string] `json:"tag_terms"`
-	SearchText string                 `json:"search_text"`
+	// TagText and SearchText are derived by UpdateSearchFields.
+	TagText    string `json:"tag_text"`
+	SearchText string `json:"search_text"`
 
 	// The state that the source last reported, without Nocturn's unconfirmed writes.
 	SourceAcknowledged bool `json:"source_acknowledged"`

@@ -32,9 +32,8 @@ func (s *Service) List(ctx context.Context, principal account.Principal, filter 
 	if err != nil {
 		return Page[Incident]{}, err
 	}
-	var incidents []Incident
-	query := s.selectInListOrder(ctx, principal, filter, position, page.Limit+1)
-	if err := query.Select(columnsWithSourceName).Find(&incidents).Error; err != nil {
+	incidents, err := readIncidents(s.selectInListOrder(ctx, principal, filter, position, page.Limit+1))
+	if err != nil {
 		return Page[Incident]{}, fmt.Errorf("list incidents: %w", err)
 	}
 	return newPage(incidents, page.Limit, func(last *Incident) listPosition {
@@ -67,7 +66,7 @@ func (s *Service) selectInListOrder(ctx context.Context, principal account.Princ
 		query := statusFilter.Apply(s.db.Table("incidents").Scopes(WhereViewableBy(principal)), now)
 		queries = append(queries, splitAfterPosition(query.Order(listOrder).Limit(limit), position)...)
 	}
-	return s.db.WithContext(ctx).Table("(?) AS incidents", selectUnion(s.db, queries)).Order(listOrder).Limit(limit)
+	return s.startQuery(ctx, filter).Table("(?) AS incidents", selectUnion(s.db, queries)).Order(listOrder).Limit(limit)
 }
 
 // splitAfterPosition returns the rest of the severity at position, and the lower severities.

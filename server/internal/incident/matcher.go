@@ -49,17 +49,7 @@ func (m *Matcher) matchesOrigin(incident *Incident) bool {
 }
 
 func (m *Matcher) matchesText(incident *Incident) bool {
-	for _, term := range m.tagTerms {
-		if !slices.Contains(incident.TagTerms, term) {
-			return false
-		}
-	}
-	for _, word := range m.words {
-		if !strings.Contains(incident.SearchText, word) {
-			return false
-		}
-	}
-	return true
+	return containsAll(incident.TagText, m.tagTerms) && containsAll(incident.SearchText, m.words)
 }
 
 func (m *Matcher) matchesPeriod(incident *Incident, now time.Time) bool {
@@ -76,6 +66,15 @@ func matchesAnyObject(groups []sourceObjects, incident *Incident, objectIDs ...s
 		}
 	}
 	return len(groups) == 0
+}
+
+func containsAll(text string, substrings []string) bool {
+	for _, substring := range substrings {
+		if !strings.Contains(text, substring) {
+			return false
+		}
+	}
+	return true
 }
 
 func isEmptyOrContainsAny[T comparable](allowedValues []T, values ...T) bool {

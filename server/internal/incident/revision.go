@@ -91,6 +91,25 @@ func (r *Revision) isModified() bool {
 	return r.previous != nil && !reflect.DeepEqual(r.previous, &r.Incident)
 }
 
+// stateRow holds the columns that an action or a resolution changes.
+type stateRow struct {
+	ID             uuid.UUID  `json:"id"`
+	Severity       int        `json:"severity"`
+	Status         Status     `json:"status"`
+	Acknowledged   bool       `json:"acknowledged"`
+	AcknowledgedAt *time.Time `json:"acknowledged_at"`
+	ResolvedAt     *time.Time `json:"resolved_at"`
+}
+
+// getStateRow returns false when a column outside stateRow is modified.
+func (r *Revision) getStateRow() (stateRow, bool) {
+	expected := *r.previous
+	expected.Severity, expected.Status, expected.Acknowledged = r.Severity, r.Status, r.Acknowledged
+	expected.AcknowledgedAt, expected.ResolvedAt = r.AcknowledgedAt, r.ResolvedAt
+	row := stateRow{r.ID, r.Severity, r.Status, r.Acknowledged, r.AcknowledgedAt, r.ResolvedAt}
+	return row, reflect.DeepEqual(&expected, &r.Incident)
+}
+
 func (r *Revision) hasChanges() bool {
 	return r.previous == nil || len(r.addedEntries) > 0 || len(r.updatedEntries) > 0 || r.isModified()
 }

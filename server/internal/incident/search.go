@@ -12,16 +12,16 @@ import (
 // undecomposableLetters replaces the letters whose diacritic is not a combining mark.
 var undecomposableLetters = strings.NewReplacer("ø", "o", "ł", "l", "đ", "d", "ı", "i", "æ", "ae", "œ", "oe")
 
-// UpdateSearchFields derives SearchText and TagTerms, which the SQL filter and Matcher both read.
+// UpdateSearchFields derives SearchText and TagText, which the SQL filter and Matcher both read.
 func (i *Incident) UpdateSearchFields() {
 	parts := make([]string, 0, 1+len(i.HostNames)+len(i.HostGroups)+len(i.Tags))
 	parts = append(append(append(parts, i.Name), i.HostNames...), i.HostGroups...)
-	i.TagTerms = make([]string, 0, 2*len(i.Tags))
+	tagParts := append(make([]string, 0, 1+4*len(i.Tags)), "\n")
 	for _, tag := range i.Tags {
-		key := normalizeTagPart(tag.Key)
-		i.TagTerms = append(i.TagTerms, key, key+"="+normalizeTagPart(tag.Value))
+		tagParts = append(tagParts, normalizeTagPart(tag.Key), "=", normalizeTagPart(tag.Value), "\n")
 		parts = append(parts, tag.Value)
 	}
+	i.TagText = strings.Join(tagParts, "")
 	i.SearchText = foldText(strings.Join(parts, " "))
 }
 
@@ -49,7 +49,7 @@ func splitSearchWords(text string) []string {
 	return strings.Fields(foldText(text))
 }
 
-// parseTagTerms converts comma-separated "key", "key=value" and "key: value" terms to the form of TagTerms.
+// parseTagTerms converts comma-separated "key", "key=value" and "key: value" terms to substrings of TagText.
 func parseTagTerms(text string) []string {
 	var terms []string
 	for term := range strings.SplitSeq(text, ",") {
@@ -60,14 +60,14 @@ func parseTagTerms(text string) []string {
 		key, value = normalizeTagPart(key), normalizeTagPart(value)
 		switch {
 		case value != "":
-			terms = append(terms, key+"="+value)
+			terms = append(terms, "\n"+key+"="+value+"\n")
 		case key != "":
-			terms = append(terms, key)
+			terms = append(terms, "\n"+key+"=")
 		}
 	}
 	return terms
 }
 
 func normalizeTagPart(text string) string {
-	return strings.ToLower(strings.TrimSpace(text))
+	return strings.ToLower(strings.ReplaceAll(strings.TrimSpace(text), "\n", " "))
 }

@@ -47,7 +47,10 @@ func (w *Writer) writeOnce(ctx context.Context, edit func(*Transaction) error) e
 		if err := edit(&transaction); err != nil {
 			return err
 		}
-		if err := transaction.save(); err != nil {
+		if err := saveIncidents(tx, transaction.revisions); err != nil {
+			return err
+		}
+		if err := saveEntries(tx, transaction.revisions); err != nil {
 			return err
 		}
 		callbacks, err = w.callObservers(&transaction)

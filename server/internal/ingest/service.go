@@ -51,10 +51,6 @@ func (s *Service) Apply(ctx context.Context, sourceID uuid.UUID, batch change.Ba
 	if err != nil {
 		return fmt.Errorf("load source %s: %w", sourceID, err)
 	}
-	// Options are saved first and on their own, so that no transaction holds their row locks.
-	if err := listOptions(batch).Save(s.db.WithContext(ctx), sourceID); err != nil {
-		return err
-	}
 	source.now = s.now()
 	reports := groupByExternalID(batch)
 	// Sorted ids keep concurrent batches from deadlocking on the unique index.
@@ -67,7 +63,8 @@ func (s *Service) Apply(ctx context.Context, sourceID uuid.UUID, batch change.Ba
 			return fmt.Errorf("apply a batch to source %s: %w", sourceID, err)
 		}
 	}
-	return nil
+	// Options are saved last and on their own, so that they delay no event and no transaction holds their locks.
+	return listOptions(batch).Save(s.db.WithContext(ctx), sourceID)
 }
 
 // ListKnownProblems returns the incidents of sourceID that are neither resolved nor removed.

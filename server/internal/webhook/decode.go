@@ -1,11 +1,13 @@
 package webhook
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"reflect"
 	"strings"
 	"time"
+	"unicode/utf8"
 )
 
 // text is a JSON string, number or boolean. Null is empty. It is trimmed and has no U+0000, which PostgreSQL rejects.
@@ -16,6 +18,11 @@ func (t *text) UnmarshalJSON(encoded []byte) error {
 	case '{', '[':
 		return &json.UnmarshalTypeError{Value: "object or array", Type: reflect.TypeFor[string]()}
 	case '"', 'n':
+		// The decoder has checked the syntax, so a string without escapes needs no second pass.
+		if encoded[0] == '"' && bytes.IndexByte(encoded, '\\') < 0 && utf8.Valid(encoded) {
+			*t = cleanText(string(encoded[1 : len(encoded)-1]))
+			return nil
+		}
 		var decoded string
 		err := json.Unmarshal(encoded, &decoded)
 		*t = cleanText(decoded)
