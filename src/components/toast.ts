@@ -10,7 +10,18 @@ interface ToastOptions {
   detail?: string;
 }
 
+export type ToastArguments = [title: string, options?: ToastOptions];
+
+let interceptor: ((toast: ToastArguments) => void) | undefined;
+
+/** Passes toasts to `onToast` instead of showing them, until the returned function is called. */
+export function interceptToasts(onToast: (toast: ToastArguments) => void): () => void {
+  interceptor = onToast;
+  return () => (interceptor = undefined);
+}
+
 export function showToast(title: string, { kind = 'success', detail }: ToastOptions = {}): void {
+  if (interceptor) return interceptor([title, { kind, detail }]);
   Toast.show({ type: kind, text1: title, text2: detail });
   AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
 }

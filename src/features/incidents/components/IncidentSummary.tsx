@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { getSeverityStyle } from '../../../components/severity';
@@ -8,9 +8,13 @@ import type { Incident } from '../types';
 import { IncidentAge } from './IncidentAge';
 import { ConditionBadges, IncidentBadges } from './IncidentBadges';
 
+// Below this width a badge would truncate most of the host name, so it may wrap to its own line.
+const MIN_SINGLE_LINE_WIDTH = 380;
+
 /** The content of an incident card: tile, name, severity, host, age and badges. */
 export function IncidentSummary({ incident }: { incident: Incident }) {
   const { label, tone } = getSeverityStyle(incident.severity);
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row gap="lg" style={styles.summary}>
       <SeverityIcon severity={incident.severity} isTinted={incident.acknowledged || incident.status === 'resolved'} />
@@ -18,13 +22,13 @@ export function IncidentSummary({ incident }: { incident: Incident }) {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {incident.name}
         </AppText>
-        <Row gap="xs" style={styles.footer}>
-          <Row fill gap="xs" style={styles.metadata}>
+        <Row wrap={width / fontScale < MIN_SINGLE_LINE_WIDTH} gap="xs" style={styles.footer}>
+          <Row gap="xs" style={styles.metadata}>
             <AppText variant="labelMedium" tone={tone} style={styles.fixedWidth}>
               {label}
             </AppText>
             {incident.hostName !== '' && (
-              <AppText variant="labelMedium" numberOfLines={1} style={styles.hostName}>
+              <AppText variant="labelMedium" numberOfLines={1} ellipsizeMode="middle" style={styles.hostName}>
                 · {incident.hostName}
               </AppText>
             )}
@@ -44,7 +48,7 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   // As high as a badge, so that an acknowledgment does not move the rows below.
   footer: { minHeight: 22 },
-  metadata: { overflow: 'hidden' },
+  metadata: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   hostName: { flexShrink: 1 },
   fixedWidth: { flexShrink: 0 },
 });
