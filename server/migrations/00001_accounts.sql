@@ -83,6 +83,8 @@ CREATE TABLE invitations (
     role        text NOT NULL,
     permissions jsonb NOT NULL,
     team_ids    uuid[] NOT NULL,
+    -- NULL for a command run on the server.
+    inviter_id  uuid REFERENCES users ON DELETE CASCADE,
     token_hash  bytea NOT NULL UNIQUE,
     created_at  timestamptz NOT NULL,
     expires_at  timestamptz NOT NULL,

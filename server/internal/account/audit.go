@@ -20,13 +20,17 @@ type AuditEntry struct {
 	At        time.Time
 }
 
+// GetActorID returns the user's id, or NULL for a command run on the server.
+func (p Principal) GetActorID() uuid.NullUUID {
+	return uuid.NullUUID{UUID: p.UserID, Valid: p.UserID != uuid.Nil}
+}
+
 // RecordAudit adds an entry to the log of the actor's company. action is a stable code such as
 // "server.added"; summary is the sentence that admins read, and must hold no secret. An actor with
 // only a CompanyID stands for a command run on the server.
 func RecordAudit(tx *gorm.DB, actor Principal, at time.Time, action, summary string) error {
-	actorID := uuid.NullUUID{UUID: actor.UserID, Valid: actor.UserID != uuid.Nil}
 	err := tx.Exec("INSERT INTO audit_entries (company_id, actor_id, action, summary, at) VALUES (?, ?, ?, ?, ?)",
-		actor.CompanyID, actorID, action, summary, at).Error
+		actor.CompanyID, actor.GetActorID(), action, summary, at).Error
 	if err != nil {
 		return fmt.Errorf("record audit entry %s: %w", action, err)
 	}

@@ -38,6 +38,7 @@ type Invitation struct {
 	Role        account.Role
 	Permissions []account.Permission `gorm:"serializer:json"`
 	TeamIDs     database.Array[uuid.UUID]
+	InviterID   uuid.NullUUID
 	TokenHash   []byte
 	CreatedAt   time.Time
 	ExpiresAt   time.Time
@@ -100,10 +101,11 @@ func (s *Service) buildInvitation(tx *gorm.DB, company account.Company, request 
 func (s *Service) storeInvitation(tx *gorm.DB, actor account.Principal, invitation *Invitation) (string, error) {
 	token := encryption.GenerateToken()
 	invitation.ID, invitation.CompanyID, invitation.TokenHash = uuid.New(), actor.CompanyID, encryption.HashToken(token)
+	invitation.InviterID = actor.GetActorID()
 	invitation.ExpiresAt = s.Now().AddDate(0, 0, invitationLifetimeDays)
 	err := tx.Clauses(clause.OnConflict{
 		Columns:   []clause.Column{{Name: "company_id"}, {Name: "email"}},
-		DoUpdates: clause.AssignmentColumns([]string{"id", "role", "permissions", "team_ids", "token_hash", "created_at", "expires_at"}),
+		DoUpdates: clause.AssignmentColumns([]string{"id", "role", "permissions", "team_ids", "inviter_id", "token_hash", "created_at", "expires_at"}),
 	}).Create(invitation).Error
 	if err != nil {
 		return "", fmt.Errorf("store invitation to company %s: %w", actor.CompanyID, err)

@@ -69,7 +69,7 @@ func (s *Service) changeAccess(tx *gorm.DB, principal account.Principal, user ac
 	summary := fmt.Sprintf("Set %s to %s: %s", user.DisplayName, role, describePermissions(permissions))
 	return errors.Join(
 		account.UpdateUser(tx, user.ID, map[string]any{"role": role}),
-		account.ReplacePermissions(tx, user.ID, permissions),
+		setPermissions(tx, user.ID, permissions),
 		account.RecordAudit(tx, principal, s.Now(), "member.access_changed", summary),
 	)
 }
@@ -107,7 +107,7 @@ func (s *Service) RemoveMember(ctx context.Context, principal account.Principal,
 func (s *Service) deactivateUser(tx *gorm.DB, principal account.Principal, user account.User) error {
 	return errors.Join(
 		account.UpdateUser(tx, user.ID, map[string]any{"removed_at": s.Now(), "totp_enabled": false, "totp_secret": nil}),
-		account.ReplacePermissions(tx, user.ID, nil),
+		setPermissions(tx, user.ID, nil),
 		replaceUserTeams(tx, user, nil),
 		account.RecordAudit(tx, principal, s.Now(), "member.removed", fmt.Sprintf("Removed %s (%s)", user.DisplayName, user.Email)),
 	)

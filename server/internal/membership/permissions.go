@@ -37,6 +37,17 @@ func resolvePermissions(tx *gorm.DB, companyID uuid.UUID, role account.Role, req
 	return permissions, nil
 }
 
+// setPermissions also revokes the invitations of a user who may no longer invite, because that
+// user can have kept their links.
+func setPermissions(tx *gorm.DB, userID uuid.UUID, permissions []account.Permission) error {
+	if !(account.Principal{Permissions: permissions}).Has(account.PermissionAdminMembers) {
+		if err := tx.Where("inviter_id = ?", userID).Delete(&Invitation{}).Error; err != nil {
+			return fmt.Errorf("revoke invitations of user %s: %w", userID, err)
+		}
+	}
+	return account.ReplacePermissions(tx, userID, permissions)
+}
+
 var labelsByPermissionKey = map[account.PermissionKey]string{
 	account.PermissionView:              "view",
 	account.PermissionAck:               "acknowledge",

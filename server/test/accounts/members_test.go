@@ -108,6 +108,28 @@ func TestRemovalTransfersSharedViewsAndListeners(t *testing.T) {
 	}
 }
 
+func TestRemovalRevokesTheMembersInvitations(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	removedAdmin := server.CreateAdmin(t)
+	_, token := invite(t, removedAdmin, buildLinkInvitation(removedAdmin))
+
+	server.CreateAdmin(t).Delete(t, getMemberPath(removedAdmin)).RequireSuccess(t)
+
+	accept(t, server, token).RequireProblem(t, http.StatusGone)
+}
+
+func TestDemotionRevokesTheMembersInvitations(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	demotedAdmin := server.CreateAdmin(t)
+	_, token := invite(t, demotedAdmin, buildLinkInvitation(demotedAdmin))
+
+	server.CreateAdmin(t).Patch(t, getMemberPath(demotedAdmin), api.UpdateMemberRequest{Role: new(api.RoleLead)}).RequireSuccess(t)
+
+	accept(t, server, token).RequireProblem(t, http.StatusGone)
+}
+
 func TestRemovedMemberCanBeInvitedAgain(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
