@@ -40,7 +40,7 @@ test('unavailable watch', async ({ openPhone }) => {
   const states = [
     { availability: 'unsupported', name: 'watch-android', title: 'The watch app needs an iPhone' },
     { availability: 'noWatch', name: 'watch-missing', title: 'No watch found' },
-    { availability: 'appNotInstalled', name: 'watch-not-installed', title: 'Install Nocturn on your watch' },
+    { availability: 'appNotInstalled', name: 'watch-not-installed', title: 'Install the watch app' },
   ];
   for (const { availability, name, title } of states) {
     const page = await openPhone({ account: OPERATOR, storage: { 'preview.watch': availability } });

@@ -8,6 +8,7 @@ import { test as base } from '../e2e/support/fixtures';
 export type RunOnWatch = (command: string, ...commandArguments: string[]) => Promise<string>;
 
 export const test = base.extend<{ runOnWatch: RunOnWatch }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
   runOnWatch: async ({}, provide) => {
     const driver = spawn('scripts/runSwift.sh', ['watch/.build/debug/WatchDriver'], {
       stdio: ['pipe', 'pipe', 'inherit'],

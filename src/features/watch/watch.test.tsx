@@ -55,7 +55,7 @@ test('cancels a pairing whose secret cannot be passed to the watch', async () =>
 test.each([
   ['unsupported', 'The watch app needs an iPhone'],
   ['noWatch', 'No watch found'],
-  ['appNotInstalled', 'Install Nocturn on your watch'],
+  ['appNotInstalled', 'Install the watch app'],
 ] as const)('offers no pairing when the availability becomes %s', async (availability, expectedTitle) => {
   const app = await renderWatchScreen();
   await screen.findByRole('button', { name: 'Pair watch' });

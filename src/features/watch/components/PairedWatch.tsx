@@ -19,7 +19,7 @@ export function PairedWatch({ session }: { session: Schemas['Session'] }) {
     <WatchStep
       tone="success"
       title="Your watch is paired"
-      message="It can acknowledge incidents and change listeners. It signs out when this phone does."
+      message="It can acknowledge and change listeners, and signs out together with this phone."
       actions={<ActionButton label="Unpair watch" variant="destructive" flex={1} {...unpair} />}
     >
       <ListCard>

@@ -23,7 +23,7 @@ const UNAVAILABLE_STEPS = {
   },
   appNotInstalled: {
     icon: Download,
-    title: 'Install Nocturn on your watch',
+    title: 'Install the watch app',
     message: 'In the Watch app on this iPhone, find Nocturn under Available Apps and tap Install.',
   },
 };
@@ -35,7 +35,7 @@ export function WatchSetup({ availability }: { availability: WatchAvailability }
   return (
     <WatchStep
       title="Answer from your wrist"
-      message="Pair your watch once. It needs no password."
+      message="Pair once; the watch needs no password."
       actions={<ActionButton label="Pair watch" flex={1} {...start} />}
     >
       <ListCard>

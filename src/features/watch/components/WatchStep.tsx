@@ -45,5 +45,5 @@ export function WatchStep({ title, message, icon = Watch, tone, actions, childre
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xxxl },
-  text: { paddingHorizontal: spacing.xxxl },
+  text: { paddingHorizontal: spacing.md },
 });
