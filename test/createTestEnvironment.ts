@@ -26,7 +26,7 @@ export async function createTestEnvironment(options: EnvironmentOptions = {}) {
   });
   const server = new InMemoryServer([
     ...handlers,
-    http.get('/healthz', ({ response }) => response(200).json({ service: 'nocturn' })),
+    http.get('/readyz', ({ response }) => response(200).json({ redisReachable: true })),
     http.get('/instance', ({ response }) => response(200).json({ product: 'nocturn', mailConfigured: true })),
     http.get('/me', ({ response }) => response(200).json(user)),
   ]);

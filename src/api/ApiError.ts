@@ -13,7 +13,8 @@ const problemSchema = z.object({
 });
 
 const UNEXPECTED_RESPONSE_CODE = 'unexpected_response';
-const TRANSIENT_STATUSES = [0, 401, 408, 429, 502, 503, 504];
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+const PAYLOAD_TOO_LARGE_STATUS = 413;
 
 /** A failed API call. `detail` and `message` are text for the user. `status` is 0 when the server did not answer. */
 export class ApiError extends Error implements Problem {
@@ -40,7 +41,9 @@ export class ApiError extends Error implements Problem {
 
   /** Whether the same request can succeed later without a change. */
   get isTransient(): boolean {
-    return TRANSIENT_STATUSES.includes(this.status);
+    // A proxy without a backend can answer 404, and a captive portal 403. Only a size limit concerns the request.
+    if (!this.isFromServer) return this.status !== PAYLOAD_TOO_LARGE_STATUS;
+    return this.status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(this.status);
   }
 }
 

@@ -1,10 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
+import { buildCurrentUser } from '../../test/buildCurrentUser';
 import { createTestEnvironment } from '../../test/createTestEnvironment';
 import { createProblemResponse, http } from '../../test/InMemoryServer';
 import { Connection } from './Connection';
 import { SessionManager } from './SessionManager';
+
+const createUnauthorizedResponse = () => createProblemResponse(401, 'unauthorized', 'Sign in again.');
 
 /** Follows the server's rule: the previous refresh token returns the same successor, and an older one is rejected. */
 class TokenIssuer {
@@ -14,9 +17,14 @@ class TokenIssuer {
 
   readonly handlers = [
     http.get('/teams', ({ request, response }) =>
-      request.headers.get('Authorization') === `Bearer ${this.validAccessToken}`
+      this.isAuthorized(request)
         ? response(200).json({ items: [], nextCursor: null })
-        : response.untyped(createProblemResponse(401, 'unauthorized', 'Sign in again.')),
+        : response.untyped(createUnauthorizedResponse()),
+    ),
+    http.get('/me', ({ request, response }) =>
+      this.isAuthorized(request)
+        ? response(200).json(buildCurrentUser())
+        : response.untyped(createUnauthorizedResponse()),
     ),
     http.post('/auth/refresh', async ({ request, response }) => {
       const { refreshToken } = await request.json();
@@ -32,6 +40,10 @@ class TokenIssuer {
 
   expireAccessToken(): void {
     this.validAccessToken = '';
+  }
+
+  private isAuthorized(request: Request): boolean {
+    return request.headers.get('Authorization') === `Bearer ${this.validAccessToken}`;
   }
 }
 
@@ -75,6 +87,20 @@ describe('token refresh', () => {
     const { response } = await client.GET('/teams');
 
     expect(response.status).toBe(200);
+  });
+
+  test('the socket reconnects with a new access token after the old one has expired', async () => {
+    const { connection, issuer, services, socketServer } = await createSetup();
+    const createSocket = jest.spyOn(services, 'createSocket');
+    connection.socket.start();
+    await socketServer.waitForConnection();
+
+    issuer.expireAccessToken();
+    socketServer.disconnectClients();
+    await waitFor(() => expect(socketServer.connectionCount).toBe(2));
+    connection.socket.stop();
+
+    expect(createSocket).toHaveBeenLastCalledWith('wss://nocturn.test/socket', ['bearer', 'access-3']);
   });
 
   test('the retry after a refresh repeats the request body', async () => {
@@ -170,13 +196,37 @@ describe('online state', () => {
     await waitFor(() => expect(connection.connectivity.store.getState().isOnline).toBe(false));
   });
 
+  test('a server without its database turns it offline', async () => {
+    const { connection, server } = await createSetup();
+    const createOutageResponse = () => createProblemResponse(503, 'unavailable', 'Try again.');
+    server.addHandlers(
+      http.get('/me', ({ response }) => response.untyped(createOutageResponse())),
+      http.get('/readyz', ({ response }) => response.untyped(createOutageResponse())),
+    );
+
+    await expect(connection.client.GET('/me')).rejects.toThrow();
+
+    await waitFor(() => expect(connection.connectivity.store.getState().isOnline).toBe(false));
+  });
+
+  test('an answer outweighs the failure of an earlier probe', async () => {
+    const { connection, server } = await createSetup();
+    server.isReachable = false;
+
+    const probe = connection.connectivity.checkNow();
+    connection.connectivity.reportContact();
+    await probe;
+
+    expect(connection.connectivity.store.getState().isOnline).toBe(true);
+  });
+
   test('one failed request leaves it online while the probe succeeds', async () => {
     const { connection, server } = await createSetup();
     server.addHandlers(http.get('/me', ({ response }) => response.untyped(HttpResponse.error())));
 
     await expect(connection.client.GET('/me')).rejects.toThrow();
 
-    await waitFor(() => expect(server.getRequests('GET', '/healthz')).toHaveLength(1));
+    await waitFor(() => expect(server.getRequests('GET', '/readyz')).toHaveLength(1));
     expect(connection.connectivity.store.getState().isOnline).toBe(true);
   });
 });

@@ -36,8 +36,13 @@ export class Connection {
     this.client = createApiClient(session.serverUrl, (request) => this.sendAuthorizedRequest(request));
     this.api = createQueryApi(this.client);
     this.storage = createAccountStorage(services.storage, session.storageId, () => sessionManager.isCurrent(session));
-    this.outbox = new Outbox(this.storage, (error) => services.crashReporter.reportError(error));
-    this.connectivity = new Connectivity(() => publicClient.GET('/healthz'));
+    // Unlike /healthz, it fails while the database is down, when the cached data is as stale as without a network.
+    this.connectivity = new Connectivity(() => publicClient.GET('/readyz'));
+    this.outbox = new Outbox({
+      storage: this.storage,
+      isServerReachable: () => this.connectivity.store.getState().isOnline,
+      reportError: (error) => services.crashReporter.reportError(error),
+    });
     this.authorizer = new Authorizer({
       tokens: session,
       requestTokens: (refreshToken) => getData(publicClient.POST('/auth/refresh', { body: { refreshToken } })),
@@ -73,7 +78,7 @@ export class Connection {
       this.connectivity.reportContact();
       return response;
     } catch (error) {
-      if (error instanceof ApiError && !error.isFromServer) this.connectivity.reportFailure();
+      if (error instanceof ApiError && error.isTransient) this.connectivity.reportFailure();
       throw error;
     }
   }

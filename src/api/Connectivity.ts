@@ -27,7 +27,10 @@ export class Connectivity {
     this.retryTimer.reset();
   }
 
+  /** Also discards the result of a running probe, which is older evidence. */
   reportContact(): void {
+    this.latestProbeId++;
+    this.isProbing = false;
     this.retryTimer.reset();
     this.store.setState({ isOnline: true, lastContactAt: Date.now() });
   }

@@ -1,29 +1,25 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { KeyValueStore, Unsubscribe } from '../services/types';
-import { ApiError, getErrorMessage } from './ApiError';
-import { RetryTimer } from './backoff';
-import type { OutboxActions, OutboxKind, OutboxSender, StoredEntry, StoredFailure } from './outboxEntries';
+import {
+  getQueueName,
+  type OutboxActions,
+  type OutboxKind,
+  type OutboxSender,
+  type StoredEntry,
+  type StoredFailure,
+} from './outboxEntries';
+import { OutboxQueue, type OutboxQueueOptions } from './OutboxQueue';
 import { OutboxStore } from './OutboxStore';
 
-/** An entry that the server keeps answering with 500 must not block the entries behind it. */
-export const MAX_SERVER_ERROR_COUNT = 8;
-
-/** The persistent queue of user actions. It sends one entry at a time, in order, at least once. */
+/** Stores user actions and sends each at least once. Its queues run independently, so an upload delays no ACK. */
 export class Outbox {
   private readonly store: OutboxStore;
-  private readonly senders = new Map<string, OutboxSender<unknown>>();
-  private readonly retryTimer = new RetryTimer();
-  private serverErrorCount = 0;
+  private readonly queues = new Map<string, OutboxQueue>();
   private isRunning = false;
-  private isSending = false;
-  private isFlushRequested = false;
 
-  constructor(
-    storage: KeyValueStore,
-    private readonly reportError: (error: unknown) => void,
-  ) {
-    this.store = new OutboxStore(storage, reportError);
+  constructor(private readonly options: OutboxQueueOptions & { storage: KeyValueStore }) {
+    this.store = new OutboxStore(options.storage, options.reportError);
   }
 
   get state() {
@@ -32,18 +28,23 @@ export class Outbox {
 
   start(): void {
     this.isRunning = true;
-    this.flush();
+    // A sign-out counts the stored entries, also before a sender is registered.
+    this.store.load().catch(this.options.reportError);
+    this.queues.forEach((queue) => queue.start());
   }
 
   stop(): void {
     this.isRunning = false;
-    this.retryTimer.reset();
+    this.queues.forEach((queue) => queue.stop());
   }
 
   registerSender<Kind extends OutboxKind>(kind: Kind, sender: OutboxSender<OutboxActions[Kind]>): Unsubscribe {
-    this.senders.set(kind, sender as OutboxSender<unknown>);
-    this.flush();
-    return () => this.senders.delete(kind);
+    const queueName = getQueueName(kind);
+    const queue = this.queues.get(queueName) ?? new OutboxQueue(queueName, this.store, this.options);
+    this.queues.set(queueName, queue);
+    queue.senders.set(kind, sender as OutboxSender<unknown>);
+    if (this.isRunning) queue.start();
+    return () => queue.senders.delete(kind);
   }
 
   /** Resolves to the entry's id once the entry is stored. Rejects when it cannot be stored. */
@@ -78,50 +79,7 @@ export class Outbox {
 
   /** Sends the queued entries without waiting for the backoff delay. */
   flush(): void {
-    this.isFlushRequested = true;
-    if (!this.isSending) void this.sendWhileRequested();
-  }
-
-  private async sendWhileRequested(): Promise<void> {
-    this.isSending = true;
-    while (this.isRunning && this.isFlushRequested) {
-      this.isFlushRequested = false;
-      try {
-        await this.sendHeadEntry();
-      } catch (error) {
-        if (!(error instanceof ApiError)) this.reportError(error);
-        if (this.isRunning) this.retryTimer.schedule(() => this.flush());
-      }
-    }
-    this.isSending = false;
-  }
-
-  private async sendHeadEntry(): Promise<void> {
-    const [entry] = (await this.store.load()).entries;
-    const sender = entry && this.senders.get(entry.kind);
-    if (!entry || !sender) return;
-
-    const newFailures = await this.sendEntry(entry, sender);
-    await this.store.update(({ entries, failures }) => ({
-      entries: entries.filter(({ id }) => id !== entry.id),
-      failures: [...failures, ...newFailures],
-    }));
-    this.serverErrorCount = 0;
-    this.retryTimer.reset();
-    this.isFlushRequested = true;
-  }
-
-  /** Resolves to the failures of `entry`. Rejects when the entry must be sent again. */
-  private async sendEntry(entry: StoredEntry, sender: OutboxSender<unknown>): Promise<StoredFailure[]> {
-    try {
-      const rejections = (await sender(entry)) ?? [];
-      return rejections.map((rejection) => ({ ...entry, ...rejection, id: randomUUID() }));
-    } catch (error) {
-      if (!(error instanceof ApiError)) this.reportError(error);
-      else if (error.isTransient) throw error;
-      else if (error.status >= 500 && ++this.serverErrorCount < MAX_SERVER_ERROR_COUNT) throw error;
-      return [{ ...entry, reason: getErrorMessage(error) }];
-    }
+    this.queues.forEach((queue) => queue.flush());
   }
 }
 

@@ -3,6 +3,11 @@ export interface OutboxActions {}
 
 export type OutboxKind = keyof OutboxActions;
 
+/** Kinds with the same text before the first dot, such as `incident.ack` and `incident.message`, share a queue. */
+export function getQueueName(kind: string): string {
+  return kind.replace(/\..*/, '');
+}
+
 export interface StoredEntry<Payload = unknown> {
   /** A UUID that stays the same across retries and restarts. Senders use it as the idempotency key. */
   id: string;
@@ -23,8 +28,8 @@ export type OutboxFailure<Kind extends OutboxKind> = StoredFailure<OutboxActions
 export type OutboxRejection<Payload> = Pick<StoredFailure<Payload>, 'payload' | 'reason'>;
 
 /**
- * Sends one entry. A transient ApiError keeps the entry at the head of the queue; any other error moves it to the
- * failure list. Returned rejections are added to the failure list.
+ * Sends one entry. A transient ApiError keeps the entry in the queue; any other error moves it to the failure list.
+ * Returned rejections are added to the failure list.
  */
 export type OutboxSender<Payload> = (entry: StoredEntry<Payload>) => Promise<OutboxRejection<Payload>[] | void>;
 
