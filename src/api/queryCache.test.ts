@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
 import { createMemoryStorage } from '../../test/fakes/device';
+import { ApiError } from './ApiError';
 import { createPersistOptions, MAX_CACHE_LENGTH, MAX_CACHED_PAGE_COUNT } from './queryCache';
 
 async function restartWithCache(queryClient: QueryClient, nextAppVersion = '1.0.0'): Promise<QueryClient> {
@@ -50,6 +51,15 @@ test('keeps the data of a query whose last refetch failed', async () => {
   const restoredClient = await restartWithCache(queryClient);
 
   expect(restoredClient.getQueryState(['get', '/teams'])).toMatchObject({ status: 'success', data: ['DB'] });
+});
+
+test.each([403, 404])('omits a query whose last refetch was refused with %i', async (status) => {
+  const queryClient = new QueryClient();
+  const error = new ApiError({ status, code: 'test', title: 'Test', detail: 'Refused.' });
+  queryClient.setQueryData(['get', '/teams'], ['DB']);
+  await queryClient.prefetchQuery({ queryKey: ['get', '/teams'], queryFn: () => Promise.reject(error) });
+
+  expect(getCachedPaths(await restartWithCache(queryClient))).toEqual([]);
 });
 
 test('omits a query that opts out', async () => {

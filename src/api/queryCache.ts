@@ -3,7 +3,7 @@ import { QueryClient, type DehydratedState, type InfiniteData } from '@tanstack/
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 import type { KeyValueStore } from '../services/types';
-import { hasErrorCode } from './ApiError';
+import { ApiError, hasErrorCode } from './ApiError';
 import type { ApiPath } from './types';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -77,6 +77,11 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** The record was deleted or the permission withdrawn, so an offline launch must not bring its data back. */
+function isAccessLost(error: unknown): boolean {
+  return error instanceof ApiError && error.isFromServer && (error.status === 403 || error.status === 404);
+}
+
 /** A query with `meta: { persist: false }` stays in memory only. A new `appVersion` discards the stored cache. */
 export function createPersistOptions(
   storage: KeyValueStore,
@@ -87,7 +92,8 @@ export function createPersistOptions(
     buster: appVersion,
     maxAge: 14 * DAY_MS,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && meta?.persist !== false && !isAccessLost(state.error),
     },
   };
 }
