@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
 import { getScreens, getTabs } from './linkActions';
+import { extendStackRouter } from './stackRouter';
 import { TabNavigator } from './TabNavigator';
 import type { FeatureRoutes, ScreenParamList } from './types';
 
@@ -11,22 +12,11 @@ const Stack = createNativeStackNavigator<ScreenParamList>();
 export function StackNavigator({ features }: { features: FeatureRoutes[] }) {
   const tabs = getTabs(features);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={extendStackRouter}>
       {tabs.length > 0 && <Stack.Screen name="Tabs">{() => <TabNavigator tabs={tabs} />}</Stack.Screen>}
       {getScreens(features).map(({ name, component }) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={component as ComponentType}
-          // Without an id, opening another record from the same screen would reuse that screen's state.
-          getId={({ params }) => getRecordId(params)}
-        />
+        <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}
     </Stack.Navigator>
   );
-}
-
-function getRecordId(params: object | undefined): string | undefined {
-  const idEntries = Object.entries(params ?? {}).filter(([key]) => key.endsWith('Id') || key === 'token');
-  return idEntries.length > 0 ? JSON.stringify(idEntries.sort()) : undefined;
 }
