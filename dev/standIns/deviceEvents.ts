@@ -7,7 +7,7 @@ function subscribeToWindow(eventName: string, listener: (event: Event) => void):
 
 export const previewNetwork: NetworkService = {
   subscribe(listener) {
-    listener(navigator.onLine);
+    if (!navigator.onLine) listener(false);
     const subscriptions = ['online', 'offline'].map((name) =>
       subscribeToWindow(name, () => listener(navigator.onLine)),
     );

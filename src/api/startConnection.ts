@@ -29,10 +29,7 @@ function subscribeToConnectivity({ connectivity, socket, outbox }: Connection): 
 }
 
 function subscribeToNetwork({ connectivity, socket }: Connection, services: Services): Unsubscribe {
-  let wasConnected = true;
   return services.network.subscribe((isConnected) => {
-    if (isConnected === wasConnected) return;
-    wasConnected = isConnected;
     if (isConnected) void connectivity.checkNow();
     else connectivity.reportNoNetwork();
     socket.reconnect();

@@ -21,7 +21,7 @@ export interface DeviceStorage extends KeyValueStore {
 export type SocketTransport = Pick<WebSocket, 'onmessage' | 'onclose' | 'send' | 'close'>;
 
 export interface NetworkService {
-  /** Reports whether the device has a network interface. Server reachability is measured separately. */
+  /** Reports a start without a network, then each change of network, such as from Wi-Fi to mobile data. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 

@@ -48,13 +48,25 @@ test('the network service contacts no third-party host', () => {
   expect(jest.mocked(NetInfo.configure).mock.calls[0]?.[0].reachabilityShouldRun?.()).toBe(false);
 });
 
-test('an unknown network state counts as connected', () => {
-  const listener = jest.fn();
-  createDeviceNetwork().subscribe(listener);
+test.each([
+  [['unknown'], []],
+  [['none'], [false]],
+  [['wifi', 'wifi'], []],
+  [['wifi', 'cellular'], [true]],
+  [
+    ['wifi', 'none', 'wifi'],
+    [false, true],
+  ],
+])('the network types %j are reported as %j', (types, expectedReports) => {
+  const reports: boolean[] = [];
+  createDeviceNetwork().subscribe((isConnected) => reports.push(isConnected));
 
-  jest.mocked(NetInfo.addEventListener).mock.calls[0]?.[0]({ isConnected: null } as NetInfoState);
+  for (const type of types) {
+    const isConnected = type === 'unknown' ? null : type !== 'none';
+    jest.mocked(NetInfo.addEventListener).mock.calls[0]?.[0]({ type, isConnected } as NetInfoState);
+  }
 
-  expect(listener).toHaveBeenCalledWith(true);
+  expect(reports).toEqual(expectedReports);
 });
 
 test('the link that launched the app is reported', async () => {
