@@ -5,12 +5,13 @@ async function runInAct(action: () => void): Promise<void> {
   await act(() => Promise.resolve(action()));
 }
 
+/** Waits for an enabled control and presses the last match, which is the one in the topmost sheet or dialog. */
 export async function pressControl(
   role: 'button' | 'radio' | 'switch' | 'checkbox',
   name: string | RegExp,
 ): Promise<void> {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await runInAct(() => fireEvent.press(control));
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await runInAct(() => fireEvent.press(controls.at(-1)!));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

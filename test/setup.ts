@@ -1,5 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -34,3 +34,6 @@ timeoutManager.setTimeoutProvider({
 
 // The first render of a file compiles its modules when the transform cache is cold.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The library's own hook yields to the event loop before it unmounts, so a timer could update the app outside `act`.
+afterEach(() => cleanupAsync());
