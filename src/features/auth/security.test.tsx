@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createTestEnvironment } from '../../../test/createTestEnvironment';
 import { createProblemResponse, http } from '../../../test/InMemoryServer';
 import { fillField, pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/render';
 import { confirmAction } from '../../components/confirm';
+import { showToast } from '../../components/toast';
 import { authRoutes } from './routes';
 
 const PASSWORD = 'correct horse';
@@ -37,6 +39,15 @@ async function renderWithBiometricUnlock() {
   await fillField('Account password', PASSWORD);
   await pressButton('Confirm');
   await screen.findByRole('switch', { name: 'Biometric unlock', checked: true });
+  return app;
+}
+
+async function renderLockScreen() {
+  const app = await renderWithBiometricUnlock();
+  app.services.biometrics.readSecret.mockResolvedValueOnce({ status: 'cancelled' });
+  app.restartApp();
+  await screen.findByText('Nocturn is locked');
+  await waitFor(() => expect(app.services.biometrics.readSecret).toHaveBeenCalled());
   return app;
 }
 
@@ -104,10 +115,7 @@ describe('lock', () => {
   });
 
   test('a launch stays locked until a biometric prompt succeeds', async () => {
-    const app = await renderWithBiometricUnlock();
-    app.services.biometrics.readSecret.mockResolvedValueOnce({ status: 'cancelled' });
-    app.restartApp();
-    await screen.findByText('Nocturn is locked');
+    await renderLockScreen();
     expect(screen.queryByText('Spare phone')).toBeNull();
 
     await pressButton('Unlock');
@@ -115,11 +123,40 @@ describe('lock', () => {
     expect(await screen.findByText('Spare phone')).toBeOnTheScreen();
   });
 
-  test('the lock screen does not show a dialog of the locked content', async () => {
-    const app = await renderWithBiometricUnlock();
+  test.each([
+    ['background', 2],
+    ['inactive', 1],
+  ] as const)('a return from the %s state brings the prompt count to %i', async (appState, expectedPromptCount) => {
+    const app = await renderLockScreen();
     app.services.biometrics.readSecret.mockResolvedValue({ status: 'cancelled' });
-    app.restartApp();
-    await screen.findByText('Nocturn is locked');
+
+    act(() => app.services.appState.emit(appState));
+    act(() => app.services.appState.emit('active'));
+
+    expect(app.services.biometrics.readSecret).toHaveBeenCalledTimes(expectedPromptCount);
+  });
+
+  test('a toast is not read out under the lock screen', async () => {
+    await renderLockScreen();
+
+    act(() => showToast('Zabbix refused your message'));
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Zabbix refused your message');
+  });
+
+  test('an error from under the lock screen is shown after the unlock', async () => {
+    await renderLockScreen();
+    act(() => showToast('Zabbix refused your acknowledgment', { kind: 'error' }));
+    act(() => showToast('1 incident acknowledged'));
+    expect(screen.queryByText(/Zabbix refused/, { includeHiddenElements: true })).toBeNull();
+
+    await pressButton('Unlock');
+
+    expect(await screen.findByText('Zabbix refused your acknowledgment')).toBeOnTheScreen();
+  });
+
+  test('the lock screen does not show a dialog of the locked content', async () => {
+    await renderLockScreen();
     act(() => void confirmAction({ title: 'Remove Ben?', confirmLabel: 'Remove' }));
 
     await pressButton('Use password');

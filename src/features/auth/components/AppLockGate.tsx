@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useConnection } from '../../../api';
 import { useServices } from '../../../services/ServicesContext';
 import { AppLockContext, useAppLock, useIsBiometricUnlockEnabled, useIsLocked } from '../hooks/useAppLock';
+import { useDeferredToasts } from '../hooks/useDeferredToasts';
 import { LockScreen } from '../screens/LockScreen';
 import { AppLock } from '../store/AppLock';
 import { BrandCover } from './BrandCover';
@@ -15,6 +16,7 @@ function LockableContent({ children }: PropsWithChildren) {
   const isHidden = useIsLocked();
   const isEnabled = useIsBiometricUnlockEnabled();
   const { appSwitcher } = useServices();
+  useDeferredToasts(isHidden);
 
   useEffect(() => {
     if (!isEnabled) return;

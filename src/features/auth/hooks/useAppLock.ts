@@ -12,7 +12,10 @@ export function useAppLock(): AppLock {
 
 /** Whether the lock screen or the app-switcher cover hides the content. Screens stay mounted underneath. */
 export function useIsLocked(): boolean {
-  return useStore(useAppLock().store, ({ isLocked, isEnabled, isActive }) => isLocked || (isEnabled && !isActive));
+  return useStore(
+    useAppLock().store,
+    ({ isLocked, isEnabled, appState }) => isLocked || (isEnabled && appState !== 'active'),
+  );
 }
 
 export function useIsBiometricUnlockEnabled(): boolean {

@@ -9,12 +9,12 @@ import { useAppLock } from './useAppLock';
 
 export type BiometricFailure = 'invalidated' | 'failed';
 
-/** The ways out of the lock screen. It prompts for biometrics once, as soon as the app is in the foreground. */
-export function useUnlock() {
+/** The ways out of the lock screen. While `shouldPrompt` is true, each return to the foreground prompts once. */
+export function useUnlock(shouldPrompt: boolean) {
   const appLock = useAppLock();
   const client = useApiClient();
   const { biometrics } = useServices();
-  const isActive = useStore(appLock.store, (state) => state.isActive);
+  const appState = useStore(appLock.store, (state) => state.appState);
   const [biometricFailure, setBiometricFailure] = useState<BiometricFailure>();
   const hasPromptedRef = useRef(false);
 
@@ -40,11 +40,13 @@ export function useUnlock() {
   const promptOnce = useEffectEvent(() => {
     if (hasPromptedRef.current) return;
     hasPromptedRef.current = true;
-    void unlockWithBiometrics();
+    if (shouldPrompt) void unlockWithBiometrics();
   });
   useEffect(() => {
-    if (isActive) promptOnce();
-  }, [isActive]);
+    // The prompt itself makes an iOS app inactive, so only the background counts as leaving.
+    if (appState === 'background') hasPromptedRef.current = false;
+    if (appState === 'active') promptOnce();
+  }, [appState]);
 
   return { biometricFailure, unlockWithBiometrics, unlockWithStepUp };
 }

@@ -28,9 +28,9 @@ const FAILURE_MESSAGES: Record<BiometricFailure, string> = {
 export function LockScreen() {
   const user = useCurrentUser();
   const insets = useSafeAreaInsets();
-  const { biometricFailure, unlockWithBiometrics, unlockWithStepUp } = useUnlock();
-  const { requestSignOut, isConfirming } = useSignOut();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { biometricFailure, unlockWithBiometrics, unlockWithStepUp } = useUnlock(!isSheetOpen);
+  const { requestSignOut, isConfirming } = useSignOut();
   // Without this, Android's back button would navigate the screens underneath.
   useHardwareBack(() => BackHandler.exitApp());
 

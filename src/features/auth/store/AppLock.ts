@@ -10,7 +10,7 @@ interface AppLockState {
   isLoaded: boolean;
   isEnabled: boolean;
   isLocked: boolean;
-  isActive: boolean;
+  appState: AppState;
 }
 
 /** The biometric unlock setting of this device, and whether the app is locked now. */
@@ -19,7 +19,7 @@ export class AppLock {
     isLoaded: false,
     isEnabled: false,
     isLocked: false,
-    isActive: true,
+    appState: 'active',
   }));
   private backgroundedAt?: number;
 
@@ -39,14 +39,14 @@ export class AppLock {
 
   handleAppState(appState: AppState): void {
     if (appState === 'background') this.backgroundedAt ??= Date.now();
-    if (appState !== 'active') return this.store.setState({ isActive: false });
+    if (appState !== 'active') return this.store.setState({ appState });
 
     const elapsedMs = this.backgroundedAt === undefined ? 0 : Date.now() - this.backgroundedAt;
     // A negative interval means that the clock was set back.
     const hasExpired = elapsedMs >= LOCK_AFTER_BACKGROUND_MS || elapsedMs < 0;
     this.backgroundedAt = undefined;
     this.store.setState(({ isEnabled, isLocked }) => ({
-      isActive: true,
+      appState,
       isLocked: isLocked || (isEnabled && hasExpired),
     }));
   }
