@@ -9,5 +9,5 @@ export function setFormError<Values extends FieldValues>(
 ): void {
   const field = error instanceof ApiError ? error.field : undefined;
   const name = field !== undefined && field in form.getValues() ? (field as Path<Values>) : 'root';
-  form.setError(name, { message: getErrorMessage(error) });
+  form.setError(name, { message: getErrorMessage(error) }, { shouldFocus: true });
 }

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createProblemResponse, http } from '../../../test/InMemoryServer';
+import { fillField, pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen, renderWithProviders } from '../../../test/render';
 import type { Schemas } from '../../api';
 import { GapBanner } from './components/GapBanner';
@@ -86,8 +87,8 @@ describe('server editor', () => {
     ];
     await renderScreen('ServerEditor', undefined, { features, handlers });
 
-    await userEvent.paste(await screen.findByLabelText('Name'), 'Lab');
-    await userEvent.press(screen.getByRole('button', { name: 'Add server' }));
+    await fillField('Name', 'Lab');
+    await pressButton('Add server');
 
     expect(await screen.findByText('Zabbix rejected the token.')).toBeOnTheScreen();
   });
@@ -95,8 +96,8 @@ describe('server editor', () => {
   test('refuses a poll interval below 5 seconds', async () => {
     await renderScreen('ServerEditor', undefined, { features });
 
-    await userEvent.paste(await screen.findByLabelText('Seconds between polls'), '4');
-    await userEvent.press(screen.getByRole('button', { name: 'Add server' }));
+    await fillField('Seconds between polls', '4');
+    await pressButton('Add server');
 
     expect(await screen.findByText('Enter a whole number from 5 to 3600.')).toBeOnTheScreen();
   });
@@ -104,9 +105,46 @@ describe('server editor', () => {
   test('asks for no token in connector mode', async () => {
     await renderScreen('ServerEditor', undefined, { features });
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Connector' }));
+    await pressControl('radio', 'Connector');
 
     expect(screen.queryByLabelText('API token')).toBeNull();
+  });
+
+  test('does not send a typed token in connector mode', async () => {
+    const app = await renderScreen('ServerEditor', undefined, { features });
+    await fillField('Name', 'Lab');
+    await fillField('API token', 'typed-token');
+
+    await pressControl('radio', 'Connector');
+    await pressButton('Add server');
+
+    await waitFor(async () =>
+      expect(await app.server.getRequestBodies('POST', '/servers')).toEqual([
+        { name: 'Lab', mode: 'connector', pollIntervalSeconds: 60 },
+      ]),
+    );
+  });
+
+  test('withdraws a test result when the address changes', async () => {
+    const result = { zabbixVersion: '7.0.12', hostCount: 1 };
+    const handlers = [http.post('/connection-tests', ({ response }) => response(200).json(result))];
+    await renderScreen('ServerEditor', undefined, { features, handlers });
+    await pressButton('Test');
+    await screen.findByText('Connected to Zabbix 7.0.12');
+
+    await fillField('Zabbix address', 'https://other.test');
+
+    await waitFor(() => expect(screen.queryByText(/Connected to Zabbix/)).toBeNull());
+  });
+
+  test('closes to a notice when the permission is withdrawn', async () => {
+    const app = await renderScreen('ServerEditor', undefined, { features });
+    await screen.findByLabelText('Name');
+    app.server.addHandlers(http.get('/me', ({ response }) => response(200).json({ ...app.user, permissions: [] })));
+
+    await app.socketServer.emit('access.changed', undefined);
+
+    expect(await screen.findByText('You don’t have access')).toBeOnTheScreen();
   });
 });
 
@@ -115,9 +153,9 @@ describe('webhook editor', () => {
   const handlers = [http.post('/webhook-sources', ({ response }) => response(201).json(created))];
 
   async function addWebhook(silentMinutes: string) {
-    await userEvent.paste(await screen.findByLabelText('Name'), 'Prometheus');
-    await userEvent.paste(screen.getByLabelText('Warn after this many silent minutes'), silentMinutes);
-    await userEvent.press(screen.getByRole('button', { name: 'Add webhook' }));
+    await fillField('Name', 'Prometheus');
+    await fillField('Warn after this many silent minutes', silentMinutes);
+    await pressButton('Add webhook');
     return screen.findByText('Set up Alertmanager');
   }
 

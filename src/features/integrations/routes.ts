@@ -1,5 +1,6 @@
 import type { Schemas } from '../../api';
 import type { FeatureRoutes } from '../../navigation/types';
+import { requirePermission } from '../auth/components/requirePermission';
 import { IntegrationEffects } from './components/IntegrationEffects';
 import { ConnectionStatusScreen } from './screens/ConnectionStatusScreen';
 import { IntegrationsScreen } from './screens/IntegrationsScreen';
@@ -21,12 +22,12 @@ declare module '../../navigation/types' {
 
 export const integrationsRoutes: FeatureRoutes = {
   screens: [
-    { name: 'Integrations', component: IntegrationsScreen },
+    { name: 'Integrations', component: requirePermission('admin_integrations', IntegrationsScreen) },
     { name: 'ConnectionStatus', component: ConnectionStatusScreen, path: 'connection-status' },
-    { name: 'ServerDetail', component: ServerDetailScreen },
-    { name: 'ServerEditor', component: ServerEditorScreen },
-    { name: 'WebhookDetail', component: WebhookDetailScreen },
-    { name: 'WebhookEditor', component: WebhookEditorScreen },
+    { name: 'ServerDetail', component: requirePermission('admin_integrations', ServerDetailScreen) },
+    { name: 'ServerEditor', component: requirePermission('admin_integrations', ServerEditorScreen) },
+    { name: 'WebhookDetail', component: requirePermission('admin_integrations', WebhookDetailScreen) },
+    { name: 'WebhookEditor', component: requirePermission('admin_integrations', WebhookEditorScreen) },
   ],
   SessionEffects: IntegrationEffects,
 };

@@ -7,17 +7,22 @@ const INTERVAL_ERROR = 'Enter a whole number from 5 to 3600.';
 export const sourceNameSchema = z.string().trim().min(1, 'Enter a name.').max(60, 'Use at most 60 characters.');
 
 /** The server checks the address and the token, by connecting with them. */
-export const serverFormSchema = z.object({
-  name: sourceNameSchema,
-  mode: z.enum(['direct', 'connector']),
-  url: z.string().trim(),
-  apiToken: z.string().trim(),
-  caCertificate: z.string().trim(),
-  pollIntervalSeconds: z
-    .string()
-    .transform(Number)
-    .pipe(z.int(INTERVAL_ERROR).min(5, INTERVAL_ERROR).max(3600, INTERVAL_ERROR)),
-});
+export const serverFormSchema = z
+  .object({
+    name: sourceNameSchema,
+    mode: z.enum(['direct', 'connector']),
+    url: z.string().trim(),
+    apiToken: z.string().trim(),
+    caCertificate: z.string().trim(),
+    pollIntervalSeconds: z
+      .string()
+      .transform(Number)
+      .pipe(z.int(INTERVAL_ERROR).min(5, INTERVAL_ERROR).max(3600, INTERVAL_ERROR)),
+  })
+  // A connector keeps the API token, so one that was typed before the mode changed is not sent.
+  .transform(({ url, apiToken, caCertificate, ...settings }) =>
+    settings.mode === 'direct' ? { ...settings, url, apiToken, caCertificate } : settings,
+  );
 
 export type ServerFormValues = z.input<typeof serverFormSchema>;
 

@@ -1,6 +1,6 @@
 import type { Schemas } from '../../api';
 import type { FeatureRoutes } from '../../navigation/types';
-import { requireMemberAdmin } from './components/requireMemberAdmin';
+import { requirePermission } from '../auth/components/requirePermission';
 import { AuditLogScreen } from './screens/AuditLogScreen';
 import { InviteMemberScreen } from './screens/InviteMemberScreen';
 import { MemberScreen } from './screens/MemberScreen';
@@ -23,12 +23,12 @@ declare module '../../navigation/types' {
 
 export const membersRoutes: FeatureRoutes = {
   screens: [
-    { name: 'Members', component: requireMemberAdmin(MembersScreen), path: 'members' },
-    { name: 'Member', component: requireMemberAdmin(MemberScreen) },
-    { name: 'InviteMember', component: requireMemberAdmin(InviteMemberScreen) },
-    { name: 'Teams', component: requireMemberAdmin(TeamsScreen) },
-    { name: 'TeamEditor', component: requireMemberAdmin(TeamEditorScreen) },
-    { name: 'SignInSettings', component: requireMemberAdmin(SignInSettingsScreen) },
-    { name: 'AuditLog', component: requireMemberAdmin(AuditLogScreen) },
+    { name: 'Members', component: requirePermission('admin_members', MembersScreen), path: 'members' },
+    { name: 'Member', component: requirePermission('admin_members', MemberScreen) },
+    { name: 'InviteMember', component: requirePermission('admin_members', InviteMemberScreen) },
+    { name: 'Teams', component: requirePermission('admin_members', TeamsScreen) },
+    { name: 'TeamEditor', component: requirePermission('admin_members', TeamEditorScreen) },
+    { name: 'SignInSettings', component: requirePermission('admin_members', SignInSettingsScreen) },
+    { name: 'AuditLog', component: requirePermission('admin_members', AuditLogScreen) },
   ],
 };

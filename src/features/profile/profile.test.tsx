@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProblemResponse, http } from '../../../test/InMemoryServer';
 import { fillField, pressButton } from '../../../test/interactions';
@@ -41,7 +41,7 @@ test('signs out on the server after a confirmation', async () => {
 
   await pressButton('Sign out');
   await screen.findByText('Sign out?');
-  fireEvent.press(within(screen.getByLabelText('Sign out?')).getByRole('button', { name: 'Sign out' }));
+  await pressButton('Sign out');
 
   await screen.findByText('Sign in to your company');
   expect(app.server.getRequests('POST', '/auth/logout')).toHaveLength(1);

@@ -39,7 +39,7 @@ export function DirectConnectionFields<Output>({ control, hasSavedToken }: Direc
         secureTextEntry
         hint={
           hasSavedToken
-            ? 'Leave it empty to keep the saved token. A new address needs the token again.'
+            ? 'Leave it empty to keep the saved token. A new address needs it again, and unlinks members’ own tokens.'
             : 'Create one in Zabbix under User settings › API tokens.'
         }
       />

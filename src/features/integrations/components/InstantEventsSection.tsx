@@ -41,6 +41,7 @@ export function InstantEventsSection({ server }: { server: Schemas['MonitoringSe
             <ToggleSwitch
               label="Instant events"
               value={server.hasPollHook}
+              disabled={creation.isPending || deletion.isPending}
               onChange={(isOn) => (isOn ? creation.mutate(request) : void turnOff())}
             />
           }

@@ -20,6 +20,8 @@ import { useSources, type Source } from '../hooks/useSources';
 
 export function ConnectionStatusScreen({ navigation }: ScreenProps<'ConnectionStatus'>) {
   const query = useSources();
+  // A cached status may be out of date, so it is not summarized.
+  const isCurrent = useIsOnline() && !query.isError;
   const canManage = useHasPermission('admin_integrations');
   const manageAction = { label: 'Manage integrations', icon: Plug, onPress: () => navigation.navigate('Integrations') };
 
@@ -43,7 +45,7 @@ export function ConnectionStatusScreen({ navigation }: ScreenProps<'ConnectionSt
               emptyState
             ) : (
               <>
-                <CollectionSummary sources={sources} />
+                {isCurrent && <CollectionSummary sources={sources} />}
                 <SourceSections sources={sources} />
                 <PersonalLinkSection />
                 {canManage && <ActionButton {...manageAction} variant="tinted" isCompact />}
@@ -56,11 +58,8 @@ export function ConnectionStatusScreen({ navigation }: ScreenProps<'ConnectionSt
   );
 }
 
-/** Offline, the cached status may be out of date, so nothing is claimed. */
 function CollectionSummary({ sources }: { sources: Source[] }) {
-  const isOnline = useIsOnline();
   const faultCount = sources.filter((source) => source.linkStatus !== 'ok').length;
-  if (!isOnline) return null;
   if (faultCount === 0) return <StatusBanner tone="success" icon={CircleCheck} title="Every source is collecting" />;
   return (
     <StatusBanner

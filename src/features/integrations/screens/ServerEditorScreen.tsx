@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { setFormError, useApi } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
@@ -32,13 +34,20 @@ export function ServerEditorScreen({ navigation, route }: ScreenProps<'ServerEdi
   const refreshIntegrations = useRefreshIntegrations();
   const form = useForm({ resolver: zodResolver(serverFormSchema), defaultValues: getServerFormValues(server) });
   const { control, formState } = form;
-  const mode = useWatch({ control, name: 'mode' });
+  const [mode, url, apiToken, caCertificate] = useWatch({
+    control,
+    name: ['mode', 'url', 'apiToken', 'caCertificate'],
+  });
   const disableGuard = useDiscardGuard(formState.isDirty);
 
   const onError = (error: unknown) => setFormError(form, error);
   const connectionTest = api.useMutation('post', '/connection-tests', { onError });
   const creation = api.useMutation('post', '/servers', { onError, onSuccess: ({ id }) => closeEditor(id) });
   const update = api.useMutation('patch', '/servers/{id}', { onError, onSuccess: ({ id }) => closeEditor(id) });
+
+  // A test result describes only the values that it was run with.
+  const resetConnectionTest = connectionTest.reset;
+  useEffect(() => resetConnectionTest(), [resetConnectionTest, mode, url, apiToken, caCertificate]);
 
   function closeEditor(serverId: string) {
     refreshIntegrations();
@@ -48,13 +57,14 @@ export function ServerEditorScreen({ navigation, route }: ScreenProps<'ServerEdi
   }
 
   function testConnection() {
-    const { url, apiToken, caCertificate } = form.getValues();
+    Keyboard.dismiss();
     form.clearErrors();
     connectionTest.mutate({ body: { url, apiToken, caCertificate, serverId: server?.id } });
   }
 
   const saveServer = form.handleSubmit((body) => {
-    connectionTest.reset();
+    Keyboard.dismiss();
+    resetConnectionTest();
     if (server) update.mutate({ params: { path: { id: server.id } }, body });
     else creation.mutate({ body });
   });

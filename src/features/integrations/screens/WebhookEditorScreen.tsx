@@ -2,17 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { setFormError, useApi, type Schemas } from '../../../api';
+import { useApi, type Schemas } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { ControlledField } from '../../../components/ControlledField';
-import { FieldError } from '../../../components/FieldError';
 import { FieldGroup } from '../../../components/FieldGroup';
 import { FormScreen } from '../../../components/FormScreen';
 import { getSeverityStyle } from '../../../components/severity';
 import { SeverityPicker } from '../../../components/SeverityPicker';
 import { StackHeader } from '../../../components/StackHeader';
-import { showToast } from '../../../components/toast';
+import { showErrorToast, showToast } from '../../../components/toast';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import type { ScreenProps } from '../../../navigation/types';
 import { WebhookFormatPicker } from '../components/WebhookFormatPicker';
@@ -52,7 +51,10 @@ export function WebhookEditorScreen({ navigation, route }: ScreenProps<'WebhookE
   const format = useWatch({ control, name: 'format' });
   const disableGuard = useDiscardGuard(formState.isDirty);
 
-  const options = { onSuccess: refreshIntegrations, onError: (error: unknown) => setFormError(form, error) };
+  const options = {
+    onSuccess: refreshIntegrations,
+    onError: (error: unknown) => showErrorToast('Couldn’t save the webhook', error),
+  };
   const creation = api.useMutation('post', '/webhook-sources', options);
   const update = api.useMutation('put', '/webhook-sources/{id}', options);
 
@@ -65,9 +67,8 @@ export function WebhookEditorScreen({ navigation, route }: ScreenProps<'WebhookE
   const saveWebhook = form.handleSubmit(({ name, defaultSeverity, expectedIntervalMinutes }) => {
     const expectedIntervalSeconds = expectedIntervalMinutes && Math.round(expectedIntervalMinutes * 60);
     const body = { name, defaultSeverity, expectedIntervalSeconds };
-    if (webhook)
-      update.mutate({ params: { path: { id: webhook.id } }, body }, { onSuccess: () => closeEditor(webhook.id) });
-    else creation.mutate({ body: { ...body, format } });
+    if (!webhook) return creation.mutate({ body: { ...body, format } });
+    update.mutate({ params: { path: { id: webhook.id } }, body }, { onSuccess: () => closeEditor(webhook.id) });
   });
 
   return (
@@ -83,7 +84,6 @@ export function WebhookEditorScreen({ navigation, route }: ScreenProps<'WebhookE
       }
     >
       <ConnectionBanner />
-      <FieldError message={formState.errors.root?.message} />
       <ControlledField control={control} name="name" label="Name" placeholder="Production Prometheus" />
       {!webhook && <WebhookFormatPicker value={format} onChange={(value) => form.setValue('format', value)} />}
       <Controller

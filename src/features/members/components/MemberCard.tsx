@@ -19,17 +19,19 @@ export function MemberCard({ member: { id, displayName, email, role } }: { membe
       <Row gap="lg">
         <UserAvatar name={displayName} />
         <Column fill>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {displayName}
-          </AppText>
+          <Row>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+              {displayName}
+            </AppText>
+            <StatusBadge label={ROLE_LABELS[role]} tone={ROLE_TONES[role]} />
+          </Row>
           <AppText variant="label" color="textSecondary" numberOfLines={1}>
             {email}
           </AppText>
         </Column>
-        <StatusBadge label={ROLE_LABELS[role]} tone={ROLE_TONES[role]} />
       </Row>
     </SurfaceCard>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.lg } });
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.lg }, name: { flex: 1 } });

@@ -30,7 +30,8 @@ function InvitationRow({ invitation: { id, email, role, expiresAt } }: { invitat
     <ListRow
       icon={Mail}
       tone={isExpired ? 'neutral' : 'warning'}
-      title={email}
+      // The zero-width space lets a long address wrap before its domain.
+      title={email.replace('@', '\u200B@')}
       subtitle={`${ROLE_LABELS[role]} · ${isExpired ? 'expired' : `expires ${formatDay(expiresAt, now)}`}`}
       trailing={
         <TextLink

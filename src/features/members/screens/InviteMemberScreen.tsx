@@ -1,3 +1,4 @@
+import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
@@ -5,6 +6,7 @@ import { useState } from 'react';
 import { useApi, type Schemas } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
 import { CodeBlock } from '../../../components/CodeBlock';
+import { copyText } from '../../../components/copyText';
 import { FormScreen } from '../../../components/FormScreen';
 import { QueryScreen } from '../../../components/QueryScreen';
 import { StackHeader } from '../../../components/StackHeader';
@@ -28,7 +30,24 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) 
   return (
     <FormScreen
       header={<StackHeader title="Invite a member" leadingButton="close" />}
-      footer={<ActionButton flex={1} label="Done" onPress={() => navigation.goBack()} />}
+      footer={
+        <>
+          <ActionButton
+            flex={1}
+            label="Done"
+            variant={link ? 'secondary' : 'primary'}
+            onPress={() => navigation.goBack()}
+          />
+          {link && (
+            <ActionButton
+              flex={2}
+              label="Copy link"
+              icon={Copy}
+              onPress={() => void copyText(link, 'Invitation link')}
+            />
+          )}
+        </>
+      }
     >
       {link ? (
         <>

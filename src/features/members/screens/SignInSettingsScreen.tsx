@@ -31,6 +31,8 @@ function SignInSettingsForm({ settings }: { settings: Schemas['SignInSettings'] 
               flex={1}
               label="Test sign-in"
               variant="tinted"
+              // The test uses the saved settings.
+              disabled={isDirty}
               isBusy={signInTest.isPending}
               onPress={() => signInTest.mutate()}
             />

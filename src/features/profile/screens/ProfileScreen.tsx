@@ -54,8 +54,7 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
         <SectionHeader title="Company" />
         <ListCard>
           <HandoverRow />
-          <ConnectionStatusProfileRow />
-          {canManageIntegrations && <IntegrationsProfileRow />}
+          {canManageIntegrations ? <IntegrationsProfileRow /> : <ConnectionStatusProfileRow />}
           {canManageMembers && <MembersProfileRow />}
         </ListCard>
         <AppSection />
