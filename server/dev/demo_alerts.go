@@ -71,7 +71,7 @@ func (e *environment) seedAlerts(ctx context.Context) error {
 
 func (e *environment) registerDemoPhone(ctx context.Context, member account.Principal) error {
 	services := e.app.Services()
-	tokens, err := services.AccountHandler.Auth.CreateSession(e.app.DB().WithContext(ctx), member.UserID, auth.Device{Name: "Pixel 9", Platform: "android"})
+	tokens, err := services.Auth.CreateSession(e.app.DB().WithContext(ctx), member.UserID, auth.Device{Name: "Pixel 9", Platform: "android"})
 	if err != nil {
 		return err
 	}
