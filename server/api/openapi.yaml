@@ -5143,6 +5143,10 @@ components:
         conversationId:
           type: string
           format: uuid
+        gapSourceId:
+          type: string
+          format: uuid
+          description: The source of a gap notice.
         bundledCount:
           type: integer
           description: The notifications that a storm summary replaces.

@@ -22,7 +22,7 @@ test.describe('with demo data', () => {
     await captureSheet(page, 'Any disaster', 'listeners-shared');
 
     await page.getByRole('button', { name: 'Production databases' }).click();
-    await page.getByText(/^Would match/).waitFor();
+    await page.getByText(/^\d+ matches$/).waitFor();
     await captureScreen(page, 'listener-editor');
     await captureSheet(page, 'Last 7 days', 'listener-editor-matches');
     await captureSheet(page, 'Tags', 'listener-editor-tags');
@@ -42,6 +42,13 @@ test.describe('with demo data', () => {
       .last()
       .waitFor();
     await captureScreen(page, 'listeners-offline');
+  });
+
+  test('the suggestion above shared listeners', async ({ openPhone }) => {
+    const page = await openPhone({ account: { ...OPERATOR, email: 'samir.haddad@halden.example' } });
+    await openScreen(page, 'listeners');
+    await page.getByText('Choose what wakes you').waitFor();
+    await captureScreen(page, 'listeners-suggested');
   });
 
   test('listeners without the notification permission', async ({ openPhone }) => {

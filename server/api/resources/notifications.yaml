@@ -127,6 +127,7 @@ components:
         tone: { $ref: '#/components/schemas/Tone' }
         incidentId: { type: string, format: uuid }
         conversationId: { type: string, format: uuid }
+        gapSourceId: { type: string, format: uuid, description: The source of a gap notice. }
         bundledCount: { type: integer, description: The notifications that a storm summary replaces. }
         canAcknowledge: { type: boolean }
     DeliveryStatus:

@@ -1,6 +1,7 @@
 package notification
 
 import (
+	"cmp"
 	"fmt"
 	"slices"
 	"strings"
@@ -37,8 +38,12 @@ func (c *claim) buildPayload(db *gorm.DB, row *Notification) (push.Payload, erro
 		Tone:           row.Tone,
 		IncidentID:     row.IncidentID,
 		ConversationID: row.ConversationID,
-		CollapseID:     getCollapseID(row),
 	}
+	if row.Kind == KindGapStart || row.Kind == KindGapEnd {
+		payload.GapSourceID = row.SourceID
+	}
+	// A phone shows one notification per incident, and one per source for gaps.
+	payload.CollapseID = cmp.Or(payload.IncidentID, payload.GapSourceID, &row.ID).String()
 	if row.IncidentID != nil {
 		describeIncident(&payload, row.Kind, c.incidents[*row.IncidentID], c.recipient)
 	}
@@ -51,18 +56,6 @@ func (c *claim) buildPayload(db *gorm.DB, row *Notification) (push.Payload, erro
 	}
 	payload.Title, payload.Body = truncateText(payload.Title, maxTitleLength), truncateText(payload.Body, maxBodyLength)
 	return payload, nil
-}
-
-// getCollapseID makes a phone show one notification per incident, and one per source for gaps.
-func getCollapseID(row *Notification) string {
-	switch {
-	case row.IncidentID != nil:
-		return row.IncidentID.String()
-	case row.Kind == KindGapStart || row.Kind == KindGapEnd:
-		return row.SourceID.String()
-	default:
-		return row.ID.String()
-	}
 }
 
 func describeIncident(payload *push.Payload, kind Kind, target *incident.Incident, recipient account.Principal) {

@@ -18,6 +18,7 @@ type Payload struct {
 
 	IncidentID     *uuid.UUID `json:"incidentId,omitempty"`
 	ConversationID *uuid.UUID `json:"conversationId,omitempty"`
+	GapSourceID    *uuid.UUID `json:"gapSourceId,omitempty"`
 	// BundledCount is the number of notifications that a storm summary replaces.
 	BundledCount int `json:"bundledCount,omitempty"`
 	// CanAcknowledge adds the Acknowledge and Reply actions.

@@ -189,6 +189,9 @@ func TestGapNoticesGoToAdminsAndToListenersThatCoverTheSource(t *testing.T) {
 	require.Equal(t, []string{"gap_start", "gap_end"}, f.listKinds(t, admin))
 	require.Equal(t, []string{"gap_start", "gap_end"}, f.listKinds(t, covering))
 	require.Empty(t, f.listKinds(t, notCovering))
+	for _, payload := range f.listPushes(t, admin) {
+		require.Equal(t, f.source.ID.String(), payload.CollapseID)
+	}
 }
 
 func TestTestsAreRateLimited(t *testing.T) {

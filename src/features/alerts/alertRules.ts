@@ -16,10 +16,13 @@ export function getAwaitedIncidentId({ kind, incidentId }: Alert): string | unde
   return KINDS_THAT_AWAIT_AN_ANSWER.includes(kind) ? incidentId : undefined;
 }
 
+function getSubjectId({ incidentId, gapSourceId, notificationId }: Alert): string {
+  return incidentId ?? gapSourceId ?? notificationId;
+}
+
 /** Adds `alert` in place of an earlier one about the same subject. The most urgent comes first, then the newest. */
 export function insertAlert(alerts: Alert[], alert: Alert): Alert[] {
-  const subject = alert.incidentId ?? alert.notificationId;
-  const others = alerts.filter((other) => (other.incidentId ?? other.notificationId) !== subject);
+  const others = alerts.filter((other) => getSubjectId(other) !== getSubjectId(alert));
   const isMoreUrgent = (other: Alert) => exceedsUrgency(other.urgency, alert.urgency);
   return [...others.filter(isMoreUrgent), alert, ...others.filter((other) => !isMoreUrgent(other))];
 }

@@ -67,6 +67,20 @@ test('keeps the most urgent alert in front', async () => {
   expect(screen.getByText('Database is down')).toBeOnTheScreen();
 });
 
+test('the end of a gap replaces its start', async () => {
+  const app = await renderHome();
+  const gap = { incidentId: undefined, gapSourceId: SOURCE_ID };
+
+  await app.socketServer.emit('notification.new', buildAlert({ ...gap, kind: 'gap_start', title: 'Gap' }));
+  await app.socketServer.emit(
+    'notification.new',
+    buildAlert({ ...gap, kind: 'gap_end', title: 'Back', urgency: 'high' }),
+  );
+
+  await screen.findByText('Back');
+  expect(screen.queryByText('and 1 other alert')).toBeNull();
+});
+
 test('Acknowledge goes through the outbox and stops the tone', async () => {
   const app = await renderHome();
   const alert = buildAlert();

@@ -43,6 +43,15 @@ test('answers yes when every check passes', async () => {
   expect(await screen.findByText(READY_TEXT)).toBeOnTheScreen();
 });
 
+test('does not answer yes from cached results while offline', async () => {
+  const app = await renderReadiness();
+  await screen.findByText(READY_TEXT);
+
+  app.setOnline(false);
+
+  expect(await screen.findByText('Can’t check while offline')).toBeOnTheScreen();
+});
+
 describe('each failure has its fix', () => {
   test('permission not yet requested', async () => {
     await renderReadiness({}, { status: 'undetermined' });

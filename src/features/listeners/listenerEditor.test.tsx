@@ -68,11 +68,11 @@ test('a chosen tone survives a change of urgency', async () => {
 
 test('shows what the edited rule would have matched in the last 7 days', async () => {
   await renderEditor();
-  await screen.findByText('Would match 2 incidents');
+  await screen.findByText('2 matches');
 
   await pressControl('radio', 'Disaster');
 
-  expect(await screen.findByText('Would match 1 incident')).toBeOnTheScreen();
+  expect(await screen.findByText('1 match')).toBeOnTheScreen();
 });
 
 test('requires a name', async () => {

@@ -9,7 +9,7 @@ test('a critical listener plays its tone on Test and pushes a matching incident'
   await page.getByLabel('Name').fill('Night shift');
   await page.getByRole('radiogroup', { name: 'Minimum severity' }).getByRole('radio', { name: 'High' }).click();
   await page.getByRole('radio', { name: 'Critical' }).click();
-  await expect(page.getByText('Would match 1 incident')).toBeVisible();
+  await expect(page.getByText('1 match')).toBeVisible();
 
   await page.getByRole('button', { name: 'Test' }).click();
 

@@ -2,7 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Play from 'lucide-react-native/icons/play';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { useIsOnline } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { BottomActionBar } from '../../../components/BottomActionBar';
@@ -25,16 +27,36 @@ import { useReadiness } from '../hooks/useReadiness';
 import { useReadinessFixes } from '../hooks/useReadinessFixes';
 import { countFailures, type ReadinessCheck } from '../readinessChecks';
 
+function getVerdict(failureCount: number, isOnline: boolean) {
+  if (failureCount > 0) {
+    const detail = `${formatQuantity(failureCount, 'problem')} to fix`;
+    return { icon: BellOff, tone: 'danger', title: 'You could miss an alert', detail } as const;
+  }
+  return isOnline
+    ? ({
+        icon: BellRing,
+        tone: 'success',
+        title: 'Yes, alerts can reach you',
+        detail: 'From your sources to this phone',
+      } as const)
+    : ({
+        icon: WifiOff,
+        tone: 'warning',
+        title: 'Can’t check while offline',
+        detail: 'These are the last results',
+      } as const);
+}
+
 function VerdictCard({ failureCount }: { failureCount: number }) {
-  const isReady = failureCount === 0;
+  const { icon, tone, title, detail } = getVerdict(failureCount, useIsOnline());
   return (
     <SurfaceCard>
       <Row gap="lg" aria-live="polite">
-        <IconTile size={44} icon={isReady ? BellRing : BellOff} tone={isReady ? 'success' : 'danger'} />
+        <IconTile size={44} icon={icon} tone={tone} />
         <Column fill>
-          <AppText variant="heading">{isReady ? 'Yes, alerts can reach you' : 'You could miss an alert'}</AppText>
+          <AppText variant="heading">{title}</AppText>
           <AppText variant="label" color="textSecondary">
-            {isReady ? 'From your sources to this phone' : `${formatQuantity(failureCount, 'problem')} to fix`}
+            {detail}
           </AppText>
         </Column>
       </Row>

@@ -4,8 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { ActionButton } from '../../../components/ActionButton';
 import { FieldGroup } from '../../../components/FieldGroup';
 import { FilterChip } from '../../../components/FilterChip';
-import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { Row } from '../../../components/Stack';
 import { useServices } from '../../../services/ServicesContext';
@@ -79,15 +77,10 @@ export function EndTimeSheet({ title, verb, isBusy, onConfirm, onClose, children
           ))}
         </Row>
       </FieldGroup>
-      <FieldGroup error={error} hint="What is still open and unacknowledged alerts you then.">
-        <ListCard inset="text">
-          <ListRow
-            title="Until"
-            trailing={
-              <DateTimePicker accessibilityLabel="Until" value={endsAt} minimumDate={now} onChange={setEndsAt} />
-            }
-          />
-        </ListCard>
+      <FieldGroup label="Until" error={error} hint="What is still open and unacknowledged alerts you then.">
+        <Row>
+          <DateTimePicker accessibilityLabel="Until" value={endsAt} minimumDate={now} onChange={setEndsAt} />
+        </Row>
       </FieldGroup>
     </ModalSheet>
   );

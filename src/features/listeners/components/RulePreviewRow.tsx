@@ -70,7 +70,7 @@ export function RulePreviewRow({ rule }: { rule: Rule }) {
     <SettingRow
       icon={History}
       title="Last 7 days"
-      value={data ? `Would match ${formatQuantity(data.totalCount, 'incident')}` : placeholder}
+      value={data ? formatQuantity(data.totalCount, 'match', 'matches') : placeholder}
       isSet={false}
       renderSheet={(onClose) => <MatchesSheet filter={filter} onClose={onClose} />}
     />
