@@ -5,7 +5,7 @@ import { useContext, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeOut, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radii, spacing } from '../theme';
@@ -61,13 +61,7 @@ function SheetOverlay(props: ModalSheetProps) {
 
   return (
     <Portal>
-      <Animated.View
-        role="dialog"
-        aria-label={title}
-        aria-modal
-        exiting={FadeOut.duration(200)}
-        style={StyleSheet.absoluteFill}
-      >
+      <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]}>
           <Pressable accessible={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
         </Animated.View>
@@ -91,7 +85,7 @@ function SheetOverlay(props: ModalSheetProps) {
             </SheetContext>
           </BottomSheetView>
         </BottomSheet>
-      </Animated.View>
+      </View>
     </Portal>
   );
 }
