@@ -5,7 +5,7 @@ import type { Services } from '../src/services/types';
 import { createPreviewAlerts } from './standIns/alerts';
 import { previewBiometrics } from './standIns/biometrics';
 import { createPreviewBrowserSignIn } from './standIns/browserSignIn';
-import { createPreviewChartSharing } from './standIns/chartSharing';
+import { createPreviewFileSharing } from './standIns/fileSharing';
 import { previewAppState, previewLinks, previewNetwork } from './standIns/deviceEvents';
 import { createPreviewMedia } from './standIns/media';
 import { PreviewDateTimePicker } from './standIns/PreviewDateTimePicker';
@@ -34,7 +34,7 @@ export function createPreviewServices(): Services {
     DateTimePicker: PreviewDateTimePicker,
     SheetTextInput: TextInput,
     alerts: createPreviewAlerts(),
-    chartSharing: createPreviewChartSharing(),
+    fileSharing: createPreviewFileSharing(),
     media: createPreviewMedia(),
     watchLink: createPreviewWatchLink(),
   };

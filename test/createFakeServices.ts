@@ -2,7 +2,7 @@ import { TextInput } from 'react-native';
 
 import type { AppState, Services } from '../src/services/types';
 import { createFakeAlerts } from './fakes/alerts';
-import { createFakeChartSharing } from './fakes/chartSharing';
+import { createFakeFileSharing } from './fakes/fileSharing';
 import { createEventSource, createFakeBiometrics, createMemoryStorage } from './fakes/device';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { createFakeMedia } from './fakes/media';
@@ -28,7 +28,7 @@ export function createFakeServices(server: InMemoryServer, socketServer: FakeSoc
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: TextInput,
     alerts: createFakeAlerts(),
-    chartSharing: createFakeChartSharing(),
+    fileSharing: createFakeFileSharing(),
     media: createFakeMedia(),
     watchLink: createFakeWatchLink(),
   } satisfies Services;

@@ -2,7 +2,7 @@ import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { AlertsService } from './alerts';
-import type { ChartSharingService } from './chartSharing';
+import type { FileSharingService } from './fileSharing';
 import type { MediaService } from './media';
 import type { WatchLinkService } from './watchLink';
 
@@ -103,7 +103,7 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   alerts: AlertsService;
-  chartSharing: ChartSharingService;
+  fileSharing: FileSharingService;
   media: MediaService;
   watchLink: WatchLinkService;
 }

@@ -29,5 +29,5 @@ export const exploreRoutes: FeatureRoutes = {
   ],
   tab: { name: 'Explore', component: ExploreScreen, icon: Compass, path: 'explore' },
   SessionEffects: ExploreEffects,
-  eraseLocalData: ({ chartSharing }) => chartSharing.eraseFiles(),
+  eraseLocalData: ({ fileSharing }) => fileSharing.eraseFiles(),
 };

@@ -7,7 +7,7 @@ import { deviceAppState } from './appState';
 import { deviceAppSwitcher } from './appSwitcher';
 import { deviceBiometrics } from './biometrics';
 import { deviceBrowserSignIn } from './browserSignIn';
-import { createDeviceChartSharing } from './chartSharing';
+import { createDeviceFileSharing } from './fileSharing';
 import { startCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { getDeviceInfo } from './deviceInfo';
@@ -36,7 +36,7 @@ export function createDeviceServices(): Services {
     // The library types its ref as gesture-handler's TextInput, which wraps React Native's.
     SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
     alerts: createDeviceAlerts(),
-    chartSharing: createDeviceChartSharing(),
+    fileSharing: createDeviceFileSharing(),
     media: createDeviceMedia(),
     watchLink: createDeviceWatchLink(),
   };

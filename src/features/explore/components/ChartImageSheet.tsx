@@ -28,7 +28,7 @@ interface ChartImageSheetProps {
 /** Previews the PNG. It has its own caption and background, because the receiver sees nothing else. */
 export function ChartImageSheet({ item, content, onClose }: ChartImageSheetProps) {
   const { colors } = useAppTheme();
-  const { chartSharing } = useServices();
+  const { fileSharing } = useServices();
   const navigation = useNavigation();
   const svgRef = useRef<Svg>(null);
   const width = Math.round(useWindowDimensions().width - 2 * spacing.xl);
@@ -41,7 +41,7 @@ export function ChartImageSheet({ item, content, onClose }: ChartImageSheetProps
   const label = `${item.name}, ${item.hostName}`;
 
   const shareFile = (base64Png: string) => {
-    chartSharing
+    fileSharing
       .shareFile({ name: label, type: 'png', content: base64Png })
       .then(onClose, (error: unknown) => showErrorToast('Couldn’t share the image', error));
   };

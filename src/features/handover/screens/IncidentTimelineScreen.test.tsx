@@ -29,7 +29,7 @@ test('shares the timeline as a Markdown file', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Share as Markdown' }));
 
-  expect(services.chartSharing.shareFile).toHaveBeenCalledWith({
+  expect(services.fileSharing.shareFile).toHaveBeenCalledWith({
     name: 'Timeline Disk is full',
     type: 'markdown',
     content: 'Started as High\nPriya wrote',
@@ -43,7 +43,7 @@ test('leaves out the war room messages when they are switched off', async () => 
   await waitFor(() => expect(screen.queryByText('Failing over')).toBeNull());
   fireEvent.press(screen.getByRole('button', { name: 'Share as Markdown' }));
 
-  expect(services.chartSharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ content: 'Started as High' }));
+  expect(services.fileSharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ content: 'Started as High' }));
 });
 
 test('tells a non-member why the war room is left out', async () => {

@@ -24,9 +24,9 @@ import { TimelineEntryRow } from '../components/TimelineEntryRow';
 import { useIncidentTimeline } from '../hooks/useHandover';
 
 function ExportBar({ timeline, disabled }: { timeline: Schemas['Timeline']; disabled: boolean }) {
-  const { chartSharing } = useServices();
+  const { fileSharing } = useServices();
   const shareFile = () => {
-    chartSharing
+    fileSharing
       .shareFile({ name: `Timeline ${timeline.title}`, type: 'markdown', content: timeline.markdown })
       .catch((error: unknown) => showErrorToast('Couldn’t share the timeline', error));
   };

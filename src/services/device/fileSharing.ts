@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { getSharedFileName, SHARED_FILE_FORMATS, type ChartSharingService } from '../chartSharing';
+import { getSharedFileName, SHARED_FILE_FORMATS, type FileSharingService } from '../fileSharing';
 
-export function createDeviceChartSharing(): ChartSharingService {
+export function createDeviceFileSharing(): FileSharingService {
   const directory = new Directory(Paths.cache, 'shared');
   return {
     async shareFile(sharedFile) {

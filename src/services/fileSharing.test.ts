@@ -1,4 +1,4 @@
-import { getSharedFileName } from './chartSharing';
+import { getSharedFileName } from './fileSharing';
 
 test.each([
   ['/pgdata: Disk space (used > 90%), São-01', 'pgdata-Disk-space-used-90-São-01.png'],

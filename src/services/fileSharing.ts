@@ -6,7 +6,7 @@ export interface SharedFile {
   content: string;
 }
 
-export interface ChartSharingService {
+export interface FileSharingService {
   /** Opens the system's share sheet. */
   shareFile(file: SharedFile): Promise<void>;
   /** Deletes the shared files, which stay on disk because the receiving app can read them later. */

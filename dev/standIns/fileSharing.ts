@@ -1,7 +1,7 @@
-import { getSharedFileName, SHARED_FILE_FORMATS, type ChartSharingService } from '../../src/services/chartSharing';
+import { getSharedFileName, SHARED_FILE_FORMATS, type FileSharingService } from '../../src/services/fileSharing';
 
 /** Downloads the file in place of the system's share sheet. */
-export function createPreviewChartSharing(): ChartSharingService {
+export function createPreviewFileSharing(): FileSharingService {
   return {
     shareFile(file) {
       const { mimeType, encoding } = SHARED_FILE_FORMATS[file.type];
