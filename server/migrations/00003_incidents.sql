@@ -58,10 +58,11 @@ CREATE INDEX incidents_trigger ON incidents (source_id, trigger_id, started_at)
     WHERE trigger_id <> '';
 CREATE INDEX incidents_resolved_order ON incidents (severity, company_id, started_at, id)
     WHERE status = 'resolved';
-CREATE INDEX incidents_resolved_dedup_key ON incidents (source_id, external_event_id, started_at)
-    WHERE status = 'resolved' AND source_kind = 'webhook';
+CREATE INDEX incidents_resolved_source ON incidents (source_id, external_event_id, started_at)
+    WHERE status = 'resolved';
 CREATE INDEX incidents_resolved_search ON incidents
-    USING gin (search_text gin_trgm_ops, host_ids, host_groups) WHERE status = 'resolved';
+    USING gin (search_text gin_trgm_ops, tag_text gin_trgm_ops, host_ids, host_groups)
+    WHERE status = 'resolved';
 CREATE INDEX incidents_resolved_at ON incidents (resolved_at) WHERE resolved_at IS NOT NULL;
 CREATE INDEX incidents_removed ON incidents (last_event_at) WHERE hidden_reason = 'removed';
 

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"nocturn/server/internal/account"
+	"nocturn/server/internal/database"
 )
 
 // Counts summarises the incidents that match a filter.
@@ -67,7 +68,7 @@ func (s *Service) CountEach(ctx context.Context, principal account.Principal, fi
 		queries[index] = s.selectCountRows(principal, filter, strconv.Itoa(index)+" AS filter_index")
 	}
 	var rows []countRow
-	if err := selectUnion(s.startQuery(ctx, filters...), queries).Scan(&rows).Error; err != nil {
+	if err := selectUnion(database.WithCustomPlan(s.db.WithContext(ctx)), queries).Scan(&rows).Error; err != nil {
 		return nil, fmt.Errorf("count incidents for %d filters: %w", len(filters), err)
 	}
 	for _, row := range rows {

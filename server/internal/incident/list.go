@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"nocturn/server/internal/account"
+	"nocturn/server/internal/database"
 )
 
 const (
@@ -66,7 +67,8 @@ func (s *Service) selectInListOrder(ctx context.Context, principal account.Princ
 		query := statusFilter.Apply(s.db.Table("incidents").Scopes(WhereViewableBy(principal)), now)
 		queries = append(queries, splitAfterPosition(query.Order(listOrder).Limit(limit), position)...)
 	}
-	return s.startQuery(ctx, filter).Table("(?) AS incidents", selectUnion(s.db, queries)).Order(listOrder).Limit(limit)
+	return database.WithCustomPlan(s.db.WithContext(ctx)).Table("(?) AS incidents", selectUnion(s.db, queries)).
+		Order(listOrder).Limit(limit)
 }
 
 // splitAfterPosition returns the rest of the severity at position, and the lower severities.

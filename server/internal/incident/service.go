@@ -27,16 +27,6 @@ func (s *Service) Get(ctx context.Context, principal account.Principal, incident
 	return Load(ctx, s.db, principal, incidentID)
 }
 
-// startQuery requests a custom plan when the best index depends on the values in one of filters.
-func (s *Service) startQuery(ctx context.Context, filters ...Filter) *gorm.DB {
-	for _, filter := range filters {
-		if !filter.hasOnlyCounterFields() || len(filter.HostGroups) > 0 {
-			return database.WithCustomPlan(s.db.WithContext(ctx))
-		}
-	}
-	return s.db.WithContext(ctx)
-}
-
 // PageRequest selects a page. Cursor is empty for the first one.
 type PageRequest struct {
 	Limit  int

@@ -31,13 +31,18 @@ func NewService(db *gorm.DB, writer *incident.Writer, now func() time.Time) *Ser
 	return &Service{db: db, writer: writer, now: now}
 }
 
-// origin is the source of a batch, and the time at which the batch is applied.
-type origin struct {
+// Source is a row of sources.
+type Source struct {
 	ID        uuid.UUID
 	CompanyID uuid.UUID
 	Kind      incident.SourceKind
 	Name      string
-	now       time.Time
+}
+
+// origin is the source of a batch, and the time at which the batch is applied.
+type origin struct {
+	Source
+	now time.Time
 }
 
 // Apply commits batch in chunks. After an error, some chunks may be committed: applying the batch
@@ -46,25 +51,29 @@ func (s *Service) Apply(ctx context.Context, sourceID uuid.UUID, batch change.Ba
 	if batch.IsEmpty() {
 		return nil
 	}
-	var source origin
-	err := s.db.WithContext(ctx).Table("sources").Select("id, company_id, kind, name").Where("id = ?", sourceID).Take(&source).Error
-	if err != nil {
+	var source Source
+	if err := s.db.WithContext(ctx).Where("id = ?", sourceID).Take(&source).Error; err != nil {
 		return fmt.Errorf("load source %s: %w", sourceID, err)
 	}
-	source.now = s.now()
+	return s.ApplyToSource(ctx, source, batch)
+}
+
+// ApplyToSource is Apply for a caller that has already loaded the source.
+func (s *Service) ApplyToSource(ctx context.Context, source Source, batch change.Batch) error {
+	batchOrigin := origin{Source: source, now: s.now()}
 	reports := groupByExternalID(batch)
 	// Sorted ids keep concurrent batches from deadlocking on the unique index.
 	for externalIDs := range slices.Chunk(slices.Sorted(maps.Keys(reports)), chunkSize) {
 		err := s.writer.Write(ctx, func(transaction *incident.Transaction) error {
 			transaction.IsInitialImport = batch.IsFirstImport
-			return applyReports(transaction, source, externalIDs, reports)
+			return applyReports(transaction, batchOrigin, externalIDs, reports)
 		})
 		if err != nil {
-			return fmt.Errorf("apply a batch to source %s: %w", sourceID, err)
+			return fmt.Errorf("apply a batch to source %s: %w", source.ID, err)
 		}
 	}
 	// Options are saved last and on their own, so that they delay no event and no transaction holds their locks.
-	return listOptions(batch).Save(s.db.WithContext(ctx), sourceID)
+	return listOptions(batch).Save(s.db.WithContext(ctx), source.ID)
 }
 
 // ListKnownProblems returns the incidents of sourceID that are neither resolved nor removed.

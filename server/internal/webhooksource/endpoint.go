@@ -15,6 +15,7 @@ import (
 	"nocturn/server/internal/apierror"
 	"nocturn/server/internal/database"
 	"nocturn/server/internal/encryption"
+	"nocturn/server/internal/ingest"
 	"nocturn/server/internal/webhook"
 )
 
@@ -22,8 +23,7 @@ var errWrongSecret = apierror.New(http.StatusUnauthorized, "wrong_secret", "The 
 
 // endpoint is what a request needs to know of its source.
 type endpoint struct {
-	ID              uuid.UUID
-	Name            string
+	ingest.Source
 	Format          webhook.Format
 	DefaultSeverity int
 	SecretHashes    database.Array[[]byte]
@@ -33,7 +33,7 @@ type endpoint struct {
 func (r *Receiver) loadEndpoint(ctx context.Context, sourceID uuid.UUID) (endpoint, error) {
 	var target endpoint
 	err := r.db.WithContext(ctx).Table("webhook_sources").Joins("JOIN sources USING (id)").
-		Select(`id, name, format, default_severity,
+		Select(`id, company_id, kind, name, format, default_severity,
 			ARRAY(SELECT secret_hash FROM webhook_secrets WHERE source_id = id AND (expires_at IS NULL OR expires_at > ?)) AS secret_hashes`, r.now()).
 		Where("id = ?", sourceID).Take(&target).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {

@@ -88,5 +88,5 @@ func (r *Receiver) applyRequest(ctx context.Context, target endpoint, headerSecr
 	if err != nil {
 		return webhook.Delivery{}, err
 	}
-	return delivery, r.ingest.Apply(ctx, target.ID, delivery.Batch)
+	return delivery, r.ingest.ApplyToSource(ctx, target.Source, delivery.Batch)
 }
