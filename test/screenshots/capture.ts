@@ -5,7 +5,24 @@ const ANIMATION_DURATION_MS = 450;
 
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 
-/** Writes screenshots/NAME.light.png and NAME.dark.png. SCREENSHOT_WIDTH selects another width than 390. */
+/** Imitates the phone's text size setting, which the browser lacks. Returns the function that undoes it. */
+function scaleText(scale: number): () => void {
+  const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea')];
+  const originals = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize, lineHeight, cssText: element.style.cssText };
+  });
+  for (const { element, fontSize, lineHeight } of originals) {
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+  return () => originals.forEach(({ element, cssText }) => (element.style.cssText = cssText));
+}
+
+/**
+ * Writes screenshots/NAME.light.png and NAME.dark.png.
+ * SCREENSHOT_WIDTH=360 and SCREENSHOT_TEXT_SCALE=1.3 select a small phone and large text.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   if (process.env.SCREENSHOT_WIDTH) {
     await page.setViewportSize({ width: Number(process.env.SCREENSHOT_WIDTH), height: 844 });
@@ -14,7 +31,9 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    const undoScaling = await page.evaluateHandle(scaleText, Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1));
     await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
+    await undoScaling.evaluate((undo) => undo());
   }
 }
 
