@@ -33,7 +33,7 @@ function reportAcknowledgment(results: Schemas['AcknowledgeResult'][]): void {
 /** Returns a rejection handler that shows a refusal, then lets the outbox record it. */
 function reportRefusal(title: string) {
   return (error: unknown): never => {
-    if (error instanceof ApiError && !error.isTransient && error.status < 500) showErrorToast(title, error);
+    if (error instanceof ApiError && !error.isTransient) showErrorToast(title, error);
     throw error;
   };
 }

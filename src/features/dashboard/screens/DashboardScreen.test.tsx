@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildIncident } from '../../../../test/buildIncident';
 import { buildSavedView, IncidentBackend } from '../../../../test/IncidentBackend';
-import { pressButton } from '../../../../test/pressButton';
+import { pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/render';
 import { incidentsRoutes } from '../../incidents/routes';
 import { triageRoutes } from '../../triage/routes';

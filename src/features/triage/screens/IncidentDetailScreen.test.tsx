@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildIncident } from '../../../../test/buildIncident';
 import { IncidentBackend } from '../../../../test/IncidentBackend';
 import { http } from '../../../../test/InMemoryServer';
-import { pressButton } from '../../../../test/pressButton';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { incidentsRoutes } from '../../incidents/routes';
 import type { Incident } from '../../incidents/types';

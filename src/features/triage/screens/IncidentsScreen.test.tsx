@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildIncident, SOURCE_ID } from '../../../../test/buildIncident';
 import { buildSource, IncidentBackend } from '../../../../test/IncidentBackend';
 import { createProblemResponse, http } from '../../../../test/InMemoryServer';
-import { pressButton } from '../../../../test/pressButton';
+import { pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/render';
 import * as summaryModule from '../../incidents/components/IncidentSummary';
 import { incidentsRoutes } from '../../incidents/routes';

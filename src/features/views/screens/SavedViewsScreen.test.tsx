@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { EnvironmentOptions } from '../../../../test/createTestEnvironment';
 import { buildSavedView, IncidentBackend } from '../../../../test/IncidentBackend';
 import { createProblemResponse, http } from '../../../../test/InMemoryServer';
-import { pressButton } from '../../../../test/pressButton';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { viewsRoutes } from '../routes';
 
