@@ -11,7 +11,10 @@ export interface MentionRange {
   userId?: string;
 }
 
-const WORD_CHARACTER = /[\p{L}\p{N}_]/u;
+/** Text after which "@" starts no mention: a word, as in an e-mail address, or a URL. */
+const ADDRESS_PREFIX = /([\p{L}\p{M}\p{N}_]|:\/\/\S*)$/u;
+/** Text that makes a name part of a longer one, as in "@teammate" or "@team-db". */
+const NAME_CONTINUATION = /^-?[\p{L}\p{M}\p{N}_]/u;
 
 export function getFirstName(displayName: string): string {
   return displayName.split(' ')[0] ?? displayName;
@@ -19,7 +22,11 @@ export function getFirstName(displayName: string): string {
 
 /** Ignores case and accents, and keeps the index of every character. */
 export function foldText(text: string): string {
-  return text.replace(/\p{L}/gu, (letter) => letter.normalize('NFD').toLowerCase().slice(0, letter.length));
+  return text.replace(/\p{L}/gu, (letter) => {
+    const baseLetter = letter.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
+    // A Hangul syllable decomposes into several letters.
+    return baseLetter.length === letter.length ? baseLetter : letter;
+  });
 }
 
 /** Returns the first name, or the full name when the first name is not unique. */
@@ -33,30 +40,34 @@ export function getHandle(member: NamedMember, members: NamedMember[]): string {
   return isAmbiguous ? member.displayName : firstName;
 }
 
-/** Finds `@team` and the members' full names and handles. The "@" of an e-mail address starts no mention. */
+/** Finds `@team` and the members' full names and handles. A name that several members have mentions them all. */
 export function findMentions(text: string, members: NamedMember[]): MentionRange[] {
   if (!text.includes('@')) return [];
   const foldedText = foldText(text);
   const candidates = [
-    ...members.map(({ userId, displayName }) => ({ userId, name: foldText(displayName) })),
-    ...members.map((member) => ({ userId: member.userId, name: foldText(getHandle(member, members)) })),
+    ...members.flatMap((member) => {
+      const names = new Set([member.displayName, getHandle(member, members)]);
+      return [...names].map((name) => ({ userId: member.userId, name: foldText(name) }));
+    }),
     { userId: undefined, name: TEAM_HANDLE },
   ].sort((first, second) => second.name.length - first.name.length);
 
   return [...foldedText.matchAll(/@/g)].flatMap(({ index: start }) => {
-    if (WORD_CHARACTER.test(foldedText.charAt(start - 1))) return [];
+    const remainder = foldedText.slice(start + 1);
     const match = candidates.find(
-      ({ name }) =>
-        foldedText.startsWith(name, start + 1) && !WORD_CHARACTER.test(foldedText.charAt(start + 1 + name.length)),
+      ({ name }) => remainder.startsWith(name) && !NAME_CONTINUATION.test(remainder.slice(name.length)),
     );
-    return match ? [{ start, end: start + 1 + match.name.length, userId: match.userId }] : [];
+    if (!match || ADDRESS_PREFIX.test(text.slice(0, start))) return [];
+    const end = start + 1 + match.name.length;
+    return candidates.filter(({ name }) => name === match.name).map(({ userId }) => ({ start, end, userId }));
   });
 }
 
 /** Returns the unfinished mention that ends at `cursorIndex`. */
 export function findMentionQuery(text: string, cursorIndex: number): { start: number; query: string } | undefined {
-  const query = /(?:^|[^\p{L}\p{N}_])@([\p{L}\p{N}'-]*)$/u.exec(text.slice(0, cursorIndex))?.[1];
-  return query === undefined ? undefined : { start: cursorIndex - query.length - 1, query };
+  const match = /@[\p{L}\p{M}\p{N}'’-]*$/u.exec(text.slice(0, cursorIndex));
+  if (!match || ADDRESS_PREFIX.test(text.slice(0, match.index))) return undefined;
+  return { start: match.index, query: match[0].slice(1) };
 }
 
 export function matchesMentionQuery(name: string, query: string): boolean {
