@@ -31,7 +31,7 @@ class ToneRecorder implements VoiceRecorder {
     const durationMs = (this.recording?.context.currentTime ?? 0) * 1000;
     const level = getSyntheticLevel(durationMs);
     this.recording?.gain.gain.setTargetAtTime(level / 4, durationMs / 1000, 0.02);
-    return { durationMs, level };
+    return { isRecording: this.recording?.recorder.state === 'recording', durationMs, level };
   }
 
   async stop() {

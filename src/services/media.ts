@@ -29,8 +29,8 @@ export interface UploadRequest {
 
 export interface VoiceRecorder {
   start(): Promise<void>;
-  /** `level` runs from 0 (silence) to 1. */
-  getStatus(): { durationMs: number; level: number };
+  /** `level` runs from 0 (silence) to 1. A call or an alert tone can end the recording and reset `durationMs`. */
+  getStatus(): { isRecording: boolean; durationMs: number; level: number };
   stop(): Promise<OutgoingFile>;
 }
 
@@ -67,7 +67,7 @@ export interface MediaPickers {
 }
 
 export interface MediaAudio {
-  /** A React hook. Unmounting its component releases the microphone. */
+  /** A React hook. It holds the microphone, and keeps the screen on, until its component unmounts. */
   useRecorder: () => VoiceRecorder;
   createPlayer(uri: string, onStatus: (status: PlaybackStatus) => void): VoicePlayer;
 }

@@ -13,7 +13,7 @@ import (
 const defaultFileName = "file"
 
 // photoTypes are the raster formats that both phone platforms decode. SVG is excluded: it can hold scripts.
-var photoTypes = []string{"image/jpeg", "image/png", "image/gif", "image/webp", "image/heic", "image/heif"}
+var photoTypes = []string{"image/jpeg", "image/png", "image/gif", "image/webp", "image/bmp", "image/heic", "image/heif", "image/avif"}
 
 // audioContainerTypes are containers whose header does not tell an audio-only recording from a video.
 var audioContainerTypes = []string{"video/mp4", "video/webm"}

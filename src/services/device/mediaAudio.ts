@@ -1,11 +1,11 @@
 import { createAudioPlayer, RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake, useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useMemo } from 'react';
 
-import type { MediaAudio, VoiceRecorder } from '../media';
+import type { MediaAudio, PlaybackStatus, VoicePlayer, VoiceRecorder } from '../media';
 import { importOutgoingFile } from './mediaFiles';
 
 const SILENCE_DECIBELS = -50;
-const PLAYBACK_UPDATE_INTERVAL_MS = 100;
 
 /** Mono AAC: 2.4 MB for 5 minutes. */
 const recordingOptions = {
@@ -15,13 +15,20 @@ const recordingOptions = {
   isMeteringEnabled: true,
 };
 
-/** While `allowsRecording` is on, iOS plays sound through the earpiece. */
+const playerOptions = {
+  updateInterval: 100,
+  // Otherwise iOS deactivates the audio session 100 ms after a pause, which stops a recording that has just started.
+  keepAudioSessionActive: true,
+};
+
+/** While `allowsRecording` is on, iOS plays to Bluetooth headphones in call quality. */
 function setRecordingMode(allowsRecording: boolean): Promise<void> {
   return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 }
 
 function useRecorder(): VoiceRecorder {
   const recorder = useAudioRecorder(recordingOptions);
+  useKeepAwake();
   useEffect(() => () => void setRecordingMode(false), []);
 
   return useMemo(
@@ -32,8 +39,9 @@ function useRecorder(): VoiceRecorder {
         recorder.record();
       },
       getStatus: () => {
-        const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
-        return { durationMs: durationMillis, level: Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS)) };
+        const { isRecording, durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
+        const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
+        return { isRecording, durationMs: durationMillis, level };
       },
       stop: async () => {
         await recorder.stop();
@@ -45,29 +53,36 @@ function useRecorder(): VoiceRecorder {
   );
 }
 
-export const deviceMediaAudio: MediaAudio = {
-  useRecorder,
-  createPlayer: (uri, onStatus) => {
-    const player = createAudioPlayer({ uri }, { updateInterval: PLAYBACK_UPDATE_INTERVAL_MS });
-    const subscription = player.addListener('playbackStatusUpdate', (status) =>
-      onStatus({
-        isPlaying: status.playing,
-        positionMs: status.currentTime * 1000,
-        hasFinished: status.didJustFinish,
-        hasFailed: Boolean(status.error),
-      }),
-    );
-    return {
-      playFrom: async (positionMs) => {
-        await setAudioModeAsync({ playsInSilentMode: true });
-        await player.seekTo(positionMs / 1000);
-        player.play();
-      },
-      release: () => {
-        subscription.remove();
-        player.pause();
-        player.remove();
-      },
-    };
-  },
-};
+function createPlayer(uri: string, onStatus: (status: PlaybackStatus) => void): VoicePlayer {
+  const player = createAudioPlayer({ uri }, playerOptions);
+  const subscription = player.addListener('playbackStatusUpdate', (status) =>
+    onStatus({
+      isPlaying: status.playing,
+      positionMs: status.currentTime * 1000,
+      hasFinished: status.didJustFinish,
+      hasFailed: Boolean(status.error),
+    }),
+  );
+  let isReleased = false;
+  void activateKeepAwakeAsync(player.id);
+
+  return {
+    playFrom: async (positionMs) => {
+      await setRecordingMode(false);
+      // The default tolerance on iOS is infinite.
+      if (!isReleased) await player.seekTo(positionMs / 1000, 0, 0);
+      if (!isReleased) player.play();
+    },
+    release: () => {
+      isReleased = true;
+      void deactivateKeepAwake(player.id);
+      subscription.remove();
+      player.pause();
+      // `remove` only unregisters the player; `release` frees its decoder.
+      player.remove();
+      player.release();
+    },
+  };
+}
+
+export const deviceMediaAudio: MediaAudio = { useRecorder, createPlayer };

@@ -4,8 +4,8 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileRef, MediaFiles, OutgoingFile } from '../media';
 
-/** A name has at most 255 bytes, and a UTF-16 code unit takes up to 3. */
-const MAX_STORED_NAME_LENGTH = 80;
+/** A name has at most 255 bytes, and a code point takes up to 4. */
+const MAX_STORED_NAME_LENGTH = 63;
 
 function getAreaDirectory(area: FileRef['area']): Directory {
   return new Directory(area === 'outgoing' ? Paths.document : Paths.cache, 'attachments');
@@ -13,8 +13,8 @@ function getAreaDirectory(area: FileRef['area']): Directory {
 
 /** Each file has its own directory, so that it keeps its name for the apps that open it. */
 function resolveFile({ area, id, name }: FileRef): File {
-  const storedName = name.replace(/[^\p{L}\p{N}._-]+/gu, '_').slice(-MAX_STORED_NAME_LENGTH);
-  return new File(getAreaDirectory(area), id, storedName);
+  const characters = [...name.replace(/[^\p{L}\p{M}\p{N}._-]+/gu, '_')];
+  return new File(getAreaDirectory(area), id, characters.slice(-MAX_STORED_NAME_LENGTH).join(''));
 }
 
 function prepareDestination(fileRef: FileRef): File {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
@@ -7,6 +6,7 @@ import type { PlaybackStatus, VoicePlayer } from '../../../services/media';
 import { useServices } from '../../../services/ServicesContext';
 import { useChatState, useChatStore } from '../store/chatStore';
 import { useFileLoader, type FileSource } from './useAttachmentFile';
+import { useOnLeave } from './useOnLeave';
 
 const FAILURE_TITLE = 'Couldn’t play the voice note';
 
@@ -15,12 +15,13 @@ export function useVoicePlayback(noteId: string, source: FileSource) {
   const { media } = useServices();
   const store = useChatStore();
   const loadFile = useFileLoader(source);
-  const isScreenFocused = useIsFocused();
-  const isPlaying = useChatState((state) => state.playingNoteId === noteId) && isScreenFocused;
+  const isPlaying = useChatState((state) => state.playingNoteId === noteId);
   const player = useRef<VoicePlayer>(undefined);
   const [positionMs, setPositionMs] = useState(0);
 
   const pause = () => store.getState().stopPlayback(noteId);
+  // The system would resume the note when the app returns, even behind the lock screen.
+  useOnLeave(() => isPlaying && pause());
 
   function handleStatus(status: PlaybackStatus) {
     if (status.hasFailed) showToast(FAILURE_TITLE, { kind: 'error' });
