@@ -115,7 +115,7 @@ test.describe('with demo data', () => {
     await page.getByRole('button', { name: /^Share/ }).click();
     await page.getByRole('radio', { name: 'Platform on-call' }).click();
     await pressButton(page, 'Send to Platform on-call');
-    const card = getThread(page).getByRole('button', { name: /^Queue is stuck Live/ });
+    const card = getThread(page).getByRole('button', { name: /^Queue is stuck .*Live$/ });
     await expect(card).toBeVisible();
 
     await server.control(`/incidents/${ids[0]}/resolve`, {});
@@ -125,7 +125,7 @@ test.describe('with demo data', () => {
   test('a chart card opens the chart, which is shared back as an image', async ({ openPhone }) => {
     const page = await openPhone({ account: ADMIN });
     await openConversation(page, 'Jonas Lindqvist');
-    await page.getByRole('button', { name: /^CPU utilization Live/ }).click();
+    await page.getByRole('button', { name: /^CPU utilization .*Live$/ }).click();
 
     await pressButton(page, 'Image');
     await page

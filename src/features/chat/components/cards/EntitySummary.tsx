@@ -18,13 +18,19 @@ interface EntitySummaryProps {
   badges?: ReactNode;
   /** False while the last refresh has failed. */
   isLive: boolean;
+  /** A card that spans the screen has room for the "Live" badge beside its title. */
+  isFullWidth?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
 }
 
 /** The layout that every card shares. */
-export function EntitySummary({ leading, title, metadata, badges, isLive, ...pressHandlers }: EntitySummaryProps) {
+export function EntitySummary(props: EntitySummaryProps) {
+  const { leading, title, metadata, badges, isLive, isFullWidth, ...pressHandlers } = props;
   const isOnline = useIsOnline();
+  const liveBadge =
+    isLive && isOnline ? <StatusBadge label="Live" icon={Radio} tone="accent" /> : <StatusBadge label="Not live" />;
+
   return (
     <PressableScale {...pressHandlers} style={styles.summary}>
       {leading}
@@ -33,17 +39,16 @@ export function EntitySummary({ leading, title, metadata, badges, isLive, ...pre
           <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
-          {isLive && isOnline ? (
-            <StatusBadge label="Live" icon={Radio} tone="accent" />
-          ) : (
-            <StatusBadge label="Not live" />
-          )}
+          {isFullWidth && liveBadge}
         </Row>
         <Row gap="xs" wrap>
           <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.metadata}>
             {metadata}
           </AppText>
-          {badges}
+          <Row gap="xs" wrap style={styles.badges}>
+            {badges}
+            {!isFullWidth && liveBadge}
+          </Row>
         </Row>
       </Column>
     </PressableScale>
@@ -68,4 +73,5 @@ const styles = StyleSheet.create({
   titleLine: { alignItems: 'flex-start' },
   title: { flex: 1 },
   metadata: { flexGrow: 1, maxWidth: '100%' },
+  badges: { maxWidth: '100%' },
 });

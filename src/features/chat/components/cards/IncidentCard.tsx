@@ -50,6 +50,7 @@ export function IncidentCard({ incidentId, isPinned, onLongPress }: IncidentCard
             }
             badges={<IncidentBadges incident={isPinned ? { ...incident, warRoomId: undefined } : incident} />}
             isLive={!query.isError}
+            isFullWidth={isPinned}
             onPress={() => navigation.navigate('IncidentDetail', { incidentId })}
             onLongPress={onLongPress}
           />

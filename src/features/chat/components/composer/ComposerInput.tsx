@@ -75,12 +75,8 @@ export function ComposerInput(props: ComposerInputProps) {
               style={[StyleSheet.absoluteFill, styles.input]}
             />
           </Column>
-          {canMention && (
-            <InputIconButton
-              icon={AtSign}
-              label="Mention someone"
-              onPress={() => replaceBeforeCursor(cursorIndex, /\S$/.test(text.slice(0, cursorIndex)) ? ' @' : '@')}
-            />
+          {canMention && text === '' && (
+            <InputIconButton icon={AtSign} label="Mention someone" onPress={() => replaceBeforeCursor(0, '@')} />
           )}
         </Row>
         {trailingButton}
