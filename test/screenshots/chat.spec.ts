@@ -6,6 +6,7 @@ import {
   createConversation,
   getComposer,
   getThread,
+  getUserId,
   openConversation,
   openConversationById,
   postMessages,
@@ -91,7 +92,7 @@ test.describe('with demo data', () => {
     await pressButton(page, 'Back');
 
     await openConversation(page, 'Jonas Lindqvist');
-    const chartCard = page.getByRole('button', { name: /^CPU utilization Live/ });
+    const chartCard = page.getByRole('button', { name: /^CPU utilization .*Live$/ });
     await expect(chartCard).toBeVisible();
     await captureScreen(page, 'conversation-chart-card');
     await chartCard.click();
@@ -152,6 +153,41 @@ test('empty states and a denied microphone', async ({ server, openPhone }) => {
   await openLink(page, `nocturn://conversations/${randomUUID()}`);
   await expect(page.getByText('You’re not in this conversation')).toBeVisible();
   await captureScreen(page, 'conversation-no-access');
+});
+
+test('a message that was queued before a removal', async ({ server, openPhone }) => {
+  const id = await createConversation(server, LEAD, OPERATOR, ADMIN);
+  const page = await openPhone({ account: OPERATOR });
+  await openConversation(page, 'On-call');
+  await page.context().setOffline(true);
+  await sendText(page, 'The replica is 40 minutes behind. Do not promote it yet.');
+  const path = { id, userId: await getUserId(server, OPERATOR) };
+  await (await server.createApiClient(LEAD)).DELETE('/conversations/{id}/members/{userId}', { params: { path } });
+  await page.context().setOffline(false);
+  await expect(page.getByText('You’re not in this conversation')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'Not sent' })).toBeVisible();
+  await captureScreen(page, 'chats-not-sent');
+});
+
+test('long and non-Latin names', async ({ server, openPhone }) => {
+  const account = await server.control<typeof OPERATOR>('/members', {
+    displayName: 'Александра-Екатерина Константинопольская',
+  });
+  const conversationId = await createConversation(server, account, OPERATOR, LEAD);
+  await postMessages(server, account, await createConversation(server, account, OPERATOR), ['Я на связи']);
+  await postMessages(server, account, conversationId, [
+    ...Array.from({ length: 120 }, (_, index) => `Узел ${index + 1} перезапущен`),
+    'データベースのレプリカが遅れています。フェイルオーバーは保留してください。',
+    'تم حل المشكلة، شكرًا للجميع',
+  ]);
+
+  const page = await openPhone({ account: OPERATOR });
+  await openTab(page, 'Chats');
+  await expect(page.getByText('99+ unread')).toBeVisible();
+  await captureScreen(page, 'chats-long-names');
+  await openConversationById(page, conversationId);
+  await captureScreen(page, 'conversation-long-names');
 });
 
 test('unavailable cards', async ({ server, openPhone }) => {

@@ -5,7 +5,7 @@ import { showErrorToast, showToast } from '../../../components/toast';
 import type { OutgoingFile } from '../../../services/media';
 import { useServices } from '../../../services/ServicesContext';
 import { useChatStore } from '../store/chatStore';
-import { uploadAttachment } from '../transfer/attachmentTransfer';
+import { createSendError, uploadAttachment } from '../transfer/attachmentTransfer';
 import { receiveMessage } from '../transfer/threadCache';
 
 /** Registers the outbox senders of messages and of call-out confirmations. */
@@ -38,9 +38,9 @@ export function useMessageSender(): void {
       const attachmentId = file && (await uploadOnce(id, command.conversationId, file));
       receiveMessage(queryClient, await socket.request('message.send', { ...command, id, attachmentId }));
     } catch (error) {
-      // A failure is shown in its conversation, which the user can no longer open in this case.
       if (!hasErrorCode(error, 'not_found')) throw error;
-      showToast('Message not sent', { kind: 'error', detail: 'You’re no longer in that conversation.' });
+      showToast('Message not sent', { kind: 'error', detail: 'You can still copy it from the Chats tab.' });
+      throw createSendError('not_member', 'You’re no longer in that conversation.');
     }
     if (file) media.deleteFile(file);
   });

@@ -22,6 +22,8 @@ export function useUnreadReveal<Row>(list: RefObject<FlatList<Row> | null>, unre
 
   return {
     onLayout: () => setHasLayout(true),
+    // The row can arrive later, with an older page; the list must then not jump under the user's finger.
+    onScrollBeginDrag: () => setAttempt({ count: MAX_ATTEMPT_COUNT, isDue: false }),
     onScrollToIndexFailed: () => setAttempt(({ count }) => ({ count, isDue: count < MAX_ATTEMPT_COUNT })),
   };
 }

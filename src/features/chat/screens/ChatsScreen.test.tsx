@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildConversation, buildMessage, PRIYA_ID, TOMAS_ID } from '../../../../test/buildChat';
 import { http } from '../../../../test/InMemoryServer';
+import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/render';
 import { createChatHandlers } from '../../../../test/renderConversation';
 import { chatRoutes } from '../routes';
@@ -42,18 +43,18 @@ test.each([
   await renderChats();
   await screen.findByText('Platform on-call');
 
-  fireEvent.changeText(screen.getByLabelText('Search conversations'), searchText);
+  await fillField('Search conversations', searchText);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('asks for a name before it creates a group', async () => {
   const app = await renderChats();
-  fireEvent.press(await screen.findByRole('button', { name: 'New conversation' }));
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Priya Nair/ }));
-  fireEvent.press(await screen.findByRole('checkbox', { name: /Tomás Reyes/ }));
+  await pressButton('New conversation');
+  await pressControl('checkbox', /Priya Nair/);
+  await pressControl('checkbox', /Tomás Reyes/);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Create group of 3' }));
+  await pressButton('Create group of 3');
 
   expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
   expect(app.server.getRequests('POST', '/conversations')).toHaveLength(0);

@@ -14,6 +14,7 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SearchField } from '../../../components/SearchField';
 import type { TabProps } from '../../../navigation/types';
 import { ConversationSections } from '../components/list/ConversationSections';
+import { UnsentMessages } from '../components/list/UnsentMessages';
 import { NewConversationSheet } from '../components/members/NewConversationSheet';
 import { useConversationSearch } from '../hooks/useConversations';
 import { formatUnreadCount } from '../model/descriptions';
@@ -63,6 +64,7 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>) {
       <ScreenScrollView onRefresh={query.refetch}>
         <SearchField placeholder="Search conversations" value={searchText} onChangeText={setSearchText} />
         <ConnectionBanner asOf={query.dataUpdatedAt} />
+        {query.data && !isSearching && <UnsentMessages />}
         <QueryStateView query={query} subject="conversations">
           {() =>
             conversations.length === 0 ? (

@@ -10,14 +10,14 @@ import {
 } from '../../../../test/buildChat';
 import { CURRENT_USER_ID } from '../../../../test/buildCurrentUser';
 import { createProblemResponse, http } from '../../../../test/InMemoryServer';
+import { fillField, pressButton } from '../../../../test/interactions';
 import { renderConversation } from '../../../../test/renderConversation';
 import { ApiError } from '../../../api';
 
-const pressButton = async (name: string | RegExp) => fireEvent.press(await screen.findByRole('button', { name }));
-const typeMessage = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text);
+const typeMessage = (text: string) => fillField('Message', text);
 
 async function sendMessage(text: string) {
-  typeMessage(text);
+  await typeMessage(text);
   await pressButton('Send');
 }
 
@@ -47,20 +47,26 @@ describe('sending', () => {
     expect(screen.getByText('Hello')).toBeOnTheScreen();
   });
 
-  test('tells the user of a message to a conversation that they were removed from', async () => {
-    const app = await renderConversation();
+  test('keeps a message to a conversation that the user was removed from on the Chats tab', async () => {
+    const emptyListHandler = http.get('/conversations', ({ response }) =>
+      response(200).json({ items: [], nextCursor: null, unreadCount: 0 }),
+    );
+    const app = await renderConversation({ handlers: [emptyListHandler] });
     app.socketServer.handleRequest('message.send', () => {
       throw new ApiError({ status: 404, code: 'not_found', title: 'Not found', detail: 'Gone.' });
     });
-
     await sendMessage('Hello');
+    await screen.findByText('You’re no longer in that conversation.');
 
-    expect(await screen.findByText('You’re no longer in that conversation.')).toBeOnTheScreen();
+    app.openLink('nocturn://chats');
+
+    expect(await screen.findByRole('heading', { name: 'Not sent' })).toBeOnTheScreen();
+    expect(screen.getByText('Hello')).toBeOnTheScreen();
   });
 
   test('keeps the draft across a restart', async () => {
     const app = await renderConversation();
-    typeMessage('Half a thought');
+    await typeMessage('Half a thought');
 
     app.restartApp();
 
@@ -70,7 +76,7 @@ describe('sending', () => {
   test('refuses a message over the limit without cutting it', async () => {
     await renderConversation();
 
-    typeMessage('a'.repeat(4002));
+    await typeMessage('a'.repeat(4002));
 
     expect(await screen.findByText('Too long by 2 characters.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -78,7 +84,7 @@ describe('sending', () => {
 
   test('completes a mention and sends the member’s id', async () => {
     const app = await renderConversation();
-    typeMessage('Over to @tom');
+    await typeMessage('Over to @tom');
 
     await pressButton(/Tomás Reyes/);
     await pressButton('Send');

@@ -13,7 +13,7 @@ export interface Draft {
 interface ChatState {
   /** By conversation id. */
   drafts: Record<string, Draft>;
-  /** The outbox sends one entry at a time, so at most one upload runs. */
+  /** The outbox sends one message at a time, so at most one upload runs. */
   upload?: { messageId: string; fraction: number; cancel: () => void };
   /** The voice note that may play. Starting another pauses it. */
   playingNoteId?: string;

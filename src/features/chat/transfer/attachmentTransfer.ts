@@ -1,4 +1,4 @@
-import { ApiError, createNetworkError, createResponseError } from '../../../api';
+import { ApiError, createNetworkError, createResponseError, getData } from '../../../api';
 import type { Connection } from '../../../api/Connection';
 import type { FileRef, MediaService, UploadRequest } from '../../../services/media';
 import type { Services } from '../../../services/types';
@@ -10,7 +10,8 @@ export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
 /** An upload can take minutes, so only the time without progress is limited. */
 const UPLOAD_STALL_TIMEOUT_MS = 30_000;
 
-function createUploadError(code: string, detail: string): ApiError {
+/** Returns a final error, which moves the message to the outbox's failure list. */
+export function createSendError(code: string, detail: string): ApiError {
   return new ApiError({ status: 400, code, title: 'Not sent', detail });
 }
 
@@ -23,6 +24,7 @@ async function sendFile(media: MediaService, request: UploadRequest) {
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
   let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+  if (request.signal.aborted) abortUpload();
   request.signal.addEventListener('abort', abortUpload);
   const onProgress = (fraction: number) => {
     clearTimeout(stallTimer);
@@ -32,7 +34,7 @@ async function sendFile(media: MediaService, request: UploadRequest) {
   try {
     return await media.uploadFile({ ...request, signal: controller.signal, onProgress });
   } catch {
-    throw request.signal.aborted ? createUploadError('upload_cancelled', 'Upload cancelled.') : createNetworkError();
+    throw request.signal.aborted ? createSendError('upload_cancelled', 'Upload cancelled.') : createNetworkError();
   } finally {
     clearTimeout(stallTimer);
   }
@@ -40,13 +42,16 @@ async function sendFile(media: MediaService, request: UploadRequest) {
 
 /** Uploads a file and keeps a copy in the cache, so that the sender never downloads it. */
 export async function uploadAttachment(
-  { serverUrl, authorizer }: Connection,
+  { serverUrl, authorizer, client }: Connection,
   media: MediaService,
   { conversationId, ...request }: Omit<UploadRequest, 'url' | 'headers'> & { conversationId: string },
 ): Promise<Attachment> {
   if (!media.findUri(request.file)) {
-    throw createUploadError('file_missing', 'The file is no longer on this phone.');
+    throw createSendError('file_missing', 'The file is no longer on this phone.');
   }
+  // A refusal that arrives while the body is still being sent can look like a lost connection, which is retried
+  // without end. This request meets the refusal first, and renews an expired token.
+  await getData(client.GET('/conversations/{id}', { params: { path: { id: conversationId } } }));
   const url = `${serverUrl}/conversations/${conversationId}/attachments?fileName=${encodeURIComponent(request.file.name)}`;
   const attachment = await authorizer.runAuthorized(async (accessToken) => {
     const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/octet-stream' };

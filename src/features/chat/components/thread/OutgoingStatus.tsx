@@ -1,3 +1,4 @@
+import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { ProgressBar } from 'react-native-paper';
 import { useConnection } from '../../../../api';
 import { AppText } from '../../../../components/AppText';
 import { confirmAction } from '../../../../components/confirm';
+import { copyText } from '../../../../components/copyText';
 import { Column, Row } from '../../../../components/Stack';
 import { TextLink } from '../../../../components/TextLink';
 import { useServices } from '../../../../services/ServicesContext';
@@ -32,7 +34,7 @@ export function UploadProgress({ messageId }: { messageId: string }) {
   );
 }
 
-/** Why a message was not sent. It stays in the thread until the user retries or deletes it. */
+/** Why a message was not sent. It stays until the user retries or deletes it. */
 export function SendFailure({ message }: { message: ThreadMessage }) {
   const { outbox } = useConnection();
   const { media } = useServices();
@@ -54,6 +56,9 @@ export function SendFailure({ message }: { message: ThreadMessage }) {
       </AppText>
       <Row gap="xxxl">
         <TextLink label="Delete" icon={Trash} color="dangerText" onPress={() => void deleteMessage()} />
+        {message.body !== '' && (
+          <TextLink label="Copy" icon={Copy} onPress={() => void copyText(message.body, 'Text')} />
+        )}
         <TextLink label="Retry" icon={RefreshCw} onPress={() => void outbox.retryFailure(message.id)} />
       </Row>
     </Column>
