@@ -15,7 +15,11 @@ export function createFakeMedia() {
 
   const recorder = {
     start: jest.fn(() => Promise.resolve()),
-    getStatus: jest.fn(() => ({ isRecording: true, durationMs: 3000, level: 0.5 })),
+    getStatus: jest.fn<ReturnType<VoiceRecorder['getStatus']>, []>(() => ({
+      isRecording: true,
+      durationMs: 3000,
+      level: 0.5,
+    })),
     stop: jest.fn(() => Promise.resolve(addOutgoingFile('Voice note.m4a'))),
   } satisfies VoiceRecorder;
   const player = {
