@@ -76,16 +76,16 @@ test('a deleted message disappears for the other member', async ({ server, openP
   await expect(operator.getByText('Wrong chat')).toHaveCount(0);
 });
 
-test('a conversation opens at its first unread message', async ({ server, openPhone }) => {
+test('a conversation opens at its first unread message, also more than a page back', async ({ server, openPhone }) => {
   const conversationId = await createConversation(server, LEAD, OPERATOR);
-  await postMessages(server, LEAD, conversationId, buildBodies(40));
+  await postMessages(server, LEAD, conversationId, buildBodies(70));
   const page = await openPhone({ account: OPERATOR });
 
   await openConversation(page, 'Priya Nair');
 
   await expect(page.getByText('New messages')).toBeInViewport();
   await pressButton(page, 'Go to the newest message');
-  await expect(getThread(page).getByText('Update 40')).toBeInViewport();
+  await expect(getThread(page).getByText('Update 70')).toBeInViewport();
   await pressButton(page, 'Back');
   await expect(page.getByText('All caught up')).toBeVisible();
 });

@@ -13,8 +13,8 @@ function hasUndeliveredMessages(conversation: Conversation, userId: string): boo
   return conversation.unreadCount > 0 && (conversation.lastMessage?.sequence ?? 0) > deliveredSequence;
 }
 
-async function deliverThread(connection: Connection, conversationId: string): Promise<void> {
-  const options = getThreadOptions(connection, conversationId);
+async function deliverThread(connection: Connection, conversation: Conversation): Promise<void> {
+  const options = getThreadOptions(connection, conversation);
   await connection.queryClient.prefetchQuery(options);
   const lastMessage = connection.queryClient.getQueryData(options.queryKey)?.messages.at(-1);
   if (lastMessage) connection.socket.send('receipt.delivered', { messageId: lastMessage.id });
@@ -31,7 +31,7 @@ export function useDeliveryReceipts(): void {
 
   useEffect(() => {
     for (const conversation of conversations) {
-      if (hasUndeliveredMessages(conversation, userId)) void deliverThread(connection, conversation.id);
+      if (hasUndeliveredMessages(conversation, userId)) void deliverThread(connection, conversation);
     }
   }, [connection, conversations, query.dataUpdatedAt, userId]);
 }

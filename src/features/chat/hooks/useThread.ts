@@ -9,10 +9,11 @@ import type { Conversation } from '../types';
 /** What stays cached for offline reading after the screen closes. */
 const RETAINED_MESSAGE_COUNT = 2 * MESSAGE_PAGE_SIZE;
 
-export function useThread({ id, lastMessage }: Conversation) {
+export function useThread(conversation: Conversation) {
+  const { id, lastMessage } = conversation;
   const connection = useConnection();
   const { queryClient } = connection;
-  const query = useQuery(getThreadOptions(connection, id));
+  const query = useQuery(getThreadOptions(connection, conversation));
   const { data: thread, fetchStatus, isError, refetch } = query;
 
   // Covers a socket event that was lost, or that arrived during the first load.
@@ -31,7 +32,7 @@ export function useThread({ id, lastMessage }: Conversation) {
   }, [queryClient, id]);
 
   const olderPage = useMutation({
-    mutationFn: () => fetchMessagePage(connection, id, thread?.messages[0]?.id),
+    mutationFn: () => fetchMessagePage(connection, id, { cursor: thread?.messages[0]?.id, limit: MESSAGE_PAGE_SIZE }),
     onSuccess: (messages) => updateThread(queryClient, id, (current) => mergeMessages(current, messages)),
   });
 

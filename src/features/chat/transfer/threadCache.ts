@@ -3,7 +3,7 @@ import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { getData } from '../../../api';
 import type { Connection } from '../../../api/Connection';
 import { getLastSequence, mergeMessages, type Thread } from '../model/thread';
-import type { Message } from '../types';
+import type { Conversation, Message } from '../types';
 
 export const MESSAGE_PAGE_SIZE = 50;
 const MAX_RESUMED_MESSAGE_COUNT = 200;
@@ -13,14 +13,18 @@ export function getThreadKey(conversationId: string) {
 }
 
 /** Returns one page of history, oldest first. */
-export async function fetchMessagePage({ client }: Connection, id: string, cursor?: string): Promise<Message[]> {
-  const params = { path: { id }, query: { cursor, limit: MESSAGE_PAGE_SIZE } };
+export async function fetchMessagePage(
+  { client }: Connection,
+  id: string,
+  query: { cursor?: string; limit: number },
+): Promise<Message[]> {
+  const params = { path: { id }, query };
   return (await getData(client.GET('/conversations/{id}/messages', { params }))).items.reverse();
 }
 
 /** Resumes the cached thread. When there is none, or it is too far behind, starts again from the newest page. */
-async function syncThread(connection: Connection, conversationId: string): Promise<Thread> {
-  const getCachedThread = () => connection.queryClient.getQueryData<Thread>(getThreadKey(conversationId));
+async function syncThread(connection: Connection, { id, unreadCount }: Conversation): Promise<Thread> {
+  const getCachedThread = () => connection.queryClient.getQueryData<Thread>(getThreadKey(id));
   const initialThread = getCachedThread();
   if (initialThread?.resumeMessageId) {
     const params = { path: { id: initialThread.resumeMessageId }, query: { limit: MAX_RESUMED_MESSAGE_COUNT } };
@@ -33,14 +37,15 @@ async function syncThread(connection: Connection, conversationId: string): Promi
       return { ...thread, resumeMessageId: items.at(-1)?.id ?? initialThread.resumeMessageId };
     }
   }
-  const messages = await fetchMessagePage(connection, conversationId);
+  // The page reaches back to the first unread message, where the thread opens. `unreadCount` is at most 100.
+  const messages = await fetchMessagePage(connection, id, { limit: unreadCount + MESSAGE_PAGE_SIZE });
   return { messages, resumeMessageId: messages.at(-1)?.id };
 }
 
-export function getThreadOptions(connection: Connection, conversationId: string) {
+export function getThreadOptions(connection: Connection, conversation: Conversation) {
   return queryOptions({
-    queryKey: getThreadKey(conversationId),
-    queryFn: () => syncThread(connection, conversationId),
+    queryKey: getThreadKey(conversation.id),
+    queryFn: () => syncThread(connection, conversation),
     staleTime: 0,
   });
 }
