@@ -40,3 +40,16 @@ test('an acknowledgment made in Zabbix appears once with its author', async ({ s
 
   await expect(getHistoryItems(page).filter({ hasText: 'Seen at the desk' })).toHaveText([/^Zabbix Administrator/]);
 });
+
+test('a personal token linked in the profile shows its Zabbix user', async ({ server, openPhone }) => {
+  const zabbix = await ZabbixSimulator.start(server, { mode: 'direct' });
+  const { apiToken } = await zabbix.addUser('t.reyes');
+  const page = await openPhone({ account: OPERATOR });
+  await openTab(page, 'Profile');
+  await page.getByRole('button', { name: 'Zabbix Frankfurt' }).click();
+
+  await page.getByLabel('API token', { exact: true }).fill(apiToken);
+  await page.getByRole('button', { name: 'Link token' }).click();
+
+  await expect(page.getByText('t.reyes', { exact: true }).filter({ visible: true })).toBeVisible();
+});
