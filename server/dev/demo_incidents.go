@@ -21,7 +21,7 @@ func (e *environment) seedIncidents(ctx context.Context) error {
 	var createErrors []error
 	createView := func(owner account.Principal, input view.Input) {
 		input.Filter.Status = incident.StatusProblem
-		_, err := e.app.Services().IncidentHandler.Views.Create(ctx, owner, input)
+		_, err := e.app.Services().Views.Create(ctx, owner, input)
 		createErrors = append(createErrors, err)
 	}
 	createView(e.admin, view.Input{

@@ -36,7 +36,7 @@ func Create(ctx context.Context, server *app.App, companyID uuid.UUID, name stri
 
 // Apply ingests batch.
 func (s Source) Apply(ctx context.Context, batch change.Batch) error {
-	return s.App.Services().IncidentHandler.Ingest.Apply(ctx, s.ID, batch)
+	return s.App.Services().Ingest.Apply(ctx, s.ID, batch)
 }
 
 // Open ingests problems as one batch and returns their incidents in the same order.

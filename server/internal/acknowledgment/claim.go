@@ -27,6 +27,7 @@ const claimSQL = `
 			WHERE sync_status = 'pending' AND next_attempt_at <= ? AND sequence_number = (
 				SELECT min(sequence_number) FILTER (WHERE sync_status = 'pending')
 				FROM history_entries WHERE incident_id = entry.incident_id)
+				AND (SELECT source_id FROM incidents WHERE id = entry.incident_id) <> ALL(?)
 			ORDER BY next_attempt_at LIMIT ? FOR UPDATE SKIP LOCKED))
 		RETURNING *)
 	SELECT claimed.*, incidents.source_id, incidents.external_event_id
@@ -47,8 +48,12 @@ type pendingEntry struct {
 
 func (s *Sender) claimEntries(ctx context.Context) ([]pendingEntry, error) {
 	now := s.Now()
+	var busyServerIDs database.Array[uuid.UUID]
+	for serverID := range s.busyServers.Range {
+		busyServerIDs = append(busyServerIDs, serverID.(uuid.UUID))
+	}
 	var entries []pendingEntry
-	if err := s.DB.WithContext(ctx).Raw(claimSQL, now.Add(leaseDuration), now, claimLimit).Scan(&entries).Error; err != nil {
+	if err := s.DB.WithContext(ctx).Raw(claimSQL, now.Add(leaseDuration), now, busyServerIDs, claimLimit).Scan(&entries).Error; err != nil {
 		return nil, fmt.Errorf("claim pending Zabbix writes: %w", err)
 	}
 	return entries, nil

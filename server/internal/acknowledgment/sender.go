@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -34,6 +35,9 @@ type Sender struct {
 	Sources *source.Service
 	Events  *event.Bus
 	Now     func() time.Time
+	// busyServers holds the ids of the servers that this replica is writing to. Other runs skip
+	// them, so that a server that hangs does not occupy every task worker.
+	busyServers sync.Map
 }
 
 // SendPending sends every due entry. Servers are written concurrently, so a slow one delays no other.
@@ -53,6 +57,8 @@ func (s *Sender) SendPending(ctx context.Context) error {
 }
 
 func (s *Sender) sendToServer(ctx context.Context, entries []pendingEntry) error {
+	s.busyServers.Store(entries[0].SourceID, true)
+	defer s.busyServers.Delete(entries[0].SourceID)
 	sendContext, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
 	var sendErrors []error

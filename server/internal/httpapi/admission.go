@@ -36,7 +36,7 @@ func authorizeRequest(c *gin.Context, declared operation, handler *Handler) erro
 		return apierror.ErrUnauthorized
 	}
 	ctx := c.Request.Context()
-	principal, err := handler.AccountHandler.Auth.Authenticate(ctx, accessToken)
+	principal, err := handler.Auth.Authenticate(ctx, accessToken)
 	if err != nil {
 		return err
 	}

@@ -98,6 +98,15 @@ func TestCloseResolvesAWebhookIncident(t *testing.T) {
 	require.Equal(t, []api.HistoryAction{"close", "ack"}, listActions(t, f.operator, incidentID))
 }
 
+func TestWatchCannotClose(t *testing.T) {
+	f := startFixture(t)
+	watch := f.WithToken(f.operator.PairWatch(t).AccessToken)
+
+	response := watch.Post(t, "/incidents/ack", api.AcknowledgeRequest{Ids: []uuid.UUID{f.openIncident(t)}, Close: new(true)})
+
+	response.RequireProblem(t, http.StatusForbidden)
+}
+
 func TestSeverityChangeRecordsBothSeverities(t *testing.T) {
 	f := startFixture(t)
 	incidentID := f.openIncident(t)

@@ -48,6 +48,17 @@ func TestDashboardCountsAnIncidentInEachOfItsGroups(t *testing.T) {
 	}, getDashboard(t, f.operator).HostGroups)
 }
 
+func TestCountersDropTheIncidentsOfADeletedSource(t *testing.T) {
+	f := startFixture(t)
+	f.source.OpenIncident(t, change.Problem{HostGroups: buildGroups("Databases")})
+
+	f.CreateAdmin(t).Delete(t, "/webhook-sources/"+f.source.ID.String()).RequireSuccess(t)
+
+	dashboard := getDashboard(t, f.operator)
+	require.Zero(t, dashboard.TotalCount)
+	require.Empty(t, dashboard.HostGroups)
+}
+
 func TestActivityCountsOpeningsAndResolutionsByHour(t *testing.T) {
 	f := startFixture(t)
 	hour := f.Clock.Now().Truncate(time.Hour).Add(-3 * time.Hour)

@@ -119,7 +119,7 @@ func TestConcurrentCopiesOfABatchOpenEachIncidentOnce(t *testing.T) {
 	var group sync.WaitGroup
 	for range 5 {
 		group.Go(func() {
-			assert.NoError(t, f.App.Services().IncidentHandler.Ingest.Apply(t.Context(), f.source.ID, buildBatch(150)))
+			assert.NoError(t, f.App.Services().Ingest.Apply(t.Context(), f.source.ID, buildBatch(150)))
 		})
 	}
 	group.Wait()
@@ -132,7 +132,7 @@ func TestReusedZabbixEventIDOpensANewIncident(t *testing.T) {
 	problem := f.raiseProblem(t, diskTrigger)
 	batch := change.Batch{Problems: []change.Problem{{ExternalID: problem.eventID, Name: "Link down", TriggerID: "other", StartedAt: f.Clock.Now()}}}
 
-	require.NoError(t, f.App.Services().IncidentHandler.Ingest.Apply(t.Context(), f.serverID, batch))
+	require.NoError(t, f.App.Services().Ingest.Apply(t.Context(), f.serverID, batch))
 
 	require.Equal(t, []string{"Link down"}, listNames(t, f.operator, ""))
 	require.Equal(t, new(api.IncidentHiddenReasonRemoved), f.operator.GetIncident(t, problem.incidentID).HiddenReason)

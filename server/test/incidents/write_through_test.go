@@ -99,6 +99,26 @@ func TestWritesReachZabbixInOrderAfterAnOutage(t *testing.T) {
 	require.False(t, state.IsAcknowledged)
 }
 
+func TestHangingZabbixOccupiesOneWorkerAndDelaysNoOtherServer(t *testing.T) {
+	f := startZabbixFixture(t)
+	first, second := f.raiseProblem(t, diskTrigger), f.raiseProblem(t, zabbixsim.Trigger{Host: "db-01", Name: "CPU busy"})
+	other := f.addZabbix(t)
+	otherProblem := other.raiseProblem(t, diskTrigger)
+	release, hangingCalls := make(chan struct{}), make(chan string, 10)
+	defer close(release)
+	f.zabbix.SetInterceptor(func(method string, _ func()) {
+		hangingCalls <- method
+		<-release
+	})
+	f.operator.Acknowledge(t, "", first.incidentID)
+	<-hangingCalls
+
+	f.operator.Acknowledge(t, "", second.incidentID, otherProblem.incidentID)
+
+	require.Equal(t, api.HistorySyncStatusSynced, other.waitUntilSent(t, otherProblem).SyncStatus)
+	require.Empty(t, hangingCalls)
+}
+
 func TestWriteWhoseAnswerWasLostIsNotRepeated(t *testing.T) {
 	f := startZabbixFixture(t)
 	problem := f.raiseProblem(t, diskTrigger)

@@ -31,16 +31,22 @@ func startZabbixFixture(t *testing.T) zabbixFixture {
 	t.Helper()
 	t.Parallel()
 	server := testserver.Start(t)
-	simulator := server.NewSimulator()
-	serverID := server.CreateAdmin(t).AddZabbixServer(t, simulator)
-	return zabbixFixture{Server: server, operator: server.CreateOperator(t), zabbix: simulator, serverID: serverID}
+	return zabbixFixture{Server: server, operator: server.CreateOperator(t)}.addZabbix(t)
+}
+
+// addZabbix returns the fixture with a new simulator, linked as another server.
+func (f zabbixFixture) addZabbix(t *testing.T) zabbixFixture {
+	t.Helper()
+	f.zabbix = f.NewSimulator()
+	f.serverID = f.CreateAdmin(t).AddZabbixServer(t, f.zabbix)
+	return f
 }
 
 func (f zabbixFixture) raiseProblem(t *testing.T, trigger zabbixsim.Trigger) zabbixProblem {
 	t.Helper()
 	eventID := f.zabbix.Raise(trigger)
 	f.PollNow(t, f.serverID)
-	incidents := f.operator.ListIncidents(t, "")
+	incidents := f.operator.ListIncidents(t, "sourceIds="+f.serverID.String())
 	index := slices.IndexFunc(incidents, func(item api.Incident) bool { return item.ExternalEventID == eventID })
 	return zabbixProblem{eventID: eventID, incidentID: incidents[index].ID}
 }
