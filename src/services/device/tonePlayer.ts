@@ -9,6 +9,7 @@ export function createTonePlayer(): Pick<AlertsService, 'playTone' | 'stopTone'>
   function stopTone(): void {
     player?.pause();
     player?.remove();
+    player?.release();
     player = undefined;
   }
 
