@@ -30,7 +30,12 @@ export function DraftAttachments({ attachments, onRemove }: DraftAttachmentsProp
   if (attachments.length === 0) return null;
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" style={styles.strip}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
       {attachments.map((attachment) => (
         <View key={attachment.file.id} style={styles.item}>
           {attachment.kind === 'photo' ? <PhotoPreview file={attachment.file} /> : <FilePreview {...attachment} />}
@@ -80,7 +85,8 @@ function FilePreview({ kind, file, media }: DraftAttachment) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  strip: { flexGrow: 0 },
+  strip: { flexGrow: 0, marginHorizontal: -spacing.xl },
+  stripContent: { paddingHorizontal: spacing.xl },
   item: { paddingTop: spacing.md, paddingRight: spacing.md, marginRight: spacing.xs },
   preview: { minHeight: PREVIEW_HEIGHT, borderRadius: radii.input, backgroundColor: colors.surfaceMuted },
   photo: { width: PREVIEW_HEIGHT, height: PREVIEW_HEIGHT },
