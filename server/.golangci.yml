@@ -5,6 +5,9 @@ linters:
   default: standard
   enable: [bodyclose, depguard, errorlint, nilnesserr, rowserrcheck, sqlclosecheck, unconvert, usetesting]
   settings:
+    staticcheck:
+      # QF1008 would drop the area's name from selectors on httpapi.Handler. The ST checks are off by default.
+      checks: [all, -QF1008, -ST1000, -ST1003, -ST1016, -ST1020, -ST1021, -ST1022]
     depguard:
       rules:
         stand-ins:

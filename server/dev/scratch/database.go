@@ -123,7 +123,7 @@ func runAsAdministrator(ctx context.Context, action func(*pgx.Conn) error) error
 	}
 	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
-		return fmt.Errorf("PostgreSQL is unreachable. Start it, or set DATABASE_URL to a role that may create databases: %w", err)
+		return fmt.Errorf("no PostgreSQL server accepts the connection. Start it, or set DATABASE_URL to a role that may create databases: %w", err)
 	}
 	return errors.Join(action(connection), connection.Close(ctx))
 }

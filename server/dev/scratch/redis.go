@@ -33,8 +33,8 @@ func RunWithRedis(ctx context.Context, action func(*redis.Client) error) error {
 func FlushNamespace(ctx context.Context, namespace string) error {
 	return RunWithRedis(ctx, func(client *redis.Client) error {
 		keys := client.Scan(ctx, 0, "*"+namespace+"[:}]*", 1000).Iterator()
-		for keys.Next(ctx) {
-			if err := client.Del(ctx, keys.Val()).Err(); err != nil {
+		for key := range keys.Vals(ctx) {
+			if err := client.Del(ctx, key).Err(); err != nil {
 				return err
 			}
 		}

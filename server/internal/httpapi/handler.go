@@ -1,8 +1,6 @@
 // Package httpapi translates HTTP requests into service calls. It has one file per resource.
 package httpapi
 
-import "nocturn/server/api"
-
 // Handler implements every operation of the contract.
 type Handler struct {
 	PlatformHandler
@@ -13,9 +11,4 @@ type Handler struct {
 	IncidentHandler
 	ExploreHandler
 	WebhookHandler
-	pendingOperations
 }
-
-type pendingOperations struct{ pendingInterface }
-
-type pendingInterface struct{ api.StrictServerInterface }
