@@ -31,3 +31,18 @@ func (s *Service) countAttempt(ctx context.Context, limit attemptLimit, subject 
 func (s *Service) resetAttempts(ctx context.Context, limit attemptLimit, subject string) {
 	s.Limiter.Reset(ctx, limit.name+":"+subject)
 }
+
+func (s *Service) countPasswordAttempt(ctx context.Context, email, clientIP string) error {
+	if err := s.countAttempt(ctx, clientLimit, clientIP); err != nil {
+		return err
+	}
+	if err := s.countAttempt(ctx, accountAndClientLimit, email+" "+clientIP); err != nil {
+		return err
+	}
+	return s.countAttempt(ctx, accountLimit, email)
+}
+
+func (s *Service) resetPasswordAttempts(ctx context.Context, email, clientIP string) {
+	s.resetAttempts(ctx, accountAndClientLimit, email+" "+clientIP)
+	s.resetAttempts(ctx, accountLimit, email)
+}

@@ -59,8 +59,9 @@ func (s *Service) CreatePasswordResetLink(tx *gorm.DB, userID uuid.UUID) (string
 }
 
 // ResetPassword uses token up and ends every session. A rejected password leaves the token valid.
-func (s *Service) ResetPassword(ctx context.Context, token, password string) error {
-	return s.replacePassword(ctx, password, uuid.Nil, func(tx *gorm.DB) (uuid.UUID, error) {
+// It clears the failed attempts, which are the usual reason for a reset and would block the new password.
+func (s *Service) ResetPassword(ctx context.Context, token, password, clientIP string) error {
+	user, err := s.replacePassword(ctx, password, uuid.Nil, func(tx *gorm.DB) (uuid.UUID, error) {
 		var reset passwordReset
 		result := tx.Raw("DELETE FROM password_resets WHERE token_hash = ? AND expires_at > ? RETURNING *",
 			encryption.HashToken(token), s.Now()).Scan(&reset)
@@ -69,17 +70,23 @@ func (s *Service) ResetPassword(ctx context.Context, token, password string) err
 		}
 		return reset.UserID, result.Error
 	})
+	if err != nil {
+		return err
+	}
+	s.resetPasswordAttempts(ctx, user.Email, clientIP)
+	return nil
 }
 
 // ChangePassword ends every session except the principal's own and its watch.
 func (s *Service) ChangePassword(ctx context.Context, principal account.Principal, password string) error {
-	return s.replacePassword(ctx, password, principal.SessionID, func(*gorm.DB) (uuid.UUID, error) {
+	_, err := s.replacePassword(ctx, password, principal.SessionID, func(*gorm.DB) (uuid.UUID, error) {
 		return principal.UserID, nil
 	})
+	return err
 }
 
 // replacePassword calls identifyUser inside its transaction, so a failure undoes what that did.
-func (s *Service) replacePassword(ctx context.Context, password string, keptSessionID uuid.UUID, identifyUser func(*gorm.DB) (uuid.UUID, error)) error {
+func (s *Service) replacePassword(ctx context.Context, password string, keptSessionID uuid.UUID, identifyUser func(*gorm.DB) (uuid.UUID, error)) (account.User, error) {
 	var user account.User
 	var revokedIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
@@ -97,11 +104,11 @@ func (s *Service) replacePassword(ctx context.Context, password string, keptSess
 		return err
 	})
 	if err != nil {
-		return err
+		return account.User{}, err
 	}
 	s.PublishRevocation(ctx, user.CompanyID, revokedIDs, ReasonPasswordChanged)
 	s.Mail.Signal()
-	return nil
+	return user, nil
 }
 
 // storePassword also cancels the reset links and the unfinished sign-ins that predate the password.

@@ -7,6 +7,7 @@ import (
 	"net/http"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"nocturn/server/internal/account"
 	"nocturn/server/internal/apierror"
@@ -31,17 +32,9 @@ type PasswordSignIn struct {
 // SignInWithPassword reveals nothing about an account unless the password is right.
 func (s *Service) SignInWithPassword(ctx context.Context, attempt PasswordSignIn) (SignInResult, error) {
 	email := account.NormalizeEmail(attempt.Email)
-	emailAndClient := email + " " + attempt.ClientIP
-	if err := s.countAttempt(ctx, clientLimit, attempt.ClientIP); err != nil {
+	if err := s.countPasswordAttempt(ctx, email, attempt.ClientIP); err != nil {
 		return SignInResult{}, err
 	}
-	if err := s.countAttempt(ctx, accountAndClientLimit, emailAndClient); err != nil {
-		return SignInResult{}, err
-	}
-	if err := s.countAttempt(ctx, accountLimit, email); err != nil {
-		return SignInResult{}, err
-	}
-
 	user, err := account.FindUserByEmail(s.DB.WithContext(ctx), email)
 	if err != nil && !errors.Is(err, gorm.ErrRecordNotFound) {
 		return SignInResult{}, err
@@ -49,8 +42,7 @@ func (s *Service) SignInWithPassword(ctx context.Context, attempt PasswordSignIn
 	if !s.matchesPassword(user.PasswordHash, attempt.Password) {
 		return SignInResult{}, errInvalidCredentials
 	}
-	s.resetAttempts(ctx, accountAndClientLimit, emailAndClient)
-	s.resetAttempts(ctx, accountLimit, email)
+	s.resetPasswordAttempts(ctx, email, attempt.ClientIP)
 
 	if !user.Company.AllowedSignIn.AllowsPassword() && user.IsAuthorized() {
 		return SignInResult{}, errCorporateSignInRequired
@@ -63,17 +55,30 @@ func (s *Service) continueSignIn(ctx context.Context, user account.User, device 
 	if !user.IsAuthorized() {
 		return SignInResult{}, ErrNoAuthorizedCompany
 	}
-	if user.TOTPEnabled {
-		totpToken, err := s.createTOTPChallenge(ctx, user.ID, device)
-		return SignInResult{TOTPToken: totpToken}, err
-	}
 	defer s.Mail.Signal()
 	var result SignInResult
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		result.Tokens, err = s.completeSignIn(tx, user, device)
+		if err := lockUnchangedPassword(tx, user); err != nil {
+			return err
+		}
+		if user.TOTPEnabled {
+			result.TOTPToken, err = s.createTOTPChallenge(tx, user.ID, device)
+		} else {
+			result.Tokens, err = s.completeSignIn(tx, user, device)
+		}
 		return err
 	})
 	return result, err
+}
+
+// lockUnchangedPassword orders a sign-in and a concurrent password change: either the sign-in
+// fails here, or the change waits for it and then revokes its session.
+func lockUnchangedPassword(tx *gorm.DB, user account.User) error {
+	current, err := account.LoadUser(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare, Table: clause.Table{Name: "users"}}), user.ID)
+	if err == nil && current.PasswordHash != user.PasswordHash {
+		return errInvalidCredentials
+	}
+	return err
 }
 
 // completeSignIn creates the session. It mails a notice unless this is the user's first sign-in;

@@ -32,9 +32,9 @@ type totpChallenge struct {
 	ExpiresAt    time.Time
 }
 
-func (s *Service) createTOTPChallenge(ctx context.Context, userID uuid.UUID, device Device) (string, error) {
+func (s *Service) createTOTPChallenge(tx *gorm.DB, userID uuid.UUID, device Device) (string, error) {
 	token := encryption.GenerateToken()
-	err := s.DB.WithContext(ctx).Create(&totpChallenge{
+	err := tx.Create(&totpChallenge{
 		TokenHash:  encryption.HashToken(token),
 		UserID:     userID,
 		DeviceName: device.Name,

@@ -68,7 +68,7 @@ func (h *AccountHandler) RequestPasswordReset(ctx context.Context, request api.R
 }
 
 func (h *AccountHandler) ResetPassword(ctx context.Context, request api.ResetPasswordRequestObject) (api.ResetPasswordResponseObject, error) {
-	if err := h.Auth.ResetPassword(ctx, request.Body.Token, request.Body.Password); err != nil {
+	if err := h.Auth.ResetPassword(ctx, request.Body.Token, request.Body.Password, getClientIP(ctx)); err != nil {
 		return nil, err
 	}
 	return api.ResetPassword204Response{}, nil

@@ -9,6 +9,9 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"nocturn/server/api"
+	"nocturn/server/internal/account"
+	"nocturn/server/internal/apierror"
+	"nocturn/server/internal/auth"
 	"nocturn/server/internal/job"
 	"nocturn/server/test/testserver"
 )
@@ -39,6 +42,42 @@ func TestPasswordResetReplacesThePasswordAndEndsSessions(t *testing.T) {
 	operator.Get(t, "/me").RequireProblem(t, http.StatusUnauthorized)
 	postSignIn(t, server, operator.Email, testserver.Password).RequireProblem(t, http.StatusUnauthorized)
 	postSignIn(t, server, operator.Email, newPassword).RequireSuccess(t)
+}
+
+func TestPasswordResetLiftsTheAttemptLimit(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	operator := server.CreateOperator(t)
+	testserver.WaitUntil(t, "wrong passwords reach the limit", func() bool {
+		return postSignIn(t, server, operator.Email, "forgotten").StatusCode == http.StatusTooManyRequests
+	})
+
+	postReset(t, server, requestResetToken(t, server, operator.Email), newPassword).RequireSuccess(t)
+
+	postSignIn(t, server, operator.Email, newPassword).RequireSuccess(t)
+}
+
+func TestSignInThatOverlapsAPasswordChangeFails(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	operator := server.CreateOperator(t)
+	passwordChange := server.DB.Begin()
+	defer passwordChange.Rollback()
+	require.NoError(t, account.UpdateUser(passwordChange, operator.ID, map[string]any{"password_hash": "changed"}))
+	signInErrors := make(chan error, 1)
+	go func() {
+		_, err := server.App.Services().Auth.SignInWithPassword(t.Context(), auth.PasswordSignIn{Email: operator.Email, Password: testserver.Password})
+		signInErrors <- err
+	}()
+	testserver.WaitUntil(t, "the sign-in has checked the old password", func() bool {
+		var blockedCount int64
+		require.NoError(t, passwordChange.Raw("SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))").Scan(&blockedCount).Error)
+		return blockedCount > 0 || len(signInErrors) > 0
+	})
+
+	require.NoError(t, passwordChange.Commit().Error)
+
+	require.Equal(t, "invalid_credentials", apierror.Convert(<-signInErrors).Code)
 }
 
 func TestPasswordResetAnswersUnknownAddressAlike(t *testing.T) {
