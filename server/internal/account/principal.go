@@ -28,8 +28,10 @@ type Principal struct {
 }
 
 // PrincipalColumns selects the fields of a Principal, except those of the session, from users.
+// It omits the ids of deleted sources, which stay in permissions.source_ids.
 const PrincipalColumns = `users.id AS user_id, users.company_id, users.display_name, users.email, users.role,
-	(SELECT coalesce(json_agg(json_build_object('key', key, 'allSources', all_sources, 'sourceIds', source_ids) ORDER BY key), '[]')
+	(SELECT coalesce(json_agg(json_build_object('key', key, 'allSources', all_sources,
+			'sourceIds', array(SELECT id FROM sources WHERE id = ANY(source_ids) ORDER BY id)) ORDER BY key), '[]')
 		FROM permissions WHERE permissions.user_id = users.id) AS permissions,
 	(SELECT coalesce(json_agg(team_id ORDER BY team_id), '[]')
 		FROM team_members WHERE team_members.user_id = users.id) AS team_ids`

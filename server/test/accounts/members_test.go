@@ -51,6 +51,19 @@ func TestPermissionKeepsOnlyTheCompanysOwnSources(t *testing.T) {
 	require.Equal(t, []api.ID{ownSourceID}, member.Permissions[0].SourceIds)
 }
 
+func TestPermissionOmitsADeletedSource(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	admin, operator := server.CreateAdmin(t), server.CreateOperator(t)
+	serverID := admin.CreateServer(t, api.ServerModeConnector, "", "")
+	request := api.UpdateMemberRequest{Permissions: &[]api.Permission{{Key: api.PermissionKeyView, SourceIds: []api.ID{serverID}}}}
+	admin.Patch(t, getMemberPath(operator), request).RequireSuccess(t)
+
+	admin.Delete(t, "/servers/"+serverID.String()).RequireSuccess(t)
+
+	require.Empty(t, getMe(t, operator.Client).Permissions[0].SourceIds)
+}
+
 func TestLastAdminCannotLoseAdministration(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
