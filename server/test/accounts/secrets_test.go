@@ -4,6 +4,8 @@ import (
 	"encoding/hex"
 	"maps"
 	"net/http"
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 
@@ -46,14 +48,28 @@ func useIntegrationSecrets(t *testing.T, server *testserver.Server, admin *tests
 	t.Helper()
 	serverPath := "/servers/" + admin.AddZabbixServer(t, server.NewSimulator()).String()
 	admin.Put(t, serverPath+"/personal-token", map[string]string{"apiToken": zabbixsim.Token}).RequireSuccess(t)
-	connectorPath := "/servers/" + admin.CreateServer(t, api.ServerModeConnector, "", "").String() + "/connector"
 	webhook := admin.Post(t, "/webhook-sources", map[string]string{"name": "Alertmanager", "format": "alertmanager"})
 
 	return map[string]string{
 		"Zabbix token":     zabbixsim.Token,
 		"poll hook secret": testserver.Decode[api.PollHook](t, admin.Post(t, serverPath+"/poll-hook", nil)).Secret,
-		"enrolment token":  testserver.Decode[api.ConnectorEnrolment](t, admin.Post(t, connectorPath, nil)).Token,
 		"webhook secret":   testserver.Decode[api.WebhookSecret](t, webhook).Secret,
+	}
+}
+
+// useConnectorSecrets enrols a connector and polls through it, and returns its secrets by name.
+func useConnectorSecrets(t *testing.T, server *testserver.Server, admin *testserver.User) map[string]string {
+	t.Helper()
+	serverID := admin.CreateServer(t, api.ServerModeConnector, "", "")
+	config := admin.ConfigureConnector(t, serverID, testserver.ServeSimulator(t, server.NewSimulator()), zabbixsim.Token)
+	server.StartConnector(t, config)
+	testserver.WaitUntil(t, "the first poll ends", func() bool { return admin.GetServer(t, serverID).LastPollAt != nil })
+	credential, err := os.ReadFile(filepath.Join(config.StateDirectory, "credential"))
+	require.NoError(t, err)
+	unusedConfig := admin.ConfigureConnector(t, admin.CreateServer(t, api.ServerModeConnector, "", ""), "", "")
+
+	return map[string]string{
+		"connector credential": string(credential), "used enrolment token": config.EnrolmentToken, "enrolment token": unusedConfig.EnrolmentToken,
 	}
 }
 
@@ -63,6 +79,7 @@ func TestNoSecretIsInTheLogOrTheDatabase(t *testing.T) {
 	company := createCorporateCompany(t, server)
 	secrets := useAccountSecrets(t, server, company)
 	maps.Copy(secrets, useIntegrationSecrets(t, server, company.admin))
+	maps.Copy(secrets, useConnectorSecrets(t, server, company.admin))
 
 	recorded := server.Log.String() + strings.Join(server.DumpRows(t), "\n")
 
