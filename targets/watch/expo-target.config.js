@@ -5,6 +5,7 @@ module.exports = {
   bundleIdentifier: '.watchkitapp',
   deploymentTarget: '10.0',
   icon: '../../assets/icon.png',
+  colors: { $accent: '#8AB6FF' },
   images: { AppMark: '../../assets/icon.png' },
   frameworks: ['WatchConnectivity', 'Security'],
 };
