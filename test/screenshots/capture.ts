@@ -32,6 +32,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     const undoScaling = await page.evaluateHandle(scaleText, Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1));
+    // Sheets and selection indicators move to fit the larger text.
+    if (process.env.SCREENSHOT_TEXT_SCALE) await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
     await undoScaling.evaluate((undo) => undo());
   }
