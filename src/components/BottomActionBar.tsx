@@ -5,7 +5,7 @@ import { createStyles, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Stack';
 
-/** A row of buttons at the bottom of a screen. Give each ActionButton a `flex`. */
+/** A row of buttons at the bottom of a screen; they stack when their labels do not fit. Give each one a `flex`. */
 export function BottomActionBar({ title, children }: { title?: string; children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -16,7 +16,9 @@ export function BottomActionBar({ title, children }: { title?: string; children:
           {title}
         </AppText>
       )}
-      <Row gap="lg">{children}</Row>
+      <Row wrap gap="lg">
+        {children}
+      </Row>
     </Column>
   );
 }

@@ -11,6 +11,7 @@ export function CountBadge({ count, tone = 'accentSolid' }: { count: number; ton
   return (
     <Badge
       size={20}
+      maxFontSizeMultiplier={1.2}
       style={{
         backgroundColor: tint,
         color: text,

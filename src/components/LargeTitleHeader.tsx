@@ -16,11 +16,11 @@ export function LargeTitleHeader({ title, subtitle, actions }: LargeTitleHeaderP
   return (
     <Row style={styles.header}>
       <Column fill>
-        <AppText role="heading" variant="titleLarge" numberOfLines={1}>
+        <AppText role="heading" variant="titleLarge" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="label" color="textSecondary" numberOfLines={1}>
+          <AppText variant="label" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         )}

@@ -5,18 +5,19 @@ import { useContext, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, durationsMs, radii, spacing } from '../theme';
 import { AppText } from './AppText';
-import { confirmDiscard } from './confirm';
 import { HeaderIconButton } from './HeaderIconButton';
 import { SheetContext } from './sheetContext';
 import { Row } from './Stack';
 import { useHardwareBack } from './useHardwareBack';
+import { useSheetDismissal } from './useSheetDismissal';
 
 const TOP_CLEARANCE = 48;
+const OPENING_TIMING = { duration: durationsMs.sheetIn, easing: Easing.out(Easing.cubic) };
 
 interface ModalSheetProps {
   title: string;
@@ -51,24 +52,29 @@ function SheetOverlay(props: ModalSheetProps) {
   const sheetIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({ opacity: sheetIndex.get() + 1 }), [sheetIndex]);
 
-  const closeAfterConfirmation = async () => {
-    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
-  };
-  const requestClose = () => void closeAfterConfirmation();
-  useHardwareBack(requestClose);
+  const { sheetRef, isClosing, dismissSheet } = useSheetDismissal(onClose, hasUnsavedChanges);
+  useHardwareBack(dismissSheet);
   // The sheet rises above the keyboard only for its own inputs.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
-      <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        onAccessibilityEscape={dismissSheet}
+        style={StyleSheet.absoluteFill}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropOpacity]}>
-          <Pressable accessible={false} onPress={requestClose} style={StyleSheet.absoluteFill} />
+          <Pressable accessible={false} onPress={dismissSheet} style={StyleSheet.absoluteFill} />
         </Animated.View>
         <BottomSheet
+          ref={sheetRef}
           accessible={false}
           accessibilityRole="none"
           animatedIndex={sheetIndex}
+          animationConfigs={OPENING_TIMING}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handleIndicator}
           enableContentPanningGesture={false}
@@ -76,15 +82,17 @@ function SheetOverlay(props: ModalSheetProps) {
           overDragResistanceFactor={0}
           enablePanDownToClose={!hasUnsavedChanges}
           keyboardBlurBehavior="restore"
-          onClose={onClose}
+          onClose={isClosing ? undefined : onClose}
           topInset={insets.top}
         >
           <BottomSheetView>
             <SheetContext value>
-              <SheetContent {...props} onClose={requestClose} />
+              <SheetContent {...props} onClose={dismissSheet} />
             </SheetContext>
           </BottomSheetView>
         </BottomSheet>
+        {/* Absorbs touches, so that discarded input cannot be submitted while the sheet slides out. */}
+        {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </Portal>
   );
@@ -119,7 +127,7 @@ function SheetContent({ title, onClose, children, footer, headerAction, isFullHe
         </ScrollView>
       )}
       {footer && (
-        <Row gap="lg" style={styles.footer}>
+        <Row wrap gap="lg" style={styles.footer}>
           {footer}
         </Row>
       )}
@@ -136,7 +144,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
   },
   handleIndicator: { width: 40, backgroundColor: colors.border },
-  header: { paddingHorizontal: spacing.xl },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
   fill: { flex: 1 },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },

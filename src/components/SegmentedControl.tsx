@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { View, type LayoutRectangle, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStyles, radii, sizes, spacing } from '../theme';
+import { createStyles, durationsMs, radii, sizes, spacing } from '../theme';
 import { playHaptic } from '../utils/haptics';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
@@ -17,6 +19,23 @@ interface SegmentedControlProps<Value> {
   variant?: 'tabs' | 'field';
 }
 
+const SLIDE_TIMING = { duration: durationsMs.indicator };
+
+/** `withTiming` jumps to its target under Reduce Motion. */
+function SelectionIndicator({ layout: { x, y, width, height }, style }: { layout: LayoutRectangle; style: ViewStyle }) {
+  const styles = useStyles();
+  const position = useAnimatedStyle(
+    () => ({
+      left: withTiming(x, SLIDE_TIMING),
+      top: withTiming(y, SLIDE_TIMING),
+      width: withTiming(width, SLIDE_TIMING),
+    }),
+    [x, y, width],
+  );
+  return <Animated.View style={[styles.indicator, style, { height }, position]} />;
+}
+
+/** The segments wrap when their labels do not fit on one line. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -27,10 +46,14 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   const isTabs = variant === 'tabs';
   const selectedColor = isTabs ? 'onAccent' : 'accentText';
+  const selectedStyle = isTabs ? styles.selectedTab : styles.selectedField;
+  const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const selectedLayout = layouts[options.findIndex((option) => option.value === value)];
 
   return (
     <View role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, styles[variant]]}>
-      {options.map((option) => {
+      {selectedLayout && <SelectionIndicator layout={selectedLayout} style={selectedStyle} />}
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         const color = isSelected ? selectedColor : 'textSecondary';
         return (
@@ -42,7 +65,8 @@ export function SegmentedControl<Value>({
               if (!isSelected) playHaptic('selection');
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && (isTabs ? styles.selectedTab : styles.selectedField)]}
+            onLayout={({ nativeEvent: { layout } }) => setLayouts((previous) => ({ ...previous, [index]: layout }))}
+            style={[styles.segment, isSelected && !selectedLayout && selectedStyle]}
           >
             {option.icon && <AppIcon icon={option.icon} size={sizes.iconSmall} color={color} />}
             <AppText
@@ -62,7 +86,7 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radii.button },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.xs, borderRadius: radii.button },
   tabs: { backgroundColor: colors.surface, boxShadow: shadows.card },
   field: { backgroundColor: colors.surfaceMuted },
   segment: {
@@ -78,7 +102,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
-  selectedTab: { backgroundColor: colors.accent },
+  indicator: { position: 'absolute', borderRadius: radii.tile, borderWidth: 1.5 },
+  selectedTab: { backgroundColor: colors.accent, borderColor: colors.accent },
   selectedField: { backgroundColor: colors.surface, borderColor: colors.accentText },
   label: { flexShrink: 1 },
 }));

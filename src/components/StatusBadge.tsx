@@ -25,6 +25,6 @@ export function StatusBadge({ label, tone = 'neutral', icon }: StatusBadgeProps)
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.badge },
+  badge: { maxWidth: '100%', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.badge },
   label: { flexShrink: 1 },
 });

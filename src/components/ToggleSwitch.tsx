@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStyles, radii, spacing } from '../theme';
+import { createStyles, durationsMs, radii, spacing } from '../theme';
 import { playHaptic } from '../utils/haptics';
 
 const THUMB_SIZE = 26;
@@ -17,7 +17,7 @@ interface ToggleSwitchProps {
 export function ToggleSwitch({ label, value, onChange, disabled }: ToggleSwitchProps) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 180 }) }] }),
+    () => ({ transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.indicator }) }] }),
     [value],
   );
 

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 interface ConfirmOptions {
@@ -17,6 +18,8 @@ export const useConfirmStore = create<{ request: ConfirmRequest | null }>(() => 
 /** Shows a dialog and resolves to whether the user confirmed. An open dialog is cancelled first. */
 export function confirmAction(options: ConfirmOptions): Promise<boolean> {
   useConfirmStore.getState().request?.answer(false);
+  // The dialog is centered in the window, where the keyboard can cover its buttons.
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (isConfirmed: boolean) => {
       useConfirmStore.setState({ request: null });
