@@ -70,3 +70,49 @@ test('search ignores case and accents', async ({ server, openPhone }) => {
 
   await expect(getIncidentRows(page)).toHaveText([/Zürich/]);
 });
+
+test('a counter opens its list at the top, also when that list was left scrolled', async ({ server, openPhone }) => {
+  await openIncidents(server, buildIncidentFixtures(40));
+  const page = await openPhone({ account: OPERATOR });
+  await page.getByRole('button', { name: 'Average: 40' }).click();
+  await expect(getIncidentRows(page).first()).toBeVisible();
+  await scrollIncidentList(page, 1200);
+  await expect(getIncidentRows(page, 'Problem 20')).toBeInViewport();
+  await openTab(page, 'Dashboard');
+
+  await openIncidents(server, [{ name: 'Late arrival', severity: 3 }]);
+  await page.getByRole('button', { name: 'Average: 41' }).click();
+
+  await expect(getIncidentRows(page, 'Late arrival')).toBeInViewport();
+});
+
+test('a long list drops its later pages once it is back at the top', async ({ server, openPhone }) => {
+  await openIncidents(server, buildIncidentFixtures(300));
+  const page = await openPhone({ account: OPERATOR });
+  await openTab(page, 'Incidents');
+  const getListHeight = () =>
+    page.getByTestId('incident-list').evaluate((list) => list.firstElementChild?.scrollHeight);
+  await expect(async () => {
+    await scrollIncidentList(page, 5000);
+    expect(await getIncidentRows(page, 'Problem 300').count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  const fullHeight = Number(await getListHeight());
+
+  await scrollIncidentList(page, -fullHeight);
+
+  await expect.poll(getListHeight).toBeLessThan(fullHeight * 0.75);
+});
+
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`a sheet opens and closes with reduced motion set to ${reducedMotion}`, async ({ server, openPhone }) => {
+    await openIncidents(server, buildIncidentFixtures(1));
+    const page = await openPhone({ account: OPERATOR, prepare: (newPage) => newPage.emulateMedia({ reducedMotion }) });
+    await openTab(page, 'Incidents');
+    await page.getByRole('button', { name: 'Filters' }).click();
+    await expect(page.getByRole('button', { name: 'Show 1 incident' })).toBeInViewport();
+
+    await page.getByRole('button', { name: 'Close' }).click();
+
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+}

@@ -44,7 +44,9 @@ export function IncidentEffects(): null {
   const queryClient = useQueryClient();
   const [synchronizer] = useState(() => new IncidentSynchronizer(queryClient));
   useEffect(() => synchronizer.watchResponses(), [synchronizer]);
+  useEffect(() => synchronizer.startPolling(), [synchronizer]);
 
+  useSocketEvent('connected', () => synchronizer.handleSocketConnected());
   useSocketEvent('incident.update', ({ incidents }) => synchronizer.reportChange(incidents.map(convertStateToPatch)));
   useSocketEvent('source.update', () => synchronizer.reportChange());
   useSocketEvent('incident.action_failed', ({ action, incidentName, reason }) => {

@@ -1,9 +1,10 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { focusManager, type QueryClient } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '../../services/types';
 import { INCIDENT_QUERIES, patchCachedIncidents, type IncidentPatch } from './incidentCache';
 
 const REFRESH_INTERVAL_MS = 1500;
+export const POLL_INTERVAL_MS = 60_000;
 
 /**
  * Applies reported changes to the cache at once, then refetches everything that depends on incidents.
@@ -23,6 +24,23 @@ export class IncidentSynchronizer {
     return this.queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success') this.reapplyRecentPatches();
     });
+  }
+
+  /**
+   * Refetches periodically in the foreground, until the returned function is called. That repairs a lost event
+   * and a failed refetch, and follows what changes without an event: period filters, staleness and the activity chart.
+   */
+  startPolling(): Unsubscribe {
+    const timer = setInterval(() => {
+      if (focusManager.isFocused()) this.reportChange();
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }
+
+  /** The connection invalidates every query, but that keeps a first request, whose response may predate the socket. */
+  handleSocketConnected(): void {
+    const runningQueries = this.queryClient.getQueryCache().findAll({ ...INCIDENT_QUERIES, fetchStatus: 'fetching' });
+    if (runningQueries.some(({ state }) => state.data === undefined)) this.reportChange();
   }
 
   /** `patches` is empty when the changed incidents are unknown. */

@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient, QueryFilters } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 
 import type { Schemas } from '../../api';
 import type { Incident } from './types';
@@ -25,16 +25,23 @@ export function patchCachedIncidents(queryClient: QueryClient, patches: Incident
   const applyPatch = (incident: Incident) =>
     isPatched(incident) ? { ...incident, ...patchesById.get(incident.id) } : incident;
 
-  updateQueries<Incident>(queryClient, '/incidents/{id}', applyPatch);
-  updateQueries<InfiniteData<Schemas['IncidentPage']>>(queryClient, '/incidents', (list) => {
+  updateQueries<Incident>(queryClient, { queryKey: ['get', '/incidents/{id}'] }, applyPatch);
+  updateQueries<InfiniteData<Schemas['IncidentPage']>>(queryClient, { queryKey: ['get', '/incidents'] }, (list) => {
     if (!list.pages.some((page) => page.items.some(isPatched))) return list;
     return { ...list, pages: list.pages.map((page) => ({ ...page, items: page.items.map(applyPatch) })) };
   });
 }
 
+export function trimPages(queryClient: QueryClient, queryKey: QueryKey, pageCount: number): void {
+  updateQueries<InfiniteData<unknown>>(queryClient, { queryKey, exact: true }, ({ pages, pageParams }) => ({
+    pages: pages.slice(0, pageCount),
+    pageParams: pageParams.slice(0, pageCount),
+  }));
+}
+
 /** Keeps each query's fetch time and staleness: a patch does not make the rest of its data fresh. */
-function updateQueries<Data>(queryClient: QueryClient, path: string, update: (data: Data) => Data): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: ['get', path] })) {
+function updateQueries<Data>(queryClient: QueryClient, filters: QueryFilters, update: (data: Data) => Data): void {
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
     const data = query.state.data as Data | undefined;
     const nextData = data && update(data);
     if (nextData !== data) query.setState({ data: nextData });

@@ -14,6 +14,10 @@ test('holds an incident that sorts above the last row', () => {
   expect(merged).toMatchObject({ rows: [high], heldCount: 1 });
 });
 
+test('marks only the rows that an update inserts', () => {
+  expect(createStableRows([disaster, high], [high, average]).insertedIds).toEqual(new Set([disaster.id]));
+});
+
 test('appends the next page', () => {
   const merged = mergeStableRows(createStableRows([high]), [high, average], false);
 

@@ -10,6 +10,8 @@ export interface StableRows {
   heldCount: number;
   /** Rows whose incident no longer matches the filter. */
   outdatedIds: ReadonlySet<string>;
+  /** Rows that the latest update inserted. */
+  insertedIds: ReadonlySet<string>;
 }
 
 /** The server's order: severity, then newest first. */
@@ -17,8 +19,11 @@ function compareIncidents(first: SortKey, second: SortKey): number {
   return second.severity - first.severity || Date.parse(second.startedAt) - Date.parse(first.startedAt);
 }
 
-export function createStableRows(incidents: Incident[]): StableRows {
-  return { rows: incidents, boundary: incidents.at(-1), heldCount: 0, outdatedIds: new Set() };
+/** `previousRows` are the rows of the same list that `incidents` replace. */
+export function createStableRows(incidents: Incident[], previousRows = incidents): StableRows {
+  const previousIds = new Set(previousRows.map(({ id }) => id));
+  const insertedIds = new Set(incidents.map(({ id }) => id).filter((id) => !previousIds.has(id)));
+  return { rows: incidents, boundary: incidents.at(-1), heldCount: 0, outdatedIds: new Set(), insertedIds };
 }
 
 /** Applies the latest `incidents` without moving, inserting or removing a row; rows are only updated or appended. */
@@ -39,5 +44,6 @@ export function mergeStableRows(previous: StableRows, incidents: Incident[], has
     boundary: appendedRows.at(-1) ?? boundary,
     heldCount: newIncidents.length - appendedRows.length,
     outdatedIds: new Set(rows.filter(isOutdated).map(({ id }) => id)),
+    insertedIds: new Set(),
   };
 }

@@ -62,7 +62,7 @@ export function HostGroupBarChart({ hostGroups }: { hostGroups: HostGroup[] }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
-  name: { width: '32%' },
+  name: { width: '32%', paddingVertical: spacing.xs },
   bar: { flex: 1, flexDirection: 'row' },
   segment: {
     flexBasis: 0,

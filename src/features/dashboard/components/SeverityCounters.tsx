@@ -5,10 +5,13 @@ import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/sev
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Row } from '../../../components/Stack';
 import { SurfaceCard } from '../../../components/SurfaceCard';
+import { useScaledWidth } from '../../../components/useScaledWidth';
 import { spacing, type TextVariant } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { ACTIVE_FILTER } from '../../incidents/filter';
 import { useOpenIncidents } from '../../incidents/hooks/useOpenIncidents';
+
+const MIN_THREE_COLUMN_WIDTH = 330;
 
 function getCountVariant(count: number): TextVariant {
   if (count < 100) return 'titleLarge';
@@ -17,12 +20,13 @@ function getCountVariant(count: number): TextVariant {
 
 function SeverityCounter({ severity, count }: { severity: number; count: number }) {
   const openIncidents = useOpenIncidents();
+  const flexBasis = useScaledWidth() < MIN_THREE_COLUMN_WIDTH ? '45%' : '30%';
   const { label } = getSeverityStyle(severity);
   return (
     <SurfaceCard
       accessibilityLabel={`${label}: ${formatCount(count)}`}
       onPress={() => openIncidents({ ...ACTIVE_FILTER, severities: [severity] })}
-      style={styles.counter}
+      style={[styles.counter, { flexBasis }]}
     >
       <Row gap="xxs" style={styles.countRow}>
         <AppText
@@ -56,7 +60,6 @@ export function SeverityCounters({ severityCounts }: { severityCounts: number[] 
 
 const styles = StyleSheet.create({
   counter: {
-    flexBasis: '30%',
     flexGrow: 1,
     gap: spacing.xxs,
     paddingHorizontal: spacing.lg,

@@ -31,7 +31,7 @@ function WorstIncidentRow({ incident }: { incident: Incident }) {
         <AppText variant="bodyStrong" color="onAccent" numberOfLines={2}>
           {incident.name}
         </AppText>
-        <AppText variant="caption" color="onAccent" numberOfLines={1}>
+        <AppText variant="caption" color="onAccent" numberOfLines={2}>
           {labels.join(' · ')} · <IncidentAge incident={incident} />
         </AppText>
       </Column>
@@ -44,26 +44,27 @@ export function UnacknowledgedSummaryCard({ dashboard }: { dashboard: Schemas['D
   const styles = useStyles();
   const openIncidents = useOpenIncidents();
   const { unacknowledgedCount, totalCount, worstIncident } = dashboard;
-  const countText = (
-    <AppText variant={unacknowledgedCount < 100 ? 'metric' : 'display'} color="onAccent" maxFontSizeMultiplier={1.2}>
-      {formatCount(unacknowledgedCount)}
-    </AppText>
-  );
-  const isCountWide = unacknowledgedCount >= 1000;
 
   return (
     <BrandGradient style={styles.card}>
       <Row gap="lg" style={styles.summary}>
-        {!isCountWide && countText}
-        <Column fill>
-          {isCountWide && countText}
-          <AppText variant="heading" color="onAccent" numberOfLines={1} adjustsFontSizeToFit>
-            Unacknowledged
+        <Row fill wrap style={styles.count}>
+          <AppText
+            variant={unacknowledgedCount < 100 ? 'metric' : 'display'}
+            color="onAccent"
+            maxFontSizeMultiplier={1.2}
+          >
+            {formatCount(unacknowledgedCount)}
           </AppText>
-          <AppText variant="label" color="onAccent">
-            {totalCount === 0 ? 'No active incidents' : `of ${formatQuantity(totalCount, 'active incident')}`}
-          </AppText>
-        </Column>
+          <Column style={styles.labels}>
+            <AppText variant="heading" color="onAccent" numberOfLines={1} adjustsFontSizeToFit>
+              Unacknowledged
+            </AppText>
+            <AppText variant="label" color="onAccent">
+              {totalCount === 0 ? 'No active incidents' : `of ${formatQuantity(totalCount, 'active incident')}`}
+            </AppText>
+          </Column>
+        </Row>
         {totalCount > 0 && (
           <ActionButton
             isCompact
@@ -81,6 +82,8 @@ export function UnacknowledgedSummaryCard({ dashboard }: { dashboard: Schemas['D
 const useStyles = createStyles(({ colors }) => ({
   card: { padding: spacing.md, gap: spacing.xs, borderRadius: radii.summary },
   summary: { padding: spacing.md, paddingTop: spacing.sm },
+  count: { columnGap: spacing.lg, rowGap: 0 },
+  labels: { flexShrink: 1 },
   incident: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -23,9 +23,6 @@ import { SavedViewsSection } from '../components/SavedViewsSection';
 import { SeverityCounters } from '../components/SeverityCounters';
 import { UnacknowledgedSummaryCard } from '../components/UnacknowledgedSummaryCard';
 
-// The activity chart and views with a period change with time, without a socket event.
-const REFETCH_INTERVAL_MS = 60_000;
-
 function DashboardHeader({ updatedAt }: { updatedAt: number }) {
   const { company } = useCurrentUser();
   const now = useNow();
@@ -57,7 +54,7 @@ function DashboardSections({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
 
 export function DashboardScreen() {
   const queryClient = useQueryClient();
-  const query = useApi().useQuery('get', '/dashboard', {}, { refetchInterval: REFETCH_INTERVAL_MS });
+  const query = useApi().useQuery('get', '/dashboard');
   return (
     <ScreenLayout>
       <DashboardHeader updatedAt={query.dataUpdatedAt} />

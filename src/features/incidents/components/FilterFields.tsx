@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Row } from '../../../components/Stack';
+import { useScaledWidth } from '../../../components/useScaledWidth';
 import { spacing } from '../../../theme';
 import { toggleItem } from '../../../utils/toggleItem';
 import { PERIODS } from '../filter';
@@ -24,6 +25,9 @@ const ACKNOWLEDGMENT_OPTIONS = [
   { value: true, label: 'Acknowledged' },
   { value: undefined, label: 'Any' },
 ];
+
+// Below this width the three longest severity names do not fit on one line.
+const MIN_THREE_COLUMN_WIDTH = 385;
 
 type Period = number | 'custom' | undefined;
 
@@ -66,6 +70,7 @@ export function AcknowledgmentField({ filter, onChange }: FilterFieldProps) {
 
 export function SeverityField({ filter, onChange }: FilterFieldProps) {
   const { severities = [] } = filter;
+  const columnStyle = useScaledWidth() < MIN_THREE_COLUMN_WIDTH ? styles.twoColumns : styles.threeColumns;
   return (
     <FieldGroup label="Severity">
       <Row wrap gap="sm" style={styles.chips}>
@@ -77,7 +82,7 @@ export function SeverityField({ filter, onChange }: FilterFieldProps) {
             leading={<SeverityIcon isRound severity={severity} size={22} />}
             isSelected={severities.includes(severity)}
             onPress={() => onChange({ ...filter, severities: toggleItem(severities, severity) })}
-            style={styles.chip}
+            style={[styles.chip, columnStyle]}
           />
         ))}
       </Row>
@@ -115,5 +120,7 @@ export function PeriodField({ filter, onChange }: FilterFieldProps) {
 
 const styles = StyleSheet.create({
   chips: { rowGap: spacing.md },
-  chip: { flexGrow: 1, minWidth: '27%', maxWidth: '100%', paddingLeft: spacing.sm, paddingRight: spacing.md },
+  chip: { flexGrow: 1, maxWidth: '100%', paddingLeft: spacing.sm, paddingRight: spacing.md },
+  twoColumns: { flexBasis: '45%' },
+  threeColumns: { minWidth: '27%' },
 });

@@ -41,6 +41,7 @@ export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveVie
         <>
           {onSaveView && (
             <ActionButton
+              flex={1}
               label="Save view"
               variant="secondary"
               disabled={isInvalid}
@@ -48,7 +49,7 @@ export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveVie
             />
           )}
           <ActionButton
-            flex={1}
+            flex={9}
             label={onSaveView ? `Show ${matchesText}` : `Use filter (${matchesText})`}
             disabled={isInvalid}
             onPress={() => onApply(filter)}

@@ -1,12 +1,14 @@
 import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { getData, useApi, useApiClient, type Schemas } from '../../../api';
+import { getData, useApi, useApiClient, useIsOnline, type Schemas } from '../../../api';
 import { CURSOR_PAGING, flattenPages } from '../../../utils/pages';
 import { normalizeFilter } from '../filter';
-import { findListedIncident } from '../incidentCache';
+import { findListedIncident, trimPages } from '../incidentCache';
 import type { HistoryEntry, Incident, IncidentFilter } from '../types';
 
 const PAGE_SIZE = 50;
+const RETAINED_PAGE_COUNT = 4;
 const LIST_CACHE_TIME_MS = 24 * 60 * 60 * 1000;
 const SEARCH_CACHE_TIME_MS = 60_000;
 
@@ -15,13 +17,17 @@ function selectUniqueIncidents(data: InfiniteData<Schemas['IncidentPage']>): Inc
   return [...new Map(flattenPages(data).map((incident) => [incident.id, incident])).values()];
 }
 
+function getListKey(filter: IncidentFilter) {
+  return ['get', '/incidents', normalizeFilter(filter)];
+}
+
 /** `data` is the flat list of the loaded pages. */
 export function useIncidentList(filter: IncidentFilter) {
   const client = useApiClient();
   const query = normalizeFilter(filter);
   return useInfiniteQuery({
     ...CURSOR_PAGING,
-    queryKey: ['get', '/incidents', query],
+    queryKey: getListKey(filter),
     queryFn: ({ pageParam, signal }) =>
       getData(
         client.GET('/incidents', { params: { query: { ...query, limit: PAGE_SIZE, cursor: pageParam } }, signal }),
@@ -32,6 +38,15 @@ export function useIncidentList(filter: IncidentFilter) {
 }
 
 export type IncidentListQuery = ReturnType<typeof useIncidentList>;
+
+/** A refetch requests every loaded page in turn, so the later pages are dropped once the list is back at its top. */
+export function usePageTrimming(filter: IncidentFilter, { data = [] }: IncidentListQuery, isAtTop: boolean): void {
+  const queryClient = useQueryClient();
+  const shouldTrim = useIsOnline() && isAtTop && data.length > RETAINED_PAGE_COUNT * PAGE_SIZE;
+  useEffect(() => {
+    if (shouldTrim) trimPages(queryClient, getListKey(filter), RETAINED_PAGE_COUNT);
+  });
+}
 
 export function useIncidentCount(filter: IncidentFilter) {
   return useApi().useQuery('get', '/incidents/count', { params: { query: normalizeFilter(filter) } });

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { FadeOnChange } from '../../../components/FadeOnChange';
 import { SeverityBadge } from '../../../components/SeverityBadge';
 import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
@@ -37,7 +38,9 @@ export function IncidentHeading({ incident }: { incident: Incident }) {
         ) : (
           <StatusBadge label={`Problem for ${age}`} tone="danger" />
         )}
-        <AcknowledgmentBadge incident={incident} />
+        <FadeOnChange itemId={incident.id} state={String(incident.acknowledged)}>
+          <AcknowledgmentBadge incident={incident} />
+        </FadeOnChange>
         <FlappingBadge incident={incident} />
       </Row>
       <AppText selectable role="heading" variant="title">

@@ -2,12 +2,13 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { ListSkeleton } from '../../../components/ListSkeleton';
 import { useContentPadding } from '../../../components/useContentPadding';
 import { useRefreshControl } from '../../../components/useRefreshControl';
-import { spacing } from '../../../theme';
+import { createFadeIn, durationsMs, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { IncidentListItem } from '../../incidents/components/IncidentListItem';
 import type { IncidentListQuery } from '../../incidents/hooks/useIncidents';
@@ -16,6 +17,7 @@ import type { ListState } from '../hooks/useListState';
 import { NewIncidentsButton } from './NewIncidentsButton';
 
 const SCROLLED_OFFSET = 24;
+const NEW_ROW_FADE = createFadeIn(durationsMs.newRow);
 
 interface IncidentListProps {
   query: IncidentListQuery;
@@ -26,6 +28,7 @@ interface IncidentListProps {
 /** Returns the list's `onEndReached`. A live refetch cancels a page request, so it repeats until the list has grown. */
 function useLoadMore({ hasNextPage, fetchStatus, isError, fetchNextPage }: IncidentListQuery, rowCount: number) {
   const [rowCountAtEnd, setRowCountAtEnd] = useState<number | null>(null);
+  if (rowCountAtEnd !== null && rowCountAtEnd !== rowCount) setRowCountAtEnd(null);
   const shouldFetch = rowCountAtEnd === rowCount && hasNextPage && fetchStatus === 'idle' && !isError;
 
   useEffect(() => {
@@ -49,7 +52,7 @@ function ListFooter({ query }: { query: IncidentListQuery }) {
 }
 
 export function IncidentList({ list, query, onRefresh }: IncidentListProps) {
-  const { rows, heldCount, outdatedIds, showHeldRows, setIsScrolled, setIsTouched } = list;
+  const { rows, heldCount, outdatedIds, insertedIds, showHeldRows, setIsScrolled, setIsTouched } = list;
   const listRef = useRef<FlashListRef<Incident>>(null);
   const loadMore = useLoadMore(query, rows.length);
   const isHeldCountPartial = query.hasNextPage && heldCount === query.data?.length;
@@ -80,14 +83,14 @@ export function IncidentList({ list, query, onRefresh }: IncidentListProps) {
         onTouchCancel={() => setIsTouched(false)}
         ListFooterComponent={<ListFooter query={query} />}
         renderItem={({ item }) => (
-          <View style={styles.row}>
+          <Animated.View style={[styles.row, insertedIds.has(item.id) && NEW_ROW_FADE]}>
             <IncidentListItem
               incident={item}
               isOutdated={outdatedIds.has(item.id)}
               isSelected={list.isSelecting ? list.isSelected(item) : undefined}
               onToggle={list.isSelectable(item) ? list.toggleIncident : undefined}
             />
-          </View>
+          </Animated.View>
         )}
       />
       {heldCount > 0 && (

@@ -23,7 +23,7 @@ function useCountText(filter: IncidentFilter): string {
   if (filter.status === 'resolved') return `${formatCount(totalCount)} resolved`;
   if (filter.status !== 'problem') return formatQuantity(totalCount, 'incident');
   if (totalCount === 0) return areFiltersEqual(filter, ACTIVE_FILTER) ? 'No active incidents' : 'No matches';
-  return `${formatCount(totalCount)} active · ${formatCount(unacknowledgedCount)} unacknowledged`;
+  return `${formatCount(totalCount)} active · ${formatCount(unacknowledgedCount)}\u00a0unacknowledged`;
 }
 
 interface IncidentsHeaderProps {

@@ -18,7 +18,7 @@ export function SelectionHeader({ list: { selectedRows, selectableRows, setSelec
       <HeaderIconButton icon={X} label="Cancel selection" onPress={() => setSelectedIds(null)} />
       <Column fill>
         <AppText role="heading" aria-live="polite" variant="title" numberOfLines={1}>
-          {selectedCount === 0 ? 'Select incidents' : `${formatCount(selectedCount)} selected`}
+          {formatCount(selectedCount)} selected
         </AppText>
       </Column>
       {selectableIds.length > 0 && (

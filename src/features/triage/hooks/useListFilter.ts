@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import type { TabParams } from '../../../navigation/types';
-import { ACTIVE_FILTER, areFiltersEqual, SEARCH_DELAY_MS } from '../../incidents/filter';
+import { ACTIVE_FILTER, areFiltersEqual, getFilterKey, SEARCH_DELAY_MS } from '../../incidents/filter';
 import type { IncidentFilter } from '../../incidents/types';
 import { useSavedViews } from '../../views/hooks/useSavedViews';
 import { getActiveFilter } from '../../views/savedView';
@@ -11,13 +11,16 @@ import { getActiveFilter } from '../../views/savedView';
 export function useListFilter(params: TabParams['Incidents']) {
   const [state, setState] = useState({ filter: ACTIVE_FILTER, ...params });
   const [appliedParamsFilter, setAppliedParamsFilter] = useState(params?.filter);
+  const [openingCount, setOpeningCount] = useState(0);
   if (params?.filter && params.filter !== appliedParamsFilter) {
     setAppliedParamsFilter(params.filter);
+    setOpeningCount(openingCount + 1);
     setState(params);
   }
 
   const { filter, viewId } = state;
   const [debouncedText] = useDebounce(filter.text, SEARCH_DELAY_MS);
+  const queryFilter = { ...filter, text: filter.text && debouncedText };
   const view = useSavedViews().data?.find(
     (savedView) => savedView.id === viewId && areFiltersEqual(getActiveFilter(savedView), filter),
   );
@@ -25,7 +28,9 @@ export function useListFilter(params: TabParams['Incidents']) {
   return {
     filter,
     /** Follows the search text with a delay. */
-    queryFilter: { ...filter, text: filter.text && debouncedText },
+    queryFilter,
+    /** Also changes when a counter opens the same filter again, so that the list starts at its top with current rows. */
+    listKey: `${openingCount}:${getFilterKey(queryFilter)}`,
     /** The selected view, while the filter still equals it. */
     view,
     setFilter: (nextFilter: IncidentFilter, nextViewId?: string) =>

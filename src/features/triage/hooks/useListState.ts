@@ -1,5 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
+import { useOutboxEntries } from '../../../api';
 import { playHaptic } from '../../../utils/haptics';
 import { toggleItem } from '../../../utils/toggleItem';
 import type { IncidentListQuery } from '../../incidents/hooks/useIncidents';
@@ -22,14 +23,15 @@ export function useListState({ data: incidents = NO_INCIDENTS, hasNextPage }: In
   }
 
   const isSelecting = selectedIds !== null;
-  const stableRows = useStableRows({
-    incidents,
-    hasNextPage,
-    listKey,
-    isFrozen: isScrolled || isTouched || isSelecting,
-  });
+  const isFrozen = isScrolled || isTouched || isSelecting;
+  const stableRows = useStableRows({ incidents, hasNextPage, listKey, isFrozen });
+  const queuedAcknowledgments = useOutboxEntries('incident.ack');
+  const pendingIds = useMemo(
+    () => new Set(queuedAcknowledgments.flatMap(({ payload }) => payload.ids)),
+    [queuedAcknowledgments],
+  );
   const isSelectable = ({ id, canAcknowledge, status, acknowledged }: Incident) =>
-    canAcknowledge && status === 'problem' && !acknowledged && !stableRows.outdatedIds.has(id);
+    canAcknowledge && status === 'problem' && !acknowledged && !pendingIds.has(id) && !stableRows.outdatedIds.has(id);
   const selectableRows = stableRows.rows.filter(isSelectable);
   const selectedIdSet = new Set(selectedIds);
 
@@ -40,6 +42,7 @@ export function useListState({ data: incidents = NO_INCIDENTS, hasNextPage }: In
 
   return {
     ...stableRows,
+    isFrozen,
     isSelecting,
     isSelectable,
     isSelected: (incident: Incident) => selectedIdSet.has(incident.id) && isSelectable(incident),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Incident } from '../../incidents/types';
-import { createStableRows, mergeStableRows } from '../stableRows';
+import { createStableRows, mergeStableRows, type StableRows } from '../stableRows';
 
 interface StableRowsInput {
   incidents: Incident[];
@@ -14,16 +14,19 @@ interface StableRowsInput {
 /** Follows `incidents`, but keeps every row at its index while `isFrozen` is true. `showHeldRows` catches up once. */
 export function useStableRows(input: StableRowsInput) {
   const { incidents, hasNextPage, isFrozen, listKey } = input;
-  const createState = () => ({ input, stableRows: createStableRows(incidents) });
-  const [state, setState] = useState(createState);
-  const previous = state.input;
+  const [{ input: previous, stableRows }, setState] = useState(() => ({
+    input,
+    stableRows: createStableRows(incidents),
+  }));
+  const setRows = (nextRows: StableRows) => setState({ input, stableRows: nextRows });
+  const showHeldRows = () => setRows(createStableRows(incidents, stableRows.rows));
 
-  if (incidents !== previous.incidents || isFrozen !== previous.isFrozen || listKey !== previous.listKey) {
-    const shouldMerge = isFrozen && listKey === previous.listKey;
-    setState(
-      shouldMerge ? { input, stableRows: mergeStableRows(state.stableRows, incidents, hasNextPage) } : createState(),
-    );
+  if (listKey !== previous.listKey) {
+    setRows(createStableRows(incidents));
+  } else if (incidents !== previous.incidents || isFrozen !== previous.isFrozen) {
+    if (isFrozen) setRows(mergeStableRows(stableRows, incidents, hasNextPage));
+    else showHeldRows();
   }
 
-  return { ...state.stableRows, showHeldRows: () => setState(createState()) };
+  return { ...stableRows, showHeldRows };
 }

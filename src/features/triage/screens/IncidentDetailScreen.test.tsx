@@ -103,6 +103,17 @@ test('asks before it discards a typed message', async () => {
   expect(screen.getByDisplayValue('Freeing space')).toBeOnTheScreen();
 });
 
+test('closes the sheet once the typed message is discarded', async () => {
+  await renderDetail();
+  await pressButton('Acknowledge');
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Freeing space');
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  await waitFor(() => expect(screen.queryByLabelText('Message')).toBeNull());
+});
+
 test('says why a hidden incident is not listed', async () => {
   await renderDetail({ hiddenReason: 'disabled' });
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildIncident, SOURCE_ID } from '../../../../test/buildIncident';
 import { buildSource, IncidentBackend } from '../../../../test/IncidentBackend';
 import { createProblemResponse, http } from '../../../../test/InMemoryServer';
-import { pressButton } from '../../../../test/interactions';
+import { fillField, pressButton } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/render';
 import * as summaryModule from '../../incidents/components/IncidentSummary';
 import { incidentsRoutes } from '../../incidents/routes';
@@ -98,6 +98,33 @@ describe('acknowledgment', () => {
     await pressButton(/1 action didn’t go through/);
 
     expect(await screen.findByText('You no longer have this permission.')).toBeVisible();
+  });
+
+  test('an incident with a pending acknowledgment cannot be selected again', async () => {
+    const { setOnline } = await renderIncidents();
+    setOnline(false);
+    await acknowledgeRows('Disk full');
+    await screen.findByText('Pending');
+
+    await pressButton('Select incidents');
+    await pressButton('Select all');
+
+    expect(await screen.findByText('1 selected')).toBeVisible();
+  });
+
+  test('"Acknowledge all matching" keeps its message when a live update changes the selection', async () => {
+    const backend = new IncidentBackend([diskIncident, lagIncident]);
+    const { socketServer } = await renderIncidents(backend);
+    await pressButton('Select incidents');
+    fireEvent.press(screen.getByText('Disk full'));
+    await socketServer.emit('incident.update', backend.updateIncident(diskIncident.id, { acknowledged: true }));
+    await pressButton('Acknowledge all matching');
+    await fillField('Message', 'Rack power failure');
+
+    await socketServer.emit('incident.update', backend.updateIncident(diskIncident.id, { acknowledged: false }));
+    await screen.findByText('1 selected', { includeHiddenElements: true });
+
+    expect(screen.getByDisplayValue('Rack power failure')).toBeOnTheScreen();
   });
 
   test('"Acknowledge all matching" sends batches of at most 100 ids', async () => {

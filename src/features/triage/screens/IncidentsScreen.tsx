@@ -4,8 +4,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import type { TabProps } from '../../../navigation/types';
-import { getFilterKey } from '../../incidents/filter';
-import { useIncidentList } from '../../incidents/hooks/useIncidents';
+import { useIncidentList, usePageTrimming } from '../../incidents/hooks/useIncidents';
 import { INCIDENT_QUERIES } from '../../incidents/incidentCache';
 import { EmptyIncidentList } from '../components/EmptyIncidentList';
 import { FilterBar } from '../components/FilterBar';
@@ -20,9 +19,10 @@ import { useListState } from '../hooks/useListState';
 export function IncidentsScreen({ route }: TabProps<'Incidents'>) {
   const queryClient = useQueryClient();
   const listFilter = useListFilter(route.params);
-  const { queryFilter } = listFilter;
+  const { queryFilter, listKey } = listFilter;
   const query = useIncidentList(queryFilter);
-  const list = useListState(query, getFilterKey(queryFilter));
+  const list = useListState(query, listKey);
+  usePageTrimming(queryFilter, query, !list.isFrozen);
   const refreshIncidents = () => queryClient.invalidateQueries(INCIDENT_QUERIES);
 
   return (
@@ -35,7 +35,7 @@ export function IncidentsScreen({ route }: TabProps<'Incidents'>) {
       <FilterBar {...listFilter} />
       <ListBanners query={query} />
       {list.rows.length > 0 ? (
-        <IncidentList key={getFilterKey(queryFilter)} list={list} query={query} onRefresh={refreshIncidents} />
+        <IncidentList key={listKey} list={list} query={query} onRefresh={refreshIncidents} />
       ) : (
         <ScreenScrollView onRefresh={refreshIncidents}>
           <QueryStateView query={query} subject="incidents">
