@@ -53,6 +53,17 @@ test('invitation', async ({ server, openPhone }) => {
   await captureScreen(page, 'invitation-server-confirmation');
 });
 
+test('password reset', async ({ openPhone }) => {
+  const page = await openPhone();
+  await expect(page.getByText('Sign in to your company')).toBeVisible();
+  await openLink(page, 'nocturn://password-reset/used');
+  await page.getByLabel('New password').fill('a long new password');
+  await page.getByLabel('Repeat password').fill('a long new password');
+  await pressButton(page, 'Save password');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-reset-link-expired');
+});
+
 test('lock', async ({ openPhone }) => {
   const page = await openPhone({ storage: { 'preview.biometrics': 'success' } });
   await submitSignIn(page, ADMIN);
@@ -66,6 +77,10 @@ test('lock', async ({ openPhone }) => {
   await captureScreen(page, 'lock');
   await pressButton(page, 'Use password');
   await captureScreen(page, 'lock-password');
+  await setBiometricOutcome(page, 'invalidated');
+  await page.reload();
+  await expect(page.getByText(/biometrics on this phone have changed/)).toBeVisible();
+  await captureScreen(page, 'lock-biometrics-changed');
 });
 
 test('security', async ({ server, openPhone }) => {

@@ -31,6 +31,8 @@ export function LockScreen() {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { biometricFailure, unlockWithBiometrics, unlockWithStepUp } = useUnlock(!isSheetOpen);
   const { requestSignOut, isConfirming } = useSignOut();
+  const openSheet = () => setIsSheetOpen(true);
+  const fallbackLabel = user.hasPassword ? 'Use password' : 'Use corporate sign-in';
   // Without this, Android's back button would navigate the screens underneath.
   useHardwareBack(() => BackHandler.exitApp());
 
@@ -61,22 +63,21 @@ export function LockScreen() {
               {user.displayName} · {user.company.name}
             </AppText>
           </Row>
-          {biometricFailure !== 'invalidated' && (
-            <ActionButton
-              label="Unlock"
-              icon={Fingerprint}
-              variant="onBrand"
-              onPress={() => void unlockWithBiometrics()}
-            />
+          {biometricFailure === 'invalidated' ? (
+            <ActionButton label={fallbackLabel} variant="onBrand" onPress={openSheet} />
+          ) : (
+            <>
+              <ActionButton
+                label="Unlock"
+                icon={Fingerprint}
+                variant="onBrand"
+                onPress={() => void unlockWithBiometrics()}
+              />
+              <Row style={styles.centered}>
+                <TextLink label={fallbackLabel} color="onAccent" isLarge onPress={openSheet} />
+              </Row>
+            </>
           )}
-          <Row style={styles.centered}>
-            <TextLink
-              label={user.hasPassword ? 'Use password' : 'Use corporate sign-in'}
-              color="onAccent"
-              isLarge
-              onPress={() => setIsSheetOpen(true)}
-            />
-          </Row>
         </Column>
       </ScrollView>
       {isSheetOpen && (
