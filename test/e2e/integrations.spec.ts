@@ -69,5 +69,5 @@ test('the address and secret of a new webhook open an incident', async ({ openPh
   await page.reload();
 
   await openTab(page, 'Incidents');
-  await expect(page.getByText('QueueBacklog').filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'QueueBacklog' })).toBeVisible();
 });

@@ -11,7 +11,7 @@ export function createDeviceNetwork(): NetworkService {
       // NetInfo also reports the initial state, and details such as the signal strength.
       return NetInfo.addEventListener((state) => {
         const isConnected = state.isConnected !== false;
-        const network = isConnected ? state.type : 'none';
+        const network: string = isConnected ? state.type : 'none';
         const hasChanged = previousNetwork === undefined ? !isConnected : network !== previousNetwork;
         previousNetwork = network;
         if (hasChanged) listener(isConnected);

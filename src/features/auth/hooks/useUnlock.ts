@@ -18,10 +18,11 @@ export function useUnlock(shouldPrompt: boolean) {
   const [biometricFailure, setBiometricFailure] = useState<BiometricFailure>();
   const hasPromptedRef = useRef(false);
 
-  async function unlockWithBiometrics() {
-    const { status } = await biometrics.readSecret('Unlock Nocturn');
-    if (status === 'success') appLock.unlock();
-    else if (status !== 'cancelled') setBiometricFailure(status);
+  function unlockWithBiometrics(): Promise<void> {
+    return biometrics.readSecret('Unlock Nocturn').then(({ status }) => {
+      if (status === 'success') appLock.unlock();
+      else if (status !== 'cancelled') setBiometricFailure(status);
+    });
   }
 
   async function renewBiometricSecret(stepUpToken: string) {
