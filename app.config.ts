@@ -21,6 +21,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_IDENTIFIER,
     appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Nocturn connects to your company’s server when it is on the same network.',
+      // The share sheet's "Save Image" needs it.
+      NSPhotoLibraryAddUsageDescription: 'Nocturn adds a chart or a photo to your library when you save it.',
+    },
     entitlements: {
       'com.apple.developer.usernotifications.time-sensitive': true,
       // Signing fails with this entitlement unless Apple has granted it to the team.
