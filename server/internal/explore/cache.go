@@ -75,6 +75,18 @@ func (c *callCache) loadValue(ctx context.Context, key string, load func(context
 	if value, err = load(ctx); err != nil {
 		return nil, err
 	}
+	c.removeExpired()
 	c.entries.Add(key, cacheEntry{value: value, expiresAt: c.now().Add(cacheTTL)})
 	return value, nil
+}
+
+// removeExpired frees memory, since an entry can hold a megabyte of text values.
+func (c *callCache) removeExpired() {
+	for {
+		key, entry, isPresent := c.entries.GetOldest()
+		if !isPresent || c.now().Before(entry.expiresAt) {
+			return
+		}
+		c.entries.Remove(key)
+	}
 }

@@ -105,3 +105,16 @@ func TestCacheReturnsPanicAsError(t *testing.T) {
 		require.ErrorContains(t, err, "index out of range")
 	})
 }
+
+func TestCacheRemovesExpiredEntriesOfOtherKeys(t *testing.T) {
+	runCacheTest(t, func(t *testing.T, cache *callCache, loader *countingLoader) {
+		_, err := cache.getOrLoad(t.Context(), "old", loader.load)
+		require.NoError(t, err)
+		time.Sleep(cacheTTL)
+
+		_, err = cache.getOrLoad(t.Context(), "new", loader.load)
+
+		require.NoError(t, err)
+		require.Equal(t, []string{"new"}, cache.entries.Keys())
+	})
+}

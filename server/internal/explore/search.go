@@ -16,8 +16,6 @@ import (
 const (
 	serverMatchLimit = 1000
 	hostMatchLimit   = 10_000
-	// matchingHostLimit bounds the hosts whose name brings their triggers or items into a search.
-	matchingHostLimit = 100
 )
 
 // Query selects one page of search results. HostID restricts triggers and items unless it is empty.
@@ -90,7 +88,7 @@ func includeHostMatches(search searchFunc) searchFunc {
 		if err != nil || criteria.HostIDs != nil || len(criteria.Words) == 0 {
 			return matches, err
 		}
-		hosts, err := client.SearchHosts(ctx, zabbix.Search{Words: criteria.Words[:1], Limit: matchingHostLimit})
+		hosts, err := client.SearchHosts(ctx, zabbix.Search{Words: criteria.Words[:1], Limit: serverMatchLimit})
 		if err != nil || len(hosts) == 0 {
 			return matches, err
 		}

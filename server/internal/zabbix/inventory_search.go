@@ -51,8 +51,19 @@ func (c *Client) searchHosts(ctx context.Context, params Params) ([]Match, error
 }
 
 // SearchTriggers matches the trigger's name before macro expansion, and orders by severity.
+// When search.Limit cuts the result, the triggers in the problem state are added in front of it.
 func (c *Client) SearchTriggers(ctx context.Context, search Search) ([]Match, error) {
 	params := search.buildParams("description")
+	matches, err := c.searchTriggers(ctx, params)
+	if err != nil || len(matches) < search.Limit {
+		return matches, err
+	}
+	params["filter"] = Params{"value": 1}
+	problems, err := c.searchTriggers(ctx, params)
+	return append(problems, matches...), err
+}
+
+func (c *Client) searchTriggers(ctx context.Context, params Params) ([]Match, error) {
 	params["output"], params["monitored"] = []string{"triggerid", "value"}, true
 	params["sortfield"], params["sortorder"] = []string{"priority", "description", "triggerid"}, []string{"DESC", "ASC", "ASC"}
 	return listMatches(ctx, c, "trigger.get", params, func(trigger TriggerDetail) Match {

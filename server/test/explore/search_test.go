@@ -121,6 +121,29 @@ func TestTriggerSearchListsProblemsFirst(t *testing.T) {
 	require.Equal(t, []string{"Slow problem", "Down ok"}, names)
 }
 
+func TestTriggerSearchListsProblemBeyondMatchLimit(t *testing.T) {
+	f := startFixture(t)
+	for index := range 1100 {
+		f.zabbix.AddTrigger(zabbixsim.Trigger{Host: "db-01", Name: fmt.Sprintf("Port %d is down", index), Severity: 5})
+	}
+	f.zabbix.Raise(zabbixsim.Trigger{Host: "db-01", Name: "Slow", Severity: 2})
+
+	page := getResource[api.TriggerPage](t, f, "/triggers")
+
+	require.Equal(t, "Slow", page.Items[0].Name)
+}
+
+func TestItemSearchCountsItemsOfEveryMatchingHost(t *testing.T) {
+	f := startFixture(t)
+	for index := range 150 {
+		hostName := fmt.Sprintf("web-%03d", index)
+		f.zabbix.AddHost(zabbixsim.Host{Name: hostName, Groups: []string{"Web"}})
+		f.zabbix.AddItem(zabbixsim.Item{Host: hostName, Name: "CPU", Key: "cpu"})
+	}
+
+	require.Equal(t, 150, getResource[api.ItemPage](t, f, "/items?query=web+cpu").TotalCount)
+}
+
 func TestSearchRejectsMalformedCursor(t *testing.T) {
 	f := startFixture(t)
 
