@@ -53,6 +53,16 @@ test.describe('with demo data', () => {
     await captureScreen(page, 'handover-offline');
   });
 
+  test('handover review', async ({ openPhone }) => {
+    const page = await openPhone({ account: OPERATOR });
+    await openLink(page, 'nocturn://handover');
+    await page.getByRole('button', { name: 'Post to a chat' }).click();
+    await page.getByRole('radio', { name: /Group/ }).first().click();
+    await page.getByRole('button', { name: /^Send to/ }).click();
+    await expect(page.getByText(/^Visible to/)).toBeVisible();
+    await captureScreen(page, 'handover-review');
+  });
+
   test('timeline', async ({ server, openPhone }) => {
     const api = await server.createApiClient(OPERATOR);
     const { data } = await api.GET('/incidents', {

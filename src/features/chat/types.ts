@@ -28,7 +28,8 @@ export interface ThreadMessage extends Message {
 export type SharedContent =
   | { card: CardRef; label: string }
   | { image: { base64Png: string; width: number; height: number }; label: string }
-  | { text: string };
+  /** With `reviewNotice`, the user confirms the whole text and its readers before it is sent. */
+  | { text: string; reviewNotice?: string };
 
 declare module '../../api/outboxEntries' {
   interface OutboxActions {

@@ -32,8 +32,17 @@ test('writes a missing median as a dash, not as zero', () => {
   expect(text).toContain('Median time to acknowledge: –\nMedian time to resolve: 0 s');
 });
 
+test('names the sources with a collection gap', () => {
+  expect(formatSummary(buildHandoverSummary(), NOW, ['Oslo', 'Bergen'])).toContain('gap in data from Oslo, Bergen');
+});
+
 test('fits the longest summary into one message', () => {
-  const incident = buildIncident({ name: '🔥'.repeat(1000), hostName: 'a', severity: 0 });
+  const incident = buildIncident({
+    name: '🔥'.repeat(1000),
+    hostName: 'a',
+    severity: 0,
+    startedAt: '2026-03-08T08:01:00Z',
+  });
   const summary = buildHandoverSummary({
     openCount: 1_000_000,
     resolvedCount: 1_000_000,
@@ -46,7 +55,7 @@ test('fits the longest summary into one message', () => {
     })),
   });
 
-  const text = formatSummary(summary, NOW);
+  const text = formatSummary(summary, NOW, ['x'.repeat(1000)]);
 
   expect(text.length).toBeLessThanOrEqual(4000);
   expect(text).not.toMatch(/\p{Surrogate}/u);

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api';
 import { getSeverityStyle } from '../../components/severity';
 import { formatCount } from '../../utils/formatCount';
-import { formatAge, formatDuration } from '../../utils/formatTime';
+import { formatPreciseDuration } from '../../utils/formatPreciseDuration';
 import { formatZonedRange } from '../explore/chart/describeSeries';
 
 type Summary = Schemas['HandoverSummary'];
@@ -10,17 +10,24 @@ type Summary = Schemas['HandoverSummary'];
 const MAX_TITLE_LENGTH = 120;
 
 export function formatMedian(seconds: number | undefined): string {
-  return seconds === undefined ? '–' : formatDuration(seconds * 1000);
+  return seconds === undefined ? '–' : formatPreciseDuration(seconds * 1000);
 }
 
-function formatTitle({ name, hostName }: { name: string; hostName: string }): string {
-  const title = (hostName ? `${hostName}: ${name}` : name).replace(/\s+/g, ' ');
+function shortenTitle(text: string): string {
+  const title = text.replace(/\s+/g, ' ');
   if (title.length <= MAX_TITLE_LENGTH) return title;
   // The cut must not leave half of a surrogate pair.
   return `${title.slice(0, MAX_TITLE_LENGTH).replace(/[\uD800-\uDBFF]$/, '')}…`;
 }
 
-function formatIncident(incident: Schemas['Incident'], detail: string): string {
+function formatTitle({ name, hostName }: { name: string; hostName: string }): string {
+  return shortenTitle(hostName ? `${hostName}: ${name}` : name);
+}
+
+function formatIncident(incident: Schemas['Incident'], now: number): string {
+  const { startedAt, resolvedAt, acknowledged } = incident;
+  const duration = formatPreciseDuration((resolvedAt ? Date.parse(resolvedAt) : now) - Date.parse(startedAt));
+  const detail = resolvedAt ? `lasted ${duration}` : `${duration}, ${acknowledged ? 'acknowledged' : 'unacknowledged'}`;
   return `${getSeverityStyle(incident.severity).label} · ${formatTitle(incident)} (${detail})`;
 }
 
@@ -30,24 +37,21 @@ function formatSection(heading: string, lines: string[], totalCount = lines.leng
   return [heading, ...bullets.map((line) => `• ${line}`)].join('\n');
 }
 
-/** Returns the summary as a chat message. Its times carry their offset, since readers can be in other time zones. */
-export function formatSummary(summary: Summary, now: number): string {
+/**
+ * Returns the summary as a chat message. Its times carry their offset, since readers can be in other time zones.
+ * `gapSourceNames` are the sources with a collection gap, whose incidents can be missing.
+ */
+export function formatSummary(summary: Summary, now: number, gapSourceNames: string[] = []): string {
   const { openCount, unacknowledgedCount, resolvedCount, noisyTriggers } = summary;
-  const openLines = summary.openIncidents.map((incident) =>
-    formatIncident(
-      incident,
-      `${formatAge(incident.startedAt, now)}, ${incident.acknowledged ? 'acknowledged' : 'unacknowledged'}`,
-    ),
-  );
-  const resolvedLines = summary.resolvedIncidents.map((incident) =>
-    formatIncident(incident, `lasted ${formatAge(incident.startedAt, incident.resolvedAt ?? now)}`),
-  );
+  const openLines = summary.openIncidents.map((incident) => formatIncident(incident, now));
+  const resolvedLines = summary.resolvedIncidents.map((incident) => formatIncident(incident, now));
   const noisyLines = noisyTriggers.map(
     (trigger) => `${formatTitle(trigger)} (${formatCount(trigger.incidentCount)} times)`,
   );
 
   return [
     `Handover, ${formatZonedRange(summary)}`,
+    gapSourceNames.length > 0 && `Possible gap in data from ${shortenTitle(gapSourceNames.join(', '))}`,
     formatSection(
       `Still open: ${formatCount(openCount)} (${formatCount(unacknowledgedCount)} unacknowledged)`,
       openLines,

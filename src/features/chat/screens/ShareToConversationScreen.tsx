@@ -24,6 +24,7 @@ import { sizes, spacing } from '../../../theme';
 import { LiveEntityCard } from '../components/cards/LiveEntityCard';
 import { ConversationAvatar } from '../components/list/ConversationAvatar';
 import { NewConversationSheet } from '../components/members/NewConversationSheet';
+import { ShareReviewSheet } from '../components/ShareReviewSheet';
 import { useConversationSearch } from '../hooks/useConversations';
 import { useShareContent } from '../hooks/useShareContent';
 import { describeConversation, isAbandoned } from '../model/descriptions';
@@ -33,10 +34,14 @@ import type { Conversation, SharedContent } from '../types';
 const IMAGE_PREVIEW_HEIGHT = 140;
 
 export function ShareToConversationScreen({ route, navigation }: ScreenProps<'ShareToConversation'>) {
-  const sharing = useShareContent(route.params);
+  const content = route.params;
+  const sharing = useShareContent(content);
   const [target, setTarget] = useState<Conversation>();
   const [comment, setComment] = useState('');
   const [isCreating, setIsCreating] = useState(false);
+  const [isReviewing, setIsReviewing] = useState(false);
+  const review =
+    'text' in content && content.reviewNotice ? { text: content.text, notice: content.reviewNotice } : undefined;
   const disableGuard = useDiscardGuard(comment.trim() !== '');
 
   function share() {
@@ -63,17 +68,27 @@ export function ShareToConversationScreen({ route, navigation }: ScreenProps<'Sh
       flex={1}
       disabled={!target}
       isBusy={sharing.isPending}
-      onPress={share}
+      onPress={review ? () => setIsReviewing(true) : share}
     />
   );
   return (
     <FormScreen header={header} footer={sendButton}>
       <SurfaceCard style={styles.preview}>
-        <SharedContentPreview content={route.params} />
+        <SharedContentPreview content={content} />
       </SurfaceCard>
       <FormField label="Comment (optional)" value={comment} maxLength={MAX_BODY_LENGTH} onChangeText={setComment} />
       <TargetList target={target} onSelect={setTarget} onCreate={() => setIsCreating(true)} />
       {isCreating && <NewConversationSheet onCreated={setTarget} onClose={() => setIsCreating(false)} />}
+      {isReviewing && review && target && (
+        <ShareReviewSheet
+          target={target}
+          texts={[review.text, comment.trim()].filter(Boolean)}
+          notice={review.notice}
+          isSending={sharing.isPending}
+          onSend={share}
+          onClose={() => setIsReviewing(false)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -15,7 +15,7 @@ interface CardListProps<Row> {
   header?: ReactElement;
   footer?: ReactElement;
   /** Shown in place of the card while there are no rows. */
-  placeholder: ReactElement;
+  placeholder?: ReactElement;
   onRefresh: () => Promise<unknown>;
   onEndReached?: () => void;
 }

@@ -13,7 +13,8 @@ import { Column, Row } from '../../../components/Stack';
 import { TextLink } from '../../../components/TextLink';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
-import { formatAge, formatDateTime } from '../../../utils/formatTime';
+import { formatPreciseDuration } from '../../../utils/formatPreciseDuration';
+import { formatDateTime } from '../../../utils/formatTime';
 import { IncidentListItem } from '../../incidents/components/IncidentListItem';
 import { useIncidentContext } from '../hooks/useIncidentContext';
 import { IncidentRunbookSection } from './IncidentRunbookSection';
@@ -92,7 +93,9 @@ function OccurrenceRow({ occurrence }: { occurrence: Schemas['Occurrence'] }) {
           <AppText variant="bodyStrong">{formatDateTime(startedAt)}</AppText>
         </Column>
         <AppText variant="label" color="textSecondary">
-          {resolvedAt ? `Lasted ${formatAge(startedAt, resolvedAt)}` : 'Not resolved'}
+          {resolvedAt
+            ? `Lasted ${formatPreciseDuration(Date.parse(resolvedAt) - Date.parse(startedAt))}`
+            : 'Not resolved'}
         </AppText>
         <AppIcon icon={ChevronRight} size={18} />
       </Row>

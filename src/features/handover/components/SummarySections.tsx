@@ -14,14 +14,19 @@ interface IncidentSectionProps {
   title: string;
   incidents: Schemas['Incident'][];
   totalCount: number;
+  onSeeAll?: () => void;
 }
 
-export function IncidentSection({ title, incidents, totalCount }: IncidentSectionProps) {
+export function IncidentSection({ title, incidents, totalCount, onSeeAll }: IncidentSectionProps) {
   if (incidents.length === 0) return null;
-  const shownCount = incidents.length < totalCount ? `${incidents.length} of ` : '';
+  const isShortened = incidents.length < totalCount;
+  const shownCount = isShortened ? `${incidents.length} of ` : '';
   return (
     <>
-      <SectionHeader title={`${title} · ${shownCount}${formatCount(totalCount)}`} />
+      <SectionHeader
+        title={`${title} · ${shownCount}${formatCount(totalCount)}`}
+        action={isShortened && onSeeAll ? { label: 'See all', onPress: onSeeAll } : undefined}
+      />
       {incidents.map((incident) => (
         <IncidentListItem key={incident.id} incident={incident} />
       ))}

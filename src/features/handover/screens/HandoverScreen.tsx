@@ -1,25 +1,22 @@
 import { secondsInHour } from 'date-fns/constants';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 
 import type { Schemas } from '../../../api';
-import { ActionButton } from '../../../components/ActionButton';
-import { BottomActionBar } from '../../../components/BottomActionBar';
-import { copyText } from '../../../components/copyText';
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { StackHeader } from '../../../components/StackHeader';
-import type { ScreenProps } from '../../../navigation/types';
 import { formatChartRange } from '../../explore/chart/describeSeries';
 import { PeriodSelector } from '../../explore/components/PeriodSelector';
 import { StaleDataBanner } from '../../explore/components/StaleDataBanner';
 import type { TimeRange } from '../../explore/types';
+import { useOpenIncidents } from '../../incidents/hooks/useOpenIncidents';
+import { GapBanner } from '../../integrations/components/GapBanner';
+import { SummaryActionBar } from '../components/SummaryActionBar';
 import { IncidentSection, NoisyTriggerSection } from '../components/SummarySections';
 import { SummaryTotalsCard } from '../components/SummaryTotalsCard';
-import { formatSummary } from '../formatSummary';
 import { useHandoverSummary } from '../hooks/useHandover';
 
 const PERIODS = [
@@ -29,7 +26,8 @@ const PERIODS = [
   { value: 7 * 24 * secondsInHour, label: '7 d' },
 ];
 
-function SummaryContent({ summary }: { summary: Schemas['HandoverSummary'] }) {
+function SummaryContent({ summary, endsNow }: { summary: Schemas['HandoverSummary']; endsNow: boolean }) {
+  const openIncidents = useOpenIncidents();
   if (summary.openCount + summary.startedCount + summary.resolvedCount === 0) {
     return (
       <EmptyStateView
@@ -42,14 +40,20 @@ function SummaryContent({ summary }: { summary: Schemas['HandoverSummary'] }) {
   return (
     <>
       <SummaryTotalsCard summary={summary} />
-      <IncidentSection title="Still open" incidents={summary.openIncidents} totalCount={summary.openCount} />
+      <IncidentSection
+        title="Still open"
+        incidents={summary.openIncidents}
+        totalCount={summary.openCount}
+        // The list of all open incidents agrees with the count only for a period that ends now.
+        onSeeAll={endsNow ? () => openIncidents({ status: 'problem' }) : undefined}
+      />
       <NoisyTriggerSection triggers={summary.noisyTriggers} />
       <IncidentSection title="Resolved" incidents={summary.resolvedIncidents} totalCount={summary.resolvedCount} />
     </>
   );
 }
 
-export function HandoverScreen({ navigation }: ScreenProps<'Handover'>) {
+export function HandoverScreen() {
   const [range, setRange] = useState<TimeRange<number>>({ period: 12 * secondsInHour });
   const query = useHandoverSummary(range);
   const summary = query.data;
@@ -60,25 +64,12 @@ export function HandoverScreen({ navigation }: ScreenProps<'Handover'>) {
       <ScreenScrollView onRefresh={query.refetch}>
         <PeriodSelector presets={PERIODS} value={range} shownRange={summary} onChange={setRange} />
         <StaleDataBanner query={query} />
+        <GapBanner />
         <QueryStateView query={query} subject="the summary">
-          {(data) => <SummaryContent summary={data} />}
+          {(data) => <SummaryContent summary={data} endsNow={'period' in range} />}
         </QueryStateView>
       </ScreenScrollView>
-      {summary && (
-        <BottomActionBar>
-          <ActionButton
-            variant="secondary"
-            label="Copy"
-            onPress={() => void copyText(formatSummary(summary, Date.now()), 'Summary')}
-          />
-          <ActionButton
-            flex={1}
-            icon={Send}
-            label="Post to a chat"
-            onPress={() => navigation.navigate('ShareToConversation', { text: formatSummary(summary, Date.now()) })}
-          />
-        </BottomActionBar>
-      )}
+      <SummaryActionBar query={query} />
     </ScreenLayout>
   );
 }

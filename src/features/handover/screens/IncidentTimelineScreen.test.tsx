@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildIncident } from '../../../../test/buildIncident';
 import { http } from '../../../../test/InMemoryServer';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import type { Schemas } from '../../../api';
 import { handoverRoutes } from '../routes';
@@ -27,7 +28,7 @@ function renderTimeline(warRoomAccess: Schemas['Timeline']['warRoomAccess']) {
 test('shares the timeline as a Markdown file', async () => {
   const { services } = await renderTimeline('member');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Share as Markdown' }));
+  await pressButton('Share as Markdown');
 
   expect(services.fileSharing.shareFile).toHaveBeenCalledWith({
     name: 'Timeline Disk is full',
@@ -41,7 +42,7 @@ test('leaves out the war room messages when they are switched off', async () => 
 
   fireEvent.press(await screen.findByRole('switch', { name: 'War room messages' }));
   await waitFor(() => expect(screen.queryByText('Failing over')).toBeNull());
-  fireEvent.press(screen.getByRole('button', { name: 'Share as Markdown' }));
+  await pressButton('Share as Markdown');
 
   expect(services.fileSharing.shareFile).toHaveBeenCalledWith(expect.objectContaining({ content: 'Started as High' }));
 });

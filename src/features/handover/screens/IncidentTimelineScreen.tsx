@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -12,6 +13,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { StackHeader } from '../../../components/StackHeader';
 import { StatusBanner } from '../../../components/StatusBanner';
 import { showErrorToast } from '../../../components/toast';
@@ -25,11 +27,11 @@ import { useIncidentTimeline } from '../hooks/useHandover';
 
 function ExportBar({ timeline, disabled }: { timeline: Schemas['Timeline']; disabled: boolean }) {
   const { fileSharing } = useServices();
-  const shareFile = () => {
-    fileSharing
-      .shareFile({ name: `Timeline ${timeline.title}`, type: 'markdown', content: timeline.markdown })
-      .catch((error: unknown) => showErrorToast('Couldn’t share the timeline', error));
-  };
+  const sharing = useMutation({
+    mutationFn: () =>
+      fileSharing.shareFile({ name: `Timeline ${timeline.title}`, type: 'markdown', content: timeline.markdown }),
+    onError: (error) => showErrorToast('Couldn’t share the timeline', error),
+  });
 
   return (
     <BottomActionBar>
@@ -39,7 +41,13 @@ function ExportBar({ timeline, disabled }: { timeline: Schemas['Timeline']; disa
         disabled={disabled}
         onPress={() => void copyText(timeline.markdown, 'Timeline')}
       />
-      <ActionButton flex={1} icon={Share} label="Share as Markdown" disabled={disabled} onPress={shareFile} />
+      <ActionButton
+        flex={1}
+        icon={Share}
+        label="Share as Markdown"
+        disabled={disabled || sharing.isPending}
+        onPress={() => sharing.mutate()}
+      />
     </BottomActionBar>
   );
 }
@@ -54,10 +62,21 @@ function IncidentTimeline({ incidentId }: { incidentId: string }) {
   const query = useIncidentTimeline(incidentId, includesWarRoom);
   const timeline = query.data;
 
+  if (!timeline) {
+    return (
+      <ScreenLayout>
+        <StackHeader title="Timeline" />
+        <ScreenScrollView>
+          <QueryStateView query={query} subject="the timeline" />
+        </ScreenScrollView>
+      </ScreenLayout>
+    );
+  }
+
   const header = (
     <>
       <StaleDataBanner query={query} />
-      {timeline?.warRoomAccess === 'member' && (
+      {timeline.warRoomAccess === 'member' && (
         <ListCard>
           <ListRow
             icon={MessagesSquare}
@@ -68,7 +87,7 @@ function IncidentTimeline({ incidentId }: { incidentId: string }) {
           />
         </ListCard>
       )}
-      {timeline?.warRoomAccess === 'not_member' && (
+      {timeline.warRoomAccess === 'not_member' && (
         <StatusBanner
           tone="neutral"
           icon={Lock}
@@ -76,7 +95,7 @@ function IncidentTimeline({ incidentId }: { incidentId: string }) {
           detail="Only members of the war room can export them."
         />
       )}
-      {timeline?.isTruncated && (
+      {timeline.isTruncated && (
         <StatusBanner tone="warning" icon={Scissors} title="This timeline is too long to export in full" />
       )}
     </>
@@ -84,17 +103,16 @@ function IncidentTimeline({ incidentId }: { incidentId: string }) {
 
   return (
     <ScreenLayout>
-      <StackHeader title="Timeline" subtitle={timeline?.title} />
+      <StackHeader title="Timeline" subtitle={timeline.title} />
       <CardList
-        rows={timeline?.entries ?? []}
+        rows={timeline.entries}
         getKey={(_, index) => String(index)}
         renderRow={(entry) => <TimelineEntryRow entry={entry} />}
         header={header}
-        placeholder={<QueryStateView query={query} subject="the timeline" />}
         onRefresh={query.refetch}
       />
       {/* Until the new export arrives, the old one still holds the messages that were just switched off. */}
-      {timeline && <ExportBar timeline={timeline} disabled={query.isPlaceholderData} />}
+      <ExportBar timeline={timeline} disabled={query.isPlaceholderData} />
     </ScreenLayout>
   );
 }
