@@ -22,6 +22,6 @@ export const SHARED_FILE_FORMATS = {
 const MAX_NAME_LENGTH = 60;
 
 export function getSharedFileName({ name, type }: SharedFile): string {
-  const safeName = [...name.replace(/[^\p{L}\p{N}]+/gu, '-')].slice(0, MAX_NAME_LENGTH).join('');
+  const safeName = [...name.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')].slice(0, MAX_NAME_LENGTH).join('');
   return `${safeName.replace(/^-|-$/g, '') || 'nocturn'}.${SHARED_FILE_FORMATS[type].extension}`;
 }

@@ -41,6 +41,18 @@ test('touching a chart shows the value at that time', async ({ openPhone }) => {
   await expect(page.getByTestId('chart-tooltip')).toContainText(/\d GB.*\d\d:\d\d/);
 });
 
+test('holding a chart shows the value until the finger lifts', async ({ openPhone }) => {
+  const page = await openPhone({ account: OPERATOR });
+  await openItemChart(page, 'db-prod-01', 'Available memory');
+  await getChart(page).hover();
+
+  await page.mouse.down();
+  await expect(page.getByTestId('chart-tooltip')).toBeVisible();
+  await page.mouse.up();
+
+  await expect(page.getByTestId('chart-tooltip')).toBeHidden();
+});
+
 test('a chart is shared as a PNG', async ({ openPhone }) => {
   const page = await openPhone({ account: OPERATOR });
   await openItemChart(page, 'db-prod-01', 'CPU utilization');

@@ -52,7 +52,14 @@ export function ChartAnnotation({ label, color, ...position }: ChartAnnotationPr
   const { colors } = useAppTheme();
   return (
     <G>
-      <Text {...annotationFont} {...position} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
+      <Text
+        {...annotationFont}
+        {...position}
+        fill={colors.surface}
+        stroke={colors.surface}
+        strokeWidth={3}
+        strokeLinejoin="round"
+      >
         {label}
       </Text>
       <Text {...annotationFont} {...position} fill={color}>

@@ -11,11 +11,13 @@ const INSET = 1.5;
 export function Sparkline({ values, color }: { values: number[]; color: ColorName }) {
   const { colors } = useAppTheme();
   const getX = scaleLinear([0, values.length - 1], [INSET, WIDTH - INSET]);
-  const getY = scaleLinear([Math.min(...values), Math.max(...values)], [HEIGHT - INSET, INSET]);
+  // The difference of two halves cannot overflow. A NaN in the path would make Android's parser throw.
+  const halves = values.map((value) => value / 2);
+  const getY = scaleLinear([Math.min(...halves), Math.max(...halves)], [HEIGHT - INSET, INSET]);
   const path = line<number>(
     (_, index) => getX(index),
     (value) => getY(value),
-  )(values);
+  )(halves);
 
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>

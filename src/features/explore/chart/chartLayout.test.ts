@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildSeries, buildThreshold } from '../../../../test/buildInventory';
 import type { Series } from '../types';
-import { buildChartLayout, findNearestPoint, splitAtGaps } from './chartLayout';
+import { buildChartLayout, findTouchedPoint, splitAtGaps } from './chartLayout';
 
 const GIGABYTE = 1024 ** 3;
 
@@ -65,8 +65,15 @@ test('splits the line at a gap', () => {
 });
 
 test('finds the point nearest to a touch', () => {
-  const series = buildSeries([10, 20, 30]);
+  const series = buildSeries([10, 20, 15, 30]);
   const layout = buildLayout(series);
 
-  expect(findNearestPoint(series.points, layout, layout.right / 60 + 1)?.avg).toBe(20);
+  expect(findTouchedPoint(series.points, layout, layout.right / 60 + 1)?.avg).toBe(20);
+});
+
+test('snaps a touch beside a spike to the spike', () => {
+  const series = buildSeries([10, 99, 10]);
+  const layout = buildLayout(series);
+
+  expect(findTouchedPoint(series.points, layout, layout.right / 60 + 3.5)?.avg).toBe(99);
 });

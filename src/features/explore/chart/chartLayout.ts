@@ -20,6 +20,7 @@ const AXIS_CHARACTER_WIDTH = 6.8;
 const VALUE_AXIS_MARGIN = 12;
 const TIME_TICK_SPACING = 72;
 const TIME_LABEL_HALF_WIDTH = 18;
+const PEAK_SNAP_DISTANCE = 4;
 
 function formatTimeTick(tick: Date, rangeHours: number): string {
   const isMidnight = tick.getTime() === startOfDay(tick).getTime();
@@ -53,7 +54,11 @@ export function splitAtGaps(points: SeriesPoint[]): SeriesPoint[][] {
   return runs;
 }
 
-export function findNearestPoint(points: SeriesPoint[], layout: ChartLayout, x: number): SeriesPoint | undefined {
+/** Returns the point nearest to `x`, or the chart's maximum beside it: a spike is too narrow for a finger to hit. */
+export function findTouchedPoint(points: SeriesPoint[], layout: ChartLayout, x: number): SeriesPoint | undefined {
   const distances = points.map((point) => Math.abs(layout.getX(point.at) - x));
-  return points[distances.indexOf(Math.min(...distances))];
+  const nearestPoint = points[distances.indexOf(Math.min(...distances))];
+  const maximum = Math.max(...points.map(({ max }) => max));
+  const peakIndex = points.findIndex(({ max }) => max === maximum);
+  return (distances[peakIndex] ?? Infinity) <= PEAK_SNAP_DISTANCE ? points[peakIndex] : nearestPoint;
 }

@@ -12,9 +12,10 @@ export function formatChartRange({ from, to }: { from: string; to: string }): st
   return `${formatChartTime(from)} to ${formatChartTime(to)}`;
 }
 
-/** Adds the UTC offset, for a range that leaves this device. */
+/** Adds the UTC offset, for a range that leaves this device. A range across a clock change has two. */
 export function formatZonedRange(range: { from: string; to: string }): string {
-  return `${formatChartRange(range)} (UTC${format(range.to, 'xxx')})`;
+  const offsets = new Set([range.from, range.to].map((time) => `UTC${format(time, 'xxx')}`));
+  return `${formatChartRange(range)} (${[...offsets].join(' to ')})`;
 }
 
 /** Returns the summary that a screen reader speaks in place of the chart. */

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,14 +12,42 @@ import { spacing } from '../../../theme';
 import { IncidentListItem } from '../../incidents/components/IncidentListItem';
 import { useIncidentList } from '../../incidents/hooks/useIncidents';
 import type { IncidentFilter } from '../../incidents/types';
+import { useMonitoringServers } from '../hooks/useMonitoringServers';
 import { ListHeader } from './CardList';
 
 export function buildHostProblemFilter(serverId: string, hostId: string): IncidentFilter {
   return { status: 'problem', hosts: [`${serverId}:${hostId}`] };
 }
 
-export function HostProblemList({ filter, header }: { filter: IncidentFilter; header: ReactElement }) {
-  const query = useIncidentList(filter);
+function NoProblemsView({ serverId }: { serverId: string }) {
+  const server = useMonitoringServers().data?.find(({ id }) => id === serverId);
+  return server?.gap ? (
+    <EmptyStateView
+      isCompact
+      icon={Unplug}
+      tone="warning"
+      title="No known problems"
+      message={`There is a gap in data from ${server.name}, so some may be missing.`}
+    />
+  ) : (
+    <EmptyStateView
+      isCompact
+      icon={CircleCheck}
+      tone="success"
+      title="No open problems"
+      message="Nothing is open on this host."
+    />
+  );
+}
+
+interface HostProblemListProps {
+  serverId: string;
+  hostId: string;
+  header: ReactElement;
+}
+
+export function HostProblemList({ serverId, hostId, header }: HostProblemListProps) {
+  const query = useIncidentList(buildHostProblemFilter(serverId, hostId));
   return (
     <FlashList
       data={query.data}
@@ -31,15 +60,7 @@ export function HostProblemList({ filter, header }: { filter: IncidentFilter; he
       ListHeaderComponent={<ListHeader>{header}</ListHeader>}
       ListEmptyComponent={
         <QueryStateView query={query} subject="problems" isCompact>
-          {() => (
-            <EmptyStateView
-              isCompact
-              icon={CircleCheck}
-              tone="success"
-              title="No open problems"
-              message="Nothing is open on this host."
-            />
-          )}
+          {() => <NoProblemsView serverId={serverId} />}
         </QueryStateView>
       }
       contentContainerStyle={useContentPadding()}

@@ -51,7 +51,7 @@ export function HostTabs({ serverId, host, summary }: HostTabsProps) {
     </>
   );
 
-  if (tab === 'problems') return <HostProblemList filter={buildHostProblemFilter(serverId, host.id)} header={header} />;
+  if (tab === 'problems') return <HostProblemList serverId={serverId} hostId={host.id} header={header} />;
   const ResultList = tab === 'items' ? ItemResultList : TriggerResultList;
   return <ResultList scope={{ serverId, hostId: host.id, text }} header={header} />;
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { subMinutes } from 'date-fns';
 import type { RequestHandler } from 'msw';
 
 import { buildIncident } from '../../../../test/buildIncident';
@@ -45,6 +46,16 @@ test('shows the metric of the trigger and its value before the onset', async () 
 
   expect(await screen.findByText('96.4%')).toBeOnTheScreen();
   expect(await screen.findByText(/^From 72% at/)).toBeOnTheScreen();
+});
+
+test('gives the age of the latest value, which can be old while the incident is open', async () => {
+  const item = buildItem({ lastValueAt: subMinutes(Date.now(), 190).toISOString() });
+  await renderContext(
+    http.get('/servers/{id}/triggers/{triggerId}', ({ response }) => response(200).json(buildTrigger())),
+    http.get('/servers/{id}/items/{itemId}', ({ response }) => response(200).json(item)),
+  );
+
+  expect(await screen.findByText('3 h ago')).toBeOnTheScreen();
 });
 
 test('keeps the related incidents while Zabbix is unreachable', async () => {

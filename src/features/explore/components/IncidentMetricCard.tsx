@@ -16,7 +16,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { TextLink } from '../../../components/TextLink';
 import { sizes, spacing } from '../../../theme';
-import { formatTimestamp } from '../../../utils/formatTime';
+import { formatTimeAgo, formatTimestamp } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
 import { getIncidentRange } from '../chart/incidentRange';
 import { ChartSkeleton, SeriesView } from '../chart/SeriesView';
@@ -49,13 +49,13 @@ function TriggerMetric({ triggerId, ...props }: MetricProps & { triggerId: strin
 
 function ItemMetric({ serverId, incident, itemId }: MetricProps & { itemId: string }) {
   const navigation = useNavigation();
-  const range = getIncidentRange(incident, useNow());
+  const now = useNow();
+  const range = getIncidentRange(incident, now);
   const itemQuery = useItem(serverId, itemId);
   const seriesQuery = useItemSeries(serverId, itemId, range);
   const item = getLookupData(itemQuery);
   if (!item) return <MetricPlaceholder query={itemQuery} />;
 
-  const isCurrent = incident.status === 'problem' && !itemQuery.isError && !itemQuery.isPaused;
   return (
     <SurfaceCard style={styles.card}>
       <PressableScale onPress={() => navigation.navigate('ItemChart', { serverId, itemId, ...range })}>
@@ -63,9 +63,13 @@ function ItemMetric({ serverId, incident, itemId }: MetricProps & { itemId: stri
           <Column fill>
             <AppText variant="label" color="textSecondary" numberOfLines={1}>
               {item.name}
-              {!isCurrent && item.lastValueAt && ` · ${formatTimestamp(item.lastValueAt)}`}
             </AppText>
           </Column>
+          {item.lastValueAt !== null && (
+            <AppText variant="caption" color="textSecondary">
+              {formatTimeAgo(item.lastValueAt, now)}
+            </AppText>
+          )}
           <AppIcon icon={Maximize2} size={sizes.iconSmall} />
         </Row>
         <Row wrap>

@@ -1,3 +1,5 @@
+import { isPast } from 'date-fns';
+
 import { useApi } from '../../../api';
 import type { ChartRange } from '../types';
 import { usePollingOptions } from './useInventory';
@@ -9,7 +11,7 @@ const SPARKLINE_REFRESH_MS = 120_000;
 
 function useRangeOptions(range: ChartRange) {
   const pollingOptions = usePollingOptions();
-  const hasEnded = 'from' in range && range.to !== undefined;
+  const hasEnded = 'from' in range && range.to !== undefined && isPast(range.to);
   return { ...MEMORY_ONLY, ...(!hasEnded && pollingOptions) };
 }
 

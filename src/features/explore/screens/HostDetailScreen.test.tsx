@@ -2,7 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { RequestHandler } from 'msw';
 
 import { buildIncident } from '../../../../test/buildIncident';
-import { buildHost, buildItem, buildSearchPage, buildTrigger, SERVER_ID } from '../../../../test/buildInventory';
+import {
+  buildHost,
+  buildItem,
+  buildSearchPage,
+  buildServer,
+  buildTrigger,
+  SERVER_ID,
+} from '../../../../test/buildInventory';
 import { createProblemResponse, http } from '../../../../test/InMemoryServer';
 import { renderScreen } from '../../../../test/render';
 import { exploreRoutes } from '../routes';
@@ -50,6 +57,18 @@ test('opens on the problems of a host that has some', async () => {
   );
 
   expect(await screen.findByText('Replication lag')).toBeOnTheScreen();
+});
+
+test('does not call a host free of problems during a collection gap', async () => {
+  const items = [buildServer({ gap: { since: '2026-03-09T03:00:00Z' } })];
+  await renderHost(
+    http.get('/sources', ({ response }) => response(200).json({ items, nextCursor: null })),
+    http.get('/incidents', ({ response }) => response(200).json({ items: [], nextCursor: null })),
+  );
+
+  fireEvent.press(await screen.findByText(/^Problems/));
+
+  expect(await screen.findByText('No known problems')).toBeOnTheScreen();
 });
 
 test('formats the latest value with its unit', async () => {

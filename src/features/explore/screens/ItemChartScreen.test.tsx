@@ -1,9 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { RequestHandler } from 'msw';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import Svg from 'react-native-svg';
 
 import { buildIncident } from '../../../../test/buildIncident';
 import { buildItem, buildSeries, buildThreshold, SERVER_ID } from '../../../../test/buildInventory';
 import { createProblemResponse, http } from '../../../../test/InMemoryServer';
+import { pressButton } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { exploreRoutes } from '../routes';
 import type { Series } from '../types';
@@ -34,6 +37,57 @@ async function enterCustomRange(from: string, to: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('From'), from);
   fireEvent.changeText(screen.getByLabelText('To'), to);
 }
+
+async function touchChart(gesture: 'tap' | 'drag'): Promise<void> {
+  await screen.findByRole('img', { name: /^Chart of/ });
+  act(() => fireGestureHandler(getByGestureTestId(`chart-${gesture}`), [{ x: 10 }, { x: 10 }, { x: 10 }]));
+}
+
+test('keeps the tooltip after a tap', async () => {
+  await renderChart();
+
+  await touchChart('tap');
+
+  expect(screen.getByTestId('chart-tooltip')).toBeOnTheScreen();
+});
+
+test.each(['tap', 'drag'] as const)('hides the tooltip after a further %s', async (gesture) => {
+  await renderChart();
+  await touchChart('tap');
+
+  await touchChart(gesture);
+
+  expect(screen.queryByTestId('chart-tooltip')).toBeNull();
+});
+
+/** Opens the image sheet, with the native rendering of its PNG replaced by `base64Png`. */
+async function openImageSheet(base64Png: string): Promise<void> {
+  await pressButton('Image');
+  const image = screen.UNSAFE_getAllByType(Svg).find(({ props }) => props['aria-label'] !== undefined);
+  jest.spyOn(image?.instance as Svg, 'toDataURL').mockImplementation((callback) => callback(base64Png));
+}
+
+test('shares the rendered image with other apps', async () => {
+  const { services } = await renderChart();
+  await openImageSheet('iVBORw==');
+
+  await pressButton('Other apps');
+
+  expect(services.fileSharing.shareFile).toHaveBeenCalledWith({
+    name: 'Space utilization, db-01',
+    type: 'png',
+    content: 'iVBORw==',
+  });
+});
+
+test('reports an image that the platform could not draw', async () => {
+  await renderChart();
+  await openImageSheet('');
+
+  await pressButton('Other apps');
+
+  expect(await screen.findByText('Couldn’t share the image')).toBeOnTheScreen();
+});
 
 test('gives the chart a spoken summary', async () => {
   await renderChart();
