@@ -9,12 +9,14 @@ import { AppText } from '../../../../components/AppText';
 import { PressableScale } from '../../../../components/PressableScale';
 import { Column, Row } from '../../../../components/Stack';
 import { StatusBadge } from '../../../../components/StatusBadge';
+import { useScaledWidth } from '../../../../components/useScaledWidth';
 import { createStyles, radii, spacing } from '../../../../theme';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { listRecipients, summarizeReceipts } from '../../model/receipts';
 import type { ConversationMember, Message } from '../../types';
 
 const MAX_SEGMENT_COUNT = 12;
+const MIN_FULL_LABEL_WIDTH = 320;
 
 interface TeamCallStatusProps {
   message: Message;
@@ -26,6 +28,7 @@ interface TeamCallStatusProps {
 export function TeamCallStatus({ message, members, onShowReceipts }: TeamCallStatusProps) {
   const styles = useStyles();
   const { canConfirm, isPending, isConfirmed, confirm } = useConfirmation(message);
+  const confirmLabel = useScaledWidth() < MIN_FULL_LABEL_WIDTH ? 'Confirm' : 'Confirm “Acknowledged”';
   const recipients = listRecipients(message, members);
   const confirmedCount = recipients.filter(({ userId }) => message.acknowledgedBy.includes(userId)).length;
   const segmentCount = Math.min(recipients.length, MAX_SEGMENT_COUNT);
@@ -49,7 +52,7 @@ export function TeamCallStatus({ message, members, onShowReceipts }: TeamCallSta
           ))}
         </Row>
       </PressableScale>
-      {canConfirm && <ActionButton label="Confirm “Acknowledged”" icon={Check} isCompact onPress={confirm} />}
+      {canConfirm && <ActionButton label={confirmLabel} icon={Check} isCompact onPress={confirm} />}
       {(isPending || isConfirmed) && (
         <Row>
           {isPending && <StatusBadge label="Confirmation pending" icon={Clock} />}
