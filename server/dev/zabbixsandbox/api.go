@@ -30,7 +30,12 @@ func (s *Sandbox) Call(ctx context.Context, method string, params, result any) e
 	if err != nil {
 		return fmt.Errorf("encode parameters of %s: %w", method, err)
 	}
-	encodedResult, err := zabbix.NewHTTPCaller(http.DefaultClient, s.URL, s.Token).Call(ctx, zabbix.Request{Method: method, Params: encodedParams})
+	request := zabbix.Request{Method: method, Params: encodedParams}
+	if !request.IsRepeatable() {
+		s.writeMutex.Lock()
+		defer s.writeMutex.Unlock()
+	}
+	encodedResult, err := zabbix.NewHTTPCaller(http.DefaultClient, s.URL, s.Token).Call(ctx, request)
 	if err != nil {
 		return fmt.Errorf("call %s: %w", method, err)
 	}

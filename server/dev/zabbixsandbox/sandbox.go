@@ -11,6 +11,7 @@ import (
 	"net"
 	"os"
 	"os/exec"
+	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -42,6 +43,8 @@ type Sandbox struct {
 	server       *exec.Cmd
 	frontend     *exec.Cmd
 	probeHostID  string
+	// writeMutex serializes configuration changes: concurrent ones can fail in Zabbix with DBEXECUTE_ERROR.
+	writeMutex sync.Mutex
 }
 
 // Start returns once the API and the trapper port answer. Call Stop to remove everything.

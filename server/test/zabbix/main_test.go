@@ -8,6 +8,7 @@ import (
 	"flag"
 	"fmt"
 	"os"
+	"sync"
 	"testing"
 
 	"nocturn/server/dev/zabbixsandbox"
@@ -35,6 +36,10 @@ func runTests(m *testing.M) (err error) {
 	}
 	defer func() { err = errors.Join(err, os.RemoveAll(binaryDirectory)) }()
 	if *usesRealZabbix {
+		// The build overlaps the start of Zabbix. startProcess reports its error.
+		var build sync.WaitGroup
+		build.Go(func() { _, _ = buildBinaries() })
+		defer build.Wait()
 		if sandbox, err = zabbixsandbox.Start(context.Background()); err != nil {
 			return err
 		}

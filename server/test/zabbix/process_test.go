@@ -17,8 +17,9 @@ import (
 	"nocturn/server/test/testserver"
 )
 
+// buildBinaries omits the debug information, which takes most of the link time.
 var buildBinaries = sync.OnceValues(func() ([]byte, error) {
-	return exec.Command("go", "build", "-o", binaryDirectory, "nocturn/server/cmd/...").CombinedOutput()
+	return exec.Command("go", "build", "-ldflags=-s -w", "-o", binaryDirectory, "nocturn/server/cmd/...").CombinedOutput()
 })
 
 // process is a production binary that a test can kill and start again.

@@ -51,6 +51,7 @@ func TestStoppedZabbixServerIsAGap(t *testing.T) {
 
 func TestTenThousandProblemsMatchZabbix(t *testing.T) {
 	requireRealZabbix(t)
+	t.Parallel()
 	fleet, err := sandbox.CreateFleet(t.Context())
 	require.NoError(t, err)
 	require.NoError(t, fleet.OpenProblems(t.Context(), 10_200))
