@@ -37,7 +37,7 @@ type Status struct {
 func (s Source) GetStatus(now time.Time) Status {
 	switch {
 	case s.Server != nil:
-		return s.Server.getStatus(now)
+		return s.Server.getStatus(now, s.NotifiedGapSince)
 	case s.Webhook != nil:
 		return s.Webhook.getStatus(now, s.CreatedAt)
 	default:
@@ -50,7 +50,7 @@ func (c Connector) IsSilent(now time.Time) bool {
 	return now.Sub(c.LastHeartbeatAt) > heartbeatTimeout
 }
 
-func (s *Server) getStatus(now time.Time) Status {
+func (s *Server) getStatus(now time.Time, notifiedGapSince *time.Time) Status {
 	// Before the first successful poll, the gap counts from the start of polling.
 	collectedAt := cmp.Or(s.LastPollAt, s.IssueSince)
 	isOverdue := collectedAt != nil && now.Sub(*collectedAt) > gapIntervalCount*s.getPollInterval()
@@ -65,7 +65,8 @@ func (s *Server) getStatus(now time.Time) Status {
 	case status.Issue.Code.stopsCollection():
 		status.Link, status.GapSince = LinkDegraded, s.IssueSince
 	default:
-		status.Link = LinkDegraded
+		// An announced gap ends with a successful poll, not when one issue replaces another.
+		status.Link, status.GapSince = LinkDegraded, notifiedGapSince
 	}
 	if status.Issue.Code == issueUnauthorised {
 		status.Link = LinkUnauthorised

@@ -36,6 +36,21 @@ func TestGapIsAnnouncedOnceAtItsStartAndOnceAtItsEnd(t *testing.T) {
 	require.EqualValues(t, 1, f.countNotifications(t, "gap_end"))
 }
 
+func TestGapDoesNotEndWhenAnotherIssueReplacesItsCause(t *testing.T) {
+	f := startFixture(t)
+	serverID := f.link(t, api.ServerModeDirect)
+	f.simulator.SetFault(zabbixsim.FaultServerStopped)
+	f.server.PollNow(t, serverID)
+	f.checkGaps(t)
+
+	f.simulator.SetFault(zabbixsim.FaultUnreachable)
+	f.server.PollNow(t, serverID)
+	f.checkGaps(t)
+
+	require.NotNil(t, f.admin.GetServer(t, serverID).Gap)
+	require.Zero(t, f.countNotifications(t, "gap_end"))
+}
+
 func TestEveryMemberSeesTheGapOfASilentConnector(t *testing.T) {
 	f := startFixture(t)
 	serverID, _, stopConnector := f.linkConnector(t)
