@@ -48,6 +48,8 @@ func New(config Config, identity Identity, logger *slog.Logger) (*Connector, err
 		return nil, fmt.Errorf("NOCTURN_CA_FILE: %w", err)
 	}
 	serverTransport.Proxy = http.ProxyFromEnvironment
+	// An upload has no request timeout; without this one, a dead connection would hold its result until the call expires.
+	serverTransport.ResponseHeaderTimeout = requestTimeout
 	credential, err := loadCredential(config.StateDirectory)
 	if err != nil {
 		return nil, err
