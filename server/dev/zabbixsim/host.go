@@ -62,16 +62,29 @@ func (s *Simulator) SetHostDisabled(name string, isDisabled bool) {
 	s.requireHost(name).isDisabled = isDisabled
 }
 
+// UpdateHost replaces the visible name and the groups of a host.
+func (s *Simulator) UpdateHost(name, visibleName string, groups ...string) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.addGroups(groups)
+	updated := s.requireHost(name)
+	updated.VisibleName, updated.Groups = visibleName, groups
+}
+
+func (s *Simulator) addGroups(names []string) {
+	for _, name := range names {
+		if s.groupIDs[name] == "" {
+			s.groupIDs[name] = s.generateID()
+		}
+	}
+}
+
 func (s *Simulator) addHost(definition Host) *host {
 	definition.VisibleName = cmp.Or(definition.VisibleName, definition.Name)
 	if len(definition.Groups) == 0 {
 		definition.Groups = []string{"Servers"}
 	}
-	for _, group := range definition.Groups {
-		if s.groupIDs[group] == "" {
-			s.groupIDs[group] = s.generateID()
-		}
-	}
+	s.addGroups(definition.Groups)
 	added := &host{Host: definition, id: s.generateID()}
 	s.hosts = append(s.hosts, added)
 	return added

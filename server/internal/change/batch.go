@@ -56,3 +56,13 @@ type KnownProblem struct {
 
 // KnownProblems maps external id to state for every incident of one source that is neither resolved nor removed.
 type KnownProblems map[string]KnownProblem
+
+// ResolvedProblem is the stored state that a poll compares with Zabbix to detect an update after the recovery.
+type ResolvedProblem struct {
+	EntryCount int `json:"entryCount,omitempty"`
+	// Clock is the start in Unix seconds. It tells the problem from another Zabbix's event with the same id.
+	Clock int64 `json:"clock"`
+}
+
+// ResolvedProblems maps external id to state for the recently resolved incidents of one source.
+type ResolvedProblems map[string]ResolvedProblem

@@ -5,6 +5,7 @@ package collector
 import (
 	"context"
 	"fmt"
+	"maps"
 	"slices"
 
 	"nocturn/server/internal/change"
@@ -23,9 +24,10 @@ type State struct {
 	Cursors *Cursors `json:"cursors"`
 	// MinEventClock, in Unix seconds, excludes the old resolved problems that appear above the cursor
 	// when the token gains access to more hosts.
-	MinEventClock  int64                `json:"minEventClock"`
-	KnownProblems  change.KnownProblems `json:"knownProblems"`
-	NeedsInventory bool                 `json:"needsInventory"`
+	MinEventClock    int64                   `json:"minEventClock"`
+	KnownProblems    change.KnownProblems    `json:"knownProblems"`
+	ResolvedProblems change.ResolvedProblems `json:"resolvedProblems,omitempty"`
+	NeedsInventory   bool                    `json:"needsInventory"`
 }
 
 // Result is a complete poll. Store Cursors only after Batch has been applied.
@@ -54,7 +56,11 @@ func Poll(ctx context.Context, caller zabbix.Caller, state State) (Result, error
 	if err != nil {
 		return Result{}, fmt.Errorf("take the snapshot: %w", err)
 	}
-	changedIDs := findChangedIDs(state, openProblems, newEventIDs)
+	updatedIDs, err := findUpdatedResolvedIDs(ctx, client, state.ResolvedProblems)
+	if err != nil {
+		return Result{}, fmt.Errorf("compare %d resolved problems: %w", len(state.ResolvedProblems), err)
+	}
+	changedIDs := deduplicateIDs(append(findChangedIDs(state, openProblems, newEventIDs), updatedIDs...))
 	if result.Batch, err = buildBatch(ctx, client, changedIDs, openProblems, state.KnownProblems); err != nil {
 		return Result{}, fmt.Errorf("read %d changed problems: %w", len(changedIDs), err)
 	}
@@ -97,8 +103,19 @@ func findChangedIDs(state State, openProblems change.KnownProblems, newEventIDs 
 			changedIDs = append(changedIDs, eventID)
 		}
 	}
-	slices.SortFunc(changedIDs, compareIDs)
 	return changedIDs
+}
+
+// findUpdatedResolvedIDs returns the resolved problems whose history has grown, which the snapshot does not show.
+func findUpdatedResolvedIDs(ctx context.Context, client *zabbix.Client, resolved change.ResolvedProblems) ([]string, error) {
+	counts, err := client.CountHistoryEntries(ctx, slices.Collect(maps.Keys(resolved)))
+	var updatedIDs []string
+	for _, count := range counts {
+		if stored := resolved[count.EventID]; count.Clock == stored.Clock && count.EntryCount != stored.EntryCount {
+			updatedIDs = append(updatedIDs, count.EventID)
+		}
+	}
+	return updatedIDs, err
 }
 
 func readInstallation(ctx context.Context, client *zabbix.Client, state State, result *Result) (err error) {

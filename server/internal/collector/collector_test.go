@@ -122,6 +122,16 @@ func TestOldEventsOfNewlyPermittedHostsAreLeftOut(t *testing.T) {
 	require.True(t, h.poll(t).IsEmpty())
 }
 
+func TestAnotherEventWithTheIDOfAResolvedProblemIsLeftOut(t *testing.T) {
+	h := startHarness(t)
+	eventID := h.Raise(diskFull)
+	h.Resolve(eventID)
+	h.state.Cursors = nil
+	h.state.ResolvedProblems = change.ResolvedProblems{eventID: {EntryCount: 1, Clock: 1}}
+
+	require.True(t, h.poll(t).IsEmpty())
+}
+
 func TestSymptomIsHiddenWhileItsCauseIsOpen(t *testing.T) {
 	h := startHarness(t)
 	causeID, symptomID := h.Raise(diskFull), h.Raise(slowQueries)

@@ -35,7 +35,7 @@ func convertProblem(event zabbix.Event, trigger zabbix.ProblemTrigger, state cha
 	}
 	slices.SortFunc(problem.Hosts, func(first, second change.Host) int { return compareIDs(first.ID, second.ID) })
 	for _, tag := range event.Tags {
-		problem.Tags = append(problem.Tags, change.Tag{Key: tag.Tag, Value: tag.Value})
+		problem.Tags = append(problem.Tags, change.Tag{Key: removeNUL(tag.Tag), Value: removeNUL(tag.Value)})
 	}
 	slices.SortFunc(problem.Tags, func(first, second change.Tag) int {
 		return cmp.Or(cmp.Compare(first.Key, second.Key), cmp.Compare(first.Value, second.Value))

@@ -72,6 +72,9 @@ func (s *Service) ApplyToSource(ctx context.Context, source Source, batch change
 			return fmt.Errorf("apply a batch to source %s: %w", source.ID, err)
 		}
 	}
+	if err := s.refreshHosts(ctx, source, batch.Inventory); err != nil {
+		return err
+	}
 	// Options are saved last and on their own, so that they delay no event and no transaction holds their locks.
 	return listOptions(batch).Save(s.db.WithContext(ctx), source.ID)
 }

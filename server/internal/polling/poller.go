@@ -89,7 +89,11 @@ func (p *Poller) collectAndApply(ctx context.Context, poll source.Poll) (result 
 	if err != nil {
 		return result, err
 	}
-	if result, err = p.sources.Collect(ctx, poll, knownProblems); err != nil {
+	resolvedProblems, err := p.ingest.ListResolvedProblems(ctx, poll.ID)
+	if err != nil {
+		return result, err
+	}
+	if result, err = p.sources.Collect(ctx, poll, knownProblems, resolvedProblems); err != nil {
 		return result, err
 	}
 	// A poll that lost its lease must not overwrite the changes of a newer one.

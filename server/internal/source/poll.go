@@ -22,7 +22,8 @@ const (
 	PollLeaseDuration = 15 * time.Second
 	// failedPollRetryDelay applies when it is shorter than the poll interval.
 	failedPollRetryDelay = 15 * time.Second
-	inventoryInterval    = 10 * time.Minute
+	// inventoryInterval is below the default poll interval, so that each such poll refreshes host names and groups.
+	inventoryInterval = 45 * time.Second
 	// eventClockTolerance covers a wrong clock in Zabbix, and events that a Zabbix proxy delivers late.
 	eventClockTolerance = 24 * time.Hour
 )
@@ -74,8 +75,9 @@ func (s *Service) ClaimDuePolls(ctx context.Context, limit int) ([]Poll, error) 
 }
 
 // Collect runs the collector for poll, here or in the server's connector.
-func (s *Service) Collect(ctx context.Context, poll Poll, knownProblems change.KnownProblems) (result collector.Result, err error) {
-	state := s.getCollectorState(poll.Server, knownProblems)
+func (s *Service) Collect(ctx context.Context, poll Poll, known change.KnownProblems, resolved change.ResolvedProblems) (result collector.Result, err error) {
+	state := s.getCollectorState(poll.Server)
+	state.KnownProblems, state.ResolvedProblems = known, resolved
 	if poll.Server.Mode == ModeDirect {
 		caller, err := s.newCaller(poll.Server)
 		if err != nil {
@@ -95,11 +97,8 @@ func (s *Service) Collect(ctx context.Context, poll Poll, knownProblems change.K
 	return result, err
 }
 
-func (s *Service) getCollectorState(server *Server, knownProblems change.KnownProblems) collector.State {
-	state := collector.State{
-		KnownProblems:  knownProblems,
-		NeedsInventory: server.LastInventoryAt == nil || s.now().Sub(*server.LastInventoryAt) >= inventoryInterval,
-	}
+func (s *Service) getCollectorState(server *Server) collector.State {
+	state := collector.State{NeedsInventory: server.LastInventoryAt == nil || s.now().Sub(*server.LastInventoryAt) >= inventoryInterval}
 	if server.EventCursor != nil && server.PreviousEventCursor != nil && server.LastPollAt != nil {
 		state.Cursors = &collector.Cursors{Current: *server.EventCursor, Previous: *server.PreviousEventCursor}
 		state.MinEventClock = server.LastPollAt.Add(-eventClockTolerance).Unix()

@@ -103,6 +103,19 @@ func (c *Client) GetEvents(ctx context.Context, eventIDs []string) ([]Event, err
 	})
 }
 
+// HistoryEntryCount is the length of an event's history.
+type HistoryEntryCount struct {
+	EventID    string `json:"eventid"`
+	Clock      int64  `json:"clock,string"`
+	EntryCount int    `json:"acknowledges,string"`
+}
+
+// CountHistoryEntries returns a count for each problem event among eventIDs that the token can read.
+func (c *Client) CountHistoryEntries(ctx context.Context, eventIDs []string) ([]HistoryEntryCount, error) {
+	params := Params{"value": 1, "output": []string{"eventid", "clock"}, "selectAcknowledges": "count"}
+	return getByIDs[HistoryEntryCount](ctx, c, "event.get", "eventids", eventIDs, params)
+}
+
 // getByIDs calls method once per chunk of ids, which it stores in params[idParameter], and joins the rows.
 func getByIDs[Row any](ctx context.Context, client *Client, method, idParameter string, ids []string, params Params) ([]Row, error) {
 	var rows []Row

@@ -61,6 +61,37 @@ func TestProblemBetweenTwoPollsIsImportedAsResolved(t *testing.T) {
 	})
 }
 
+func TestRenamedHostAndGroupReachAnOpenIncident(t *testing.T) {
+	runOnEveryLink(t, func(t *testing.T, l link) {
+		incident := l.openIncident(t, diskFull)
+
+		l.renameHostAndGroup(t, databaseHost, "ledger", "finance")
+		l.server.Clock.Advance(time.Minute)
+		l.poll(t)
+
+		stored := l.admin.GetIncident(t, incident.ID)
+		require.Equal(t, l.qualify("ledger"), stored.HostName)
+		require.Equal(t, []string{l.qualify("finance")}, stored.HostGroups)
+		require.Len(t, l.admin.ListIncidents(t, "text=ledger"), 1)
+	})
+}
+
+func TestMessageAfterTheRecoveryAppearsOnce(t *testing.T) {
+	runOnEveryLink(t, func(t *testing.T, l link) {
+		incident := l.openIncident(t, diskFull)
+		l.resolve(t, diskFull)
+		l.poll(t)
+
+		update := zabbix.EventUpdate{EventIDs: []string{incident.ExternalEventID}, Message: "The archive job had stalled"}
+		require.NoError(t, connectToSite(t, l).Acknowledge(t.Context(), update))
+		l.poll(t)
+
+		history := l.admin.ListHistory(t, incident.ID)
+		require.Len(t, history, 1)
+		require.Equal(t, update.Message, history[0].Message)
+	})
+}
+
 func requireHidden(t *testing.T, l link, incident api.Incident, expectedReason api.IncidentHiddenReason) {
 	t.Helper()
 	stored := l.admin.GetIncident(t, incident.ID)

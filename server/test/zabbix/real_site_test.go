@@ -24,14 +24,10 @@ type realSite struct {
 
 func newRealSite(t testing.TB) *realSite {
 	t.Helper()
-	s := &realSite{suffix: strings.ToLower(rand.Text()[:8]), hostIDs: map[string]string{}, triggerIDs: map[string]string{}}
+	s := &realSite{suffix: strings.ToLower(rand.Text()[:8]), triggerIDs: map[string]string{}}
 	s.groupID = createObject(t, "hostgroup", zabbix.Params{"name": s.qualify("group")})
-	for _, host := range []string{databaseHost, routerHost} {
-		s.hostIDs[host] = createObject(t, "host", zabbix.Params{"host": s.qualify(host), "groups": []zabbix.Params{{"groupid": s.groupID}}})
-	}
-	for _, trigger := range siteTriggers {
-		s.createTrigger(t, trigger)
-	}
+	s.createHosts(t)
+	s.createTriggers(t)
 	callAPI(t, "trigger.update", zabbix.Params{
 		"triggerid": s.triggerIDs[gatewayDown.Name], "dependencies": []zabbix.Params{{"triggerid": s.triggerIDs[uplinkDown.Name]}},
 	})
@@ -40,11 +36,16 @@ func newRealSite(t testing.TB) *realSite {
 	return s
 }
 
+func createObjects(t testing.TB, objectType string, objects ...zabbix.Params) []string {
+	t.Helper()
+	ids, err := sandbox.Create(t.Context(), objectType, objects...)
+	require.NoError(t, err)
+	return ids
+}
+
 func createObject(t testing.TB, objectType string, object zabbix.Params) string {
 	t.Helper()
-	ids, err := sandbox.Create(t.Context(), objectType, object)
-	require.NoError(t, err)
-	return ids[0]
+	return createObjects(t, objectType, object)[0]
 }
 
 func callAPI(t testing.TB, method string, params any) {
@@ -56,15 +57,34 @@ func getItemKey(trigger zabbixsim.Trigger) string {
 	return fmt.Sprintf("fault[%d]", slices.IndexFunc(siteTriggers, func(listed zabbixsim.Trigger) bool { return listed.Name == trigger.Name }))
 }
 
-func (s *realSite) createTrigger(t testing.TB, trigger zabbixsim.Trigger) {
+func (s *realSite) createHosts(t testing.TB) {
 	t.Helper()
-	var terms []string
-	for _, host := range append([]string{trigger.Host}, trigger.OtherHosts...) {
-		createObject(t, "item", zabbixsandbox.NewItem(s.hostIDs[host], getItemKey(trigger), zabbix.ValueTypeUnsigned))
-		terms = append(terms, fmt.Sprintf("last(/%s/%s)>0", s.qualify(host), getItemKey(trigger)))
+	groups := []zabbix.Params{{"groupid": s.groupID}}
+	hostIDs := createObjects(t, "host",
+		zabbix.Params{"host": s.qualify(databaseHost), "groups": groups}, zabbix.Params{"host": s.qualify(routerHost), "groups": groups})
+	s.hostIDs = map[string]string{databaseHost: hostIDs[0], routerHost: hostIDs[1]}
+}
+
+func (s *realSite) createTriggers(t testing.TB) {
+	t.Helper()
+	var items, triggers []zabbix.Params
+	for _, trigger := range siteTriggers {
+		var terms []string
+		for _, host := range append([]string{trigger.Host}, trigger.OtherHosts...) {
+			items = append(items, zabbixsandbox.NewItem(s.hostIDs[host], getItemKey(trigger), zabbix.ValueTypeUnsigned))
+			terms = append(terms, fmt.Sprintf("last(/%s/%s)>0", s.qualify(host), getItemKey(trigger)))
+		}
+		triggers = append(triggers, buildTriggerParams(trigger, strings.Join(terms, " or ")))
 	}
+	createObjects(t, "item", items...)
+	for index, triggerID := range createObjects(t, "trigger", triggers...) {
+		s.triggerIDs[siteTriggers[index].Name] = triggerID
+	}
+}
+
+func buildTriggerParams(trigger zabbixsim.Trigger, expression string) zabbix.Params {
 	params := zabbix.Params{
-		"description": trigger.Name, "expression": strings.Join(terms, " or "), "priority": trigger.Severity,
+		"description": trigger.Name, "expression": expression, "priority": trigger.Severity,
 		"comments": trigger.Comments, "url": trigger.URL, "manual_close": 1,
 	}
 	if trigger.ForbidsManualClose {
@@ -75,7 +95,7 @@ func (s *realSite) createTrigger(t testing.TB, trigger zabbixsim.Trigger) {
 		tags = append(tags, zabbix.Params{"tag": key, "value": value})
 	}
 	params["tags"] = tags
-	s.triggerIDs[trigger.Name] = createObject(t, "trigger", params)
+	return params
 }
 
 func (s *realSite) createUser(t testing.TB, username string, permission zabbixsandbox.Permission) string {
@@ -124,6 +144,12 @@ func (s *realSite) setHostDisabled(t testing.TB, host string, isDisabled bool) {
 		status = 1
 	}
 	callAPI(t, "host.update", zabbix.Params{"hostid": s.hostIDs[host], "status": status})
+}
+
+func (s *realSite) renameHostAndGroup(t testing.TB, host, hostName, groupName string) {
+	t.Helper()
+	callAPI(t, "host.update", zabbix.Params{"hostid": s.hostIDs[host], "name": s.qualify(hostName)})
+	callAPI(t, "hostgroup.update", zabbix.Params{"groupid": s.groupID, "name": s.qualify(groupName)})
 }
 
 func (s *realSite) deleteTrigger(t testing.TB, trigger zabbixsim.Trigger) {

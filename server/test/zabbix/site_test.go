@@ -36,6 +36,8 @@ type site interface {
 	raise(t testing.TB, trigger zabbixsim.Trigger) (eventID string)
 	resolve(t testing.TB, trigger zabbixsim.Trigger)
 	setHostDisabled(t testing.TB, host string, isDisabled bool)
+	// renameHostAndGroup takes unqualified names.
+	renameHostAndGroup(t testing.TB, host, hostName, groupName string)
 	deleteTrigger(t testing.TB, trigger zabbixsim.Trigger)
 	suppress(t testing.TB, trigger zabbixsim.Trigger)
 	addReadOnlyUser(t testing.TB, username string) (token string)
@@ -78,6 +80,10 @@ func (s *simulatedSite) resolve(_ testing.TB, trigger zabbixsim.Trigger) {
 
 func (s *simulatedSite) setHostDisabled(_ testing.TB, host string, isDisabled bool) {
 	s.simulator.SetHostDisabled(host, isDisabled)
+}
+
+func (s *simulatedSite) renameHostAndGroup(_ testing.TB, host, hostName, groupName string) {
+	s.simulator.UpdateHost(host, hostName, groupName)
 }
 
 func (s *simulatedSite) deleteTrigger(_ testing.TB, trigger zabbixsim.Trigger) {
