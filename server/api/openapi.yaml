@@ -5073,6 +5073,9 @@ components:
           type: string
           minLength: 1
           maxLength: 1024
+        allowsCriticalAlerts:
+          type: boolean
+          description: Unless it is true, an iPhone gets critical urgency as a time-sensitive notification.
     TestNotificationInput:
       type: object
       required:

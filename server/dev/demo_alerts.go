@@ -75,8 +75,7 @@ func (e *environment) registerDemoPhone(ctx context.Context, member account.Prin
 	if err != nil {
 		return err
 	}
-	member.SessionID = tokens.SessionID
-	return services.Notifications.RegisterDevice(ctx, member, push.PlatformAndroid, tokens.SessionID.String())
+	return services.Notifications.RegisterDevice(ctx, push.Device{ID: tokens.SessionID, Platform: push.PlatformAndroid, Token: tokens.SessionID.String()})
 }
 
 // addPushFeed lets the browser preview, which has no push service, collect the pushes of its token.

@@ -1,9 +1,10 @@
 -- +goose Up
 -- A token counts only while its session is active.
 CREATE TABLE push_devices (
-    session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
-    platform   text NOT NULL CHECK (platform IN ('ios', 'android')),
-    token      text NOT NULL UNIQUE
+    session_id             uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+    platform               text NOT NULL CHECK (platform IN ('ios', 'android')),
+    token                  text NOT NULL UNIQUE,
+    allows_critical_alerts boolean NOT NULL
 );
 
 -- Rows are written during ingestion, where each foreign key costs a lookup per row. Only the
@@ -51,13 +52,14 @@ CREATE INDEX notifications_without_incident ON notifications (user_id, kind, pos
 
 -- The progress of one listener's reminders and escalation steps for one incident.
 CREATE TABLE follow_ups (
-    incident_id   uuid NOT NULL REFERENCES incidents ON DELETE CASCADE,
-    listener_id   uuid NOT NULL,
-    next_index    integer NOT NULL,
-    -- The delay before entry next_index; NULL after the last entry.
-    delay_seconds integer,
+    incident_id    uuid NOT NULL REFERENCES incidents ON DELETE CASCADE,
+    listener_id    uuid NOT NULL,
+    reminder_count integer NOT NULL,
+    step_count     integer NOT NULL,
+    -- The delay before the next entry; NULL after the last entry.
+    delay_seconds  integer,
     -- NULL after the last entry, and while the incident needs no answer.
-    due_at        timestamptz,
+    due_at         timestamptz,
     PRIMARY KEY (incident_id, listener_id)
 );
 CREATE INDEX follow_ups_due ON follow_ups (due_at) WHERE due_at IS NOT NULL;
@@ -68,6 +70,8 @@ CREATE TABLE deferred_matches (
     listener_id uuid NOT NULL,
     user_id     uuid NOT NULL,
     due_at      timestamptz NOT NULL,
+    -- True when the user had been notified of the incident before the pause.
+    is_repeat   boolean NOT NULL,
     PRIMARY KEY (incident_id, listener_id, user_id)
 );
 CREATE INDEX deferred_matches_due ON deferred_matches (due_at);

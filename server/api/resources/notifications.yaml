@@ -84,6 +84,9 @@ components:
       properties:
         platform: { type: string, enum: [ios, android] }
         token: { type: string, minLength: 1, maxLength: 1024 }
+        allowsCriticalAlerts:
+          type: boolean
+          description: Unless it is true, an iPhone gets critical urgency as a time-sensitive notification.
     TestNotificationInput:
       type: object
       required: [urgency, tone]

@@ -11,7 +11,13 @@ import (
 
 // RegisterPushDevice implements PUT /push-device.
 func (h *AlertHandler) RegisterPushDevice(ctx context.Context, request api.RegisterPushDeviceRequestObject) (api.RegisterPushDeviceResponseObject, error) {
-	if err := h.Notifications.RegisterDevice(ctx, account.GetPrincipal(ctx), push.Platform(request.Body.Platform), request.Body.Token); err != nil {
+	device := push.Device{
+		ID:                   account.GetPrincipal(ctx).SessionID,
+		Platform:             push.Platform(request.Body.Platform),
+		Token:                request.Body.Token,
+		AllowsCriticalAlerts: getValueOrZero(request.Body.AllowsCriticalAlerts),
+	}
+	if err := h.Notifications.RegisterDevice(ctx, device); err != nil {
 		return nil, err
 	}
 	return api.RegisterPushDevice204Response{}, nil

@@ -63,17 +63,21 @@ type FollowUp struct {
 	Step  *EscalationStep
 }
 
-// GetFollowUp returns entry index of the sequence of every reminder and then every escalation step.
-func (s *Settings) GetFollowUp(index int) (followUp FollowUp, exists bool) {
-	if s.Reminders != nil {
-		if index < s.Reminders.Count {
-			return FollowUp{Delay: time.Duration(s.Reminders.IntervalMinutes) * time.Minute}, true
-		}
-		index -= s.Reminders.Count
+// Progress counts the follow-ups that have been sent. The counts are separate, so that a change of
+// the reminders during an incident neither skips nor repeats an escalation step.
+type Progress struct {
+	ReminderCount int `json:"reminder_count"`
+	StepCount     int `json:"step_count"`
+}
+
+// GetNextFollowUp returns the entry after progress: every reminder, then every escalation step.
+func (s *Settings) GetNextFollowUp(progress Progress) (followUp FollowUp, exists bool) {
+	if s.Reminders != nil && progress.StepCount == 0 && progress.ReminderCount < s.Reminders.Count {
+		return FollowUp{Delay: time.Duration(s.Reminders.IntervalMinutes) * time.Minute}, true
 	}
-	if index >= len(s.EscalationSteps) {
+	if progress.StepCount >= len(s.EscalationSteps) {
 		return FollowUp{}, false
 	}
-	step := &s.EscalationSteps[index]
+	step := &s.EscalationSteps[progress.StepCount]
 	return FollowUp{Delay: time.Duration(step.DelayMinutes) * time.Minute, Step: step}, true
 }

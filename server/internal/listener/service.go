@@ -81,6 +81,10 @@ func (s *Service) UpdateListener(ctx context.Context, principal account.Principa
 
 // DeleteListener returns ErrNotFound when listenerID is unknown or principal does not own it.
 func (s *Service) DeleteListener(ctx context.Context, principal account.Principal, listenerID uuid.UUID) error {
+	userIDs, err := listSubscriberIDs(s.db.WithContext(ctx), listenerID)
+	if err != nil {
+		return err
+	}
 	result := s.db.WithContext(ctx).Where("id = ? AND owner_id = ?", listenerID, principal.UserID).Delete(&Listener{})
 	if result.Error != nil {
 		return fmt.Errorf("delete listener %s: %w", listenerID, result.Error)
@@ -88,7 +92,7 @@ func (s *Service) DeleteListener(ctx context.Context, principal account.Principa
 	if result.RowsAffected == 0 {
 		return fmt.Errorf("delete listener %s as user %s: %w", listenerID, principal.UserID, apierror.ErrNotFound)
 	}
-	s.publishUpdate(ctx, principal)
+	s.publishUpdate(ctx, principal, userIDs...)
 	return nil
 }
 
@@ -108,6 +112,7 @@ func TransferShared(tx *gorm.DB, fromUserID, toUserID uuid.UUID) error {
 
 // writeListener runs write in a transaction on a listener that principal can see, and returns the result.
 func (s *Service) writeListener(ctx context.Context, principal account.Principal, listenerID uuid.UUID, write func(*gorm.DB, Entry) error) (Entry, error) {
+	var userIDs []uuid.UUID
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// Every write takes this lock anyway. Taking it before the read prevents a lost update.
 		if err := tx.Exec("SELECT FROM listener_revision FOR UPDATE").Error; err != nil {
@@ -120,18 +125,29 @@ func (s *Service) writeListener(ctx context.Context, principal account.Principal
 		if err := write(tx, entry); err != nil {
 			return err
 		}
+		if userIDs, err = listSubscriberIDs(tx, listenerID); err != nil {
+			return err
+		}
 		return s.onChange(tx, listenerID)
 	})
 	if err != nil {
 		return Entry{}, err
 	}
-	s.publishUpdate(ctx, principal)
+	s.publishUpdate(ctx, principal, userIDs...)
 	return loadEntry(s.db.WithContext(ctx), principal, listenerID)
 }
 
-// publishUpdate makes the other devices of principal refetch their listeners.
-func (s *Service) publishUpdate(ctx context.Context, principal account.Principal) {
-	s.events.Publish(ctx, event.Event{Type: eventTypeUpdate, CompanyID: principal.CompanyID, UserIDs: []uuid.UUID{principal.UserID}})
+// publishUpdate makes the devices of principal and of userIDs refetch their listeners.
+func (s *Service) publishUpdate(ctx context.Context, principal account.Principal, userIDs ...uuid.UUID) {
+	s.events.Publish(ctx, event.Event{Type: eventTypeUpdate, CompanyID: principal.CompanyID, UserIDs: append(userIDs, principal.UserID)})
+}
+
+// listSubscriberIDs returns the users who have a subscription to listenerID, enabled or not.
+func listSubscriberIDs(db *gorm.DB, listenerID uuid.UUID) (userIDs []uuid.UUID, err error) {
+	if err := db.Model(&Subscription{}).Where("listener_id = ?", listenerID).Pluck("user_id", &userIDs).Error; err != nil {
+		return nil, fmt.Errorf("list subscribers of listener %s: %w", listenerID, err)
+	}
+	return userIDs, nil
 }
 
 func checkListenerLimit(tx *gorm.DB, ownerID uuid.UUID) error {

@@ -13,6 +13,7 @@ import (
 	"nocturn/server/internal/account"
 	"nocturn/server/internal/database"
 	"nocturn/server/internal/incident"
+	"nocturn/server/internal/push"
 )
 
 const (
@@ -60,6 +61,9 @@ func claimDue(tx *gorm.DB, userID uuid.UUID, now time.Time) (*claim, error) {
 	if err != nil {
 		return nil, err
 	}
+	if deliverable, err = result.demoteResolved(tx, deliverable); err != nil {
+		return nil, err
+	}
 	if result.leased, err = bundleStorm(tx, userID, deliverable, now); err != nil {
 		return nil, err
 	}
@@ -77,8 +81,11 @@ func lockDue(tx *gorm.DB, userID uuid.UUID, now time.Time) ([]*Notification, err
 	if !isLocked {
 		return nil, nil
 	}
+	// First attempts precede retries, or the retries against a hanging relay would use up every
+	// sendTimeBudget and a new notification would never reach its e-mail fallback.
 	var due []*Notification
-	err := tx.Scopes(whereDue(now)).Where("user_id = ?", userID).Order("urgency DESC, position").Limit(claimBatchSize).
+	err := tx.Scopes(whereDue(now)).Where("user_id = ?", userID).
+		Order("attempt_count > 0, urgency DESC, due_at, position").Limit(claimBatchSize).
 		Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate, Options: clause.LockingOptionsSkipLocked}).Find(&due).Error
 	if err != nil {
 		return nil, fmt.Errorf("list due notifications of user %s: %w", userID, err)
@@ -137,6 +144,21 @@ func (c *claim) decideStatus(row *Notification) Status {
 	default:
 		return StatusPending
 	}
+}
+
+// demoteResolved silences the first notifications of incidents that are already over, and moves
+// them to the end of rows, so that they cannot displace an open incident into a storm summary.
+func (c *claim) demoteResolved(tx *gorm.DB, rows []*Notification) ([]*Notification, error) {
+	var unchanged, demoted []*Notification
+	for _, row := range rows {
+		if row.Kind == KindIncident && c.incidents[*row.IncidentID].Status == incident.StatusResolved {
+			row.Urgency = push.UrgencyLow
+			demoted = append(demoted, row)
+		} else {
+			unchanged = append(unchanged, row)
+		}
+	}
+	return append(unchanged, demoted...), updateNotifications(tx, listIDs(demoted), map[string]any{"urgency": push.UrgencyLow})
 }
 
 func listIDs(rows []*Notification) database.Array[uuid.UUID] {

@@ -66,8 +66,7 @@ func describeIncident(payload *push.Payload, kind Kind, target *incident.Inciden
 		return
 	}
 	if target.Status == incident.StatusResolved {
-		// The user learns that it happened, but is not woken for an incident that is over.
-		payload.Urgency, payload.Body = push.UrgencyLow, joinParts("Already resolved", payload.Body)
+		payload.Body = joinParts("Already resolved", payload.Body)
 	} else if target.Acknowledged {
 		payload.Body = joinParts("Acknowledged", payload.Body)
 	}

@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"nocturn/server/internal/incident"
 )
 
 // deferredMatch is a row of deferred_matches. Its JSON names are the column names.
@@ -14,6 +16,7 @@ type deferredMatch struct {
 	ListenerID uuid.UUID `json:"listener_id"`
 	UserID     uuid.UUID `json:"user_id"`
 	DueAt      time.Time `json:"due_at"`
+	IsRepeat   bool      `json:"is_repeat"`
 }
 
 // ObserveListener is the listener.ChangeObserver that makes the listener's deferred matches due,
@@ -21,6 +24,21 @@ type deferredMatch struct {
 func (s *Service) ObserveListener(tx *gorm.DB, listenerID uuid.UUID) error {
 	if err := tx.Exec("UPDATE deferred_matches SET due_at = ? WHERE listener_id = ?", s.getTime(), listenerID).Error; err != nil {
 		return fmt.Errorf("reschedule deferred matches of listener %s: %w", listenerID, err)
+	}
+	return deferRepeats(tx, listenerID, s.getTime())
+}
+
+// deferRepeats makes the end of each pause of listenerID evaluate the open incidents that have
+// already notified the paused user.
+func deferRepeats(tx *gorm.DB, listenerID uuid.UUID, now time.Time) error {
+	err := tx.Exec(`
+		INSERT INTO deferred_matches (incident_id, listener_id, user_id, due_at, is_repeat)
+		SELECT DISTINCT incident_id, listener_id, user_id, paused_until, true
+		FROM listener_subscriptions JOIN notifications USING (user_id) JOIN incidents ON incidents.id = incident_id
+		WHERE listener_id = ? AND paused_until > ? AND incidents.status = 'problem' AND dispatched_at IS NOT NULL
+		ON CONFLICT DO NOTHING`, listenerID, now).Error
+	if err != nil {
+		return fmt.Errorf("defer repeated notifications of listener %s: %w", listenerID, err)
 	}
 	return nil
 }
@@ -35,8 +53,7 @@ func insertDeferredMatches(tx *gorm.DB, matches []deferredMatch) error {
 	return nil
 }
 
-// evaluateDeferredMatches runs the rules again for due matches whose incident still needs an answer.
-// A subscription that is still not listening defers its match once more.
+// evaluateDeferredMatches runs the rules again for the due matches of open incidents.
 func (s *Service) evaluateDeferredMatches(tx *gorm.DB) (hasWorked bool, err error) {
 	now := s.getTime()
 	var dueMatches []deferredMatch
@@ -58,7 +75,7 @@ func (s *Service) evaluateDeferredMatches(tx *gorm.DB) (hasWorked bool, err erro
 	companies, matches := s.newCompanyLoader(tx), matchSet{now: now}
 	for _, due := range dueMatches {
 		target := incidents[due.IncidentID]
-		if !isUnanswered(target) {
+		if target.Status == incident.StatusResolved {
 			continue
 		}
 		company, err := companies.loadCompany(target.CompanyID)
@@ -67,7 +84,7 @@ func (s *Service) evaluateDeferredMatches(tx *gorm.DB) (hasWorked bool, err erro
 		}
 		for subscription := range company.ruleSet.IterateMatches(target, now) {
 			if subscription.ListenerID == due.ListenerID && subscription.UserID == due.UserID {
-				matches.addMatch(target, subscription)
+				matches.addDeferredMatch(due, target, subscription)
 			}
 		}
 	}

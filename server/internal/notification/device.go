@@ -14,11 +14,11 @@ import (
 	"nocturn/server/internal/push"
 )
 
-// RegisterDevice stores the push token of principal's session. A token belongs to one session, so
+// RegisterDevice stores device, whose id is its session's. A token belongs to one session, so
 // a phone on which another user signs in stops receiving the previous user's alerts.
-func (s *Service) RegisterDevice(ctx context.Context, principal account.Principal, platform push.Platform, token string) error {
+func (s *Service) RegisterDevice(ctx context.Context, device push.Device) error {
 	if gateway := s.dependencies.Push; gateway != nil {
-		err := gateway.Register(ctx, push.Device{ID: principal.SessionID, Platform: platform, Token: token})
+		err := gateway.Register(ctx, device)
 		if errors.Is(err, push.ErrMalformedToken) {
 			return apierror.NewInvalid("token", "This is not a valid push token.")
 		}
@@ -27,16 +27,17 @@ func (s *Service) RegisterDevice(ctx context.Context, principal account.Principa
 		}
 	}
 	err := s.getDB(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Exec("DELETE FROM push_devices WHERE token = ? AND session_id <> ?", token, principal.SessionID).Error; err != nil {
+		if err := tx.Exec("DELETE FROM push_devices WHERE token = ? AND session_id <> ?", device.Token, device.ID).Error; err != nil {
 			return err
 		}
 		return tx.Exec(`
-			INSERT INTO push_devices (session_id, platform, token) VALUES (?, ?, ?)
-			ON CONFLICT (session_id) DO UPDATE SET platform = excluded.platform, token = excluded.token`,
-			principal.SessionID, platform, token).Error
+			INSERT INTO push_devices (session_id, platform, token, allows_critical_alerts) VALUES (?, ?, ?, ?)
+			ON CONFLICT (session_id) DO UPDATE SET platform = excluded.platform, token = excluded.token,
+				allows_critical_alerts = excluded.allows_critical_alerts`,
+			device.ID, device.Platform, device.Token, device.AllowsCriticalAlerts).Error
 	})
 	if err != nil {
-		return fmt.Errorf("register push device of session %s: %w", principal.SessionID, err)
+		return fmt.Errorf("register push device of session %s: %w", device.ID, err)
 	}
 	return nil
 }
@@ -57,7 +58,7 @@ func (s *Service) selectDevices(ctx context.Context) *gorm.DB {
 
 func (s *Service) listDevices(ctx context.Context, userID uuid.UUID) ([]push.Device, error) {
 	var devices []push.Device
-	err := s.selectDevices(ctx).Select("sessions.id, push_devices.platform, push_devices.token").
+	err := s.selectDevices(ctx).Select("sessions.id, push_devices.platform, push_devices.token, allows_critical_alerts").
 		Where("sessions.user_id = ?", userID).Scan(&devices).Error
 	if err != nil {
 		return nil, fmt.Errorf("list push devices of user %s: %w", userID, err)

@@ -18,16 +18,16 @@ import (
 type followUp struct {
 	IncidentID   uuid.UUID  `json:"incident_id"`
 	ListenerID   uuid.UUID  `json:"listener_id"`
-	NextIndex    int        `json:"next_index"`
 	DelaySeconds *int       `json:"delay_seconds"`
 	DueAt        *time.Time `json:"due_at"`
+	listener.Progress
 }
 
-// scheduleEntry makes entry index of source's follow-ups the next one, counted from previousAt.
+// scheduleNext schedules the next entry of source's follow-ups, counted from previousAt.
 // It ends the follow-up and returns false when there is no such entry.
-func (f *followUp) scheduleEntry(source *listener.Listener, index int, previousAt time.Time) bool {
-	entry, exists := source.GetFollowUp(index)
-	f.NextIndex, f.DelaySeconds, f.DueAt = index, nil, nil
+func (f *followUp) scheduleNext(source *listener.Listener, previousAt time.Time) bool {
+	entry, exists := source.GetNextFollowUp(f.Progress)
+	f.DelaySeconds, f.DueAt = nil, nil
 	if exists {
 		f.DelaySeconds, f.DueAt = new(int(entry.Delay.Seconds())), new(previousAt.Add(entry.Delay))
 	}
@@ -107,16 +107,18 @@ func (f *followUp) advance(target *incident.Incident, company companySnapshot, n
 
 	source, dueAt := subscriptions[0].Listener, *f.DueAt
 	var drafts []Draft
-	if entry, exists := source.GetFollowUp(f.NextIndex); entry.Step != nil {
+	if entry, exists := source.GetNextFollowUp(f.Progress); entry.Step != nil {
 		drafts = buildEscalations(target, source, entry.Step, company)
+		f.StepCount++
 	} else if exists {
 		drafts = buildReminders(target, subscriptions, now)
+		f.ReminderCount++
 	}
 	// Two listeners whose entries are due in the same second notify a user once.
 	for index := range drafts {
 		drafts[index].Sequence = dueAt.Unix()
 	}
-	f.scheduleEntry(source, f.NextIndex+1, dueAt)
+	f.scheduleNext(source, dueAt)
 	return drafts
 }
 
@@ -144,7 +146,8 @@ func buildEscalations(target *incident.Incident, source *listener.Listener, step
 
 func updateFollowUps(tx *gorm.DB, followUps []*followUp) error {
 	err := executeWithRows(tx, `
-		UPDATE follow_ups SET next_index = changed.next_index, delay_seconds = changed.delay_seconds, due_at = changed.due_at
+		UPDATE follow_ups SET reminder_count = changed.reminder_count, step_count = changed.step_count,
+			delay_seconds = changed.delay_seconds, due_at = changed.due_at
 		FROM json_populate_recordset(NULL::follow_ups, ?) AS changed
 		WHERE (follow_ups.incident_id, follow_ups.listener_id) = (changed.incident_id, changed.listener_id)`, followUps)
 	if err != nil {

@@ -30,10 +30,32 @@ func (m *matchSet) addMatch(target *incident.Incident, subscription *listener.Su
 		return
 	}
 	m.drafts.addDraft(buildSubscriberDraft(target, subscription, KindIncident))
+	m.addFollowUp(target, subscription.Listener)
+}
 
-	started := followUp{IncidentID: target.ID, ListenerID: subscription.ListenerID}
-	if started.scheduleEntry(subscription.Listener, 0, m.now) {
+func (m *matchSet) addFollowUp(target *incident.Incident, source *listener.Listener) {
+	started := followUp{IncidentID: target.ID, ListenerID: source.ID}
+	if started.scheduleNext(source, m.now) {
 		m.followUps = append(m.followUps, started)
+	}
+}
+
+// addDeferredMatch defers due again while subscription is not listening, and otherwise notifies if
+// target still needs an answer.
+func (m *matchSet) addDeferredMatch(due deferredMatch, target *incident.Incident, subscription *listener.Subscription) {
+	switch {
+	case subscription.GetState(m.now) != listener.StateListening:
+		due.DueAt = subscription.GetResumeTime(m.now)
+		m.deferred = append(m.deferred, due)
+	case !isUnanswered(target):
+	case due.IsRepeat:
+		draft := buildSubscriberDraft(target, subscription, KindMuteEnd)
+		// Two pauses that end in the same second notify once.
+		draft.Sequence = due.DueAt.Unix()
+		m.drafts.addDraft(draft)
+		m.addFollowUp(target, subscription.Listener)
+	default:
+		m.addMatch(target, subscription)
 	}
 }
 

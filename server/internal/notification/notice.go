@@ -60,6 +60,13 @@ func (s *Service) EnqueueGap(tx *gorm.DB, gap Gap) error {
 	if err != nil {
 		return err
 	}
+	// A retry of an earlier notice would replace this one on the phone, under the same collapse id.
+	err = tx.Exec(`
+		UPDATE notifications SET status = 'obsolete'
+		WHERE status = 'pending' AND attempt_count > 0 AND kind IN ('gap_start', 'gap_end') AND source_id = ?`, gap.SourceID).Error
+	if err != nil {
+		return fmt.Errorf("cancel retries of gap notices of source %s: %w", gap.SourceID, err)
+	}
 	isListening := s.collectActiveUsers(ruleSet.IterateCovering(gap.SourceID))
 
 	var drafts []Draft

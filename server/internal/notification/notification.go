@@ -106,13 +106,14 @@ func insertDrafts(tx *gorm.DB, drafts []Draft, now, dueAt time.Time) error {
 			listener_name, urgency, tone, notify_on_resolve, is_bundleable, title, body, ?, ?
 		FROM json_populate_recordset(NULL::notifications, ?)
 		ON CONFLICT (incident_id, user_id, kind, sequence) WHERE incident_id IS NOT NULL DO UPDATE SET
-			id = excluded.id, listener_name = excluded.listener_name, urgency = excluded.urgency,
-			tone = excluded.tone, is_bundleable = excluded.is_bundleable,
+			id = excluded.id, listener_name = excluded.listener_name, is_bundleable = excluded.is_bundleable,
+			urgency = greatest(notifications.urgency, excluded.urgency),
+			tone = CASE WHEN notifications.urgency > excluded.urgency THEN notifications.tone ELSE excluded.tone END,
 			notify_on_resolve = notifications.notify_on_resolve OR excluded.notify_on_resolve,
 			created_at = excluded.created_at, due_at = excluded.due_at, status = DEFAULT, summary_id = NULL,
 			leased_until = NULL, attempt_count = 0, dispatched_at = NULL, pushed_at = NULL,
 			push_failure = DEFAULT, mailed_at = NULL, received_at = NULL
-		WHERE excluded.urgency > notifications.urgency OR notifications.status IN ('obsolete', 'no_access')`,
+		WHERE excluded.urgency > notifications.urgency OR notifications.status IN ('obsolete', 'no_access', 'muted')`,
 		drafts, now, dueAt)
 	if err != nil {
 		return fmt.Errorf("insert %d notifications: %w", len(drafts), err)

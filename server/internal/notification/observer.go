@@ -101,6 +101,7 @@ func insertResolutions(tx *gorm.DB, incidentIDs database.Array[uuid.UUID], now t
 			?::timestamptz, ?::timestamptz
 		FROM notifications
 		WHERE incident_id = ANY(?) AND notify_on_resolve AND (status = 'pending' OR dispatched_at IS NOT NULL)
+		ORDER BY incident_id, user_id, urgency DESC
 		ON CONFLICT DO NOTHING`,
 		push.UrgencyNormal.GetDefaultTone(), now, now, incidentIDs)
 	if result.Error != nil {

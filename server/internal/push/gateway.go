@@ -35,6 +35,8 @@ type Device struct {
 	ID       uuid.UUID
 	Platform Platform
 	Token    string
+	// AllowsCriticalAlerts is false on an iPhone without the entitlement or the user's permission.
+	AllowsCriticalAlerts bool
 }
 
 // Recipient is a user with at least one device.

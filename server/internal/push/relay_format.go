@@ -88,7 +88,7 @@ func (r *Relay) buildNotification(device Device, payload Payload) relayNotificat
 	}
 	if device.Platform == PlatformIOS {
 		notification.Platform = relayPlatformIOS
-		notification.apnsFields = r.buildAPNSFields(payload)
+		notification.apnsFields = r.buildAPNSFields(device, payload)
 		return notification
 	}
 	notification.Platform = relayPlatformAndroid
@@ -97,7 +97,11 @@ func (r *Relay) buildNotification(device Device, payload Payload) relayNotificat
 	return notification
 }
 
-func (r *Relay) buildAPNSFields(payload Payload) *apnsFields {
+func (r *Relay) buildAPNSFields(device Device, payload Payload) *apnsFields {
+	if payload.Urgency == UrgencyCritical && !device.AllowsCriticalAlerts {
+		// Time-sensitive is the highest level with which this device passes a Focus.
+		payload.Urgency = UrgencyHigh
+	}
 	return &apnsFields{
 		Topic:             r.bundleID,
 		PushType:          "alert",

@@ -15,7 +15,7 @@ import (
 )
 
 var (
-	iPhone        = push.Device{ID: uuid.MustParse("00000000-0000-0000-0000-00000000000a"), Platform: push.PlatformIOS, Token: "ab12"}
+	iPhone        = push.Device{ID: uuid.MustParse("00000000-0000-0000-0000-00000000000a"), Platform: push.PlatformIOS, Token: "ab12", AllowsCriticalAlerts: true}
 	androidPhone  = push.Device{ID: uuid.MustParse("00000000-0000-0000-0000-00000000000b"), Platform: push.PlatformAndroid, Token: "fcm:token"}
 	criticalAlert = push.Payload{
 		NotificationID: uuid.Nil, Kind: "incident", Title: "Disk full", Body: "db-01", Urgency: push.UrgencyCritical,
@@ -60,6 +60,16 @@ func TestRelaySendsCriticalAlertToIOS(t *testing.T) {
 		"title": "Disk full", "message": "db-01", "priority": "high", "push_type": "alert", "badge": 3,
 		"sound": {"critical": 1, "name": "tone_siren.wav", "volume": 1}, "interruption_level": "critical",
 		"category": "incident", "collapse_id": "incident-1", "data": {"body": `+criticalAlertData+`}}]}`, string(sent.requestBody))
+}
+
+func TestRelaySendsTimeSensitiveAlertToIOSWithoutCriticalAlerts(t *testing.T) {
+	device := iPhone
+	device.AllowsCriticalAlerts = false
+
+	sent := sendThroughRelay(t, http.StatusOK, acceptedResponse, criticalAlert, device)
+
+	require.Contains(t, string(sent.requestBody), `"interruption_level":"time-sensitive"`)
+	require.Contains(t, string(sent.requestBody), `"sound":"tone_siren.wav"`)
 }
 
 func TestRelaySendsDataOnlyMessageToAndroid(t *testing.T) {

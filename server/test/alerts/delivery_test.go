@@ -74,6 +74,20 @@ func TestRelayOutageOfFiveMinutesMailsOnceAndPushesAfterwards(t *testing.T) {
 	require.Len(t, f.Mail.ListMessages(user.Email), 1)
 }
 
+func TestFirstAttemptPrecedesRetries(t *testing.T) {
+	f := startFixture(t)
+	user, _ := f.createListeningUser(t, api.ListenerInput{})
+	f.Push.SetUnavailable(true)
+	retriedID := f.openIncident(t)
+	commitWithoutDelivery(t, f)
+
+	f.Push.SetUnavailable(false)
+	f.elapsed.Add(int64(time.Minute))
+	f.restartServer(t)
+
+	require.Equal(t, retriedID, *f.listPushes(t, user)[1].IncidentID)
+}
+
 func TestViewIsCheckedAgainAtEachRetry(t *testing.T) {
 	f := startFixture(t)
 	user, _ := f.createListeningUser(t, api.ListenerInput{})
@@ -174,17 +188,34 @@ func TestLongMultilineNameBecomesOneShortLine(t *testing.T) {
 	require.Equal(t, "Disk "+strings.Repeat("å", 94)+"…", f.listPushes(t, user)[0].Title)
 }
 
+func (f *fixture) reportGap(t *testing.T, gap notification.Gap) {
+	t.Helper()
+	gap.SourceID, gap.SourceName = f.source.ID, f.source.Name
+	require.NoError(t, f.App.Services().Notifications.EnqueueGap(f.DB.WithContext(t.Context()), gap))
+	f.waitUntilIdle(t)
+}
+
+func TestRetriedEndOfAGapDoesNotReplaceTheNextStart(t *testing.T) {
+	f := startFixture(t)
+	admin := f.addPhone(t, f.CreateAdmin(t))
+	f.Push.SetUnavailable(true)
+	f.reportGap(t, notification.Gap{CompanyID: admin.CompanyID, HasEnded: true})
+
+	f.Push.SetUnavailable(false)
+	f.reportGap(t, notification.Gap{CompanyID: admin.CompanyID})
+	f.advanceClock(t, time.Minute)
+
+	require.Equal(t, []string{"gap_start"}, f.listKinds(t, admin))
+}
+
 func TestGapNoticesGoToAdminsAndToListenersThatCoverTheSource(t *testing.T) {
 	f := startFixture(t)
 	admin := f.addPhone(t, f.CreateAdmin(t))
 	covering, _ := f.createListeningUser(t, api.ListenerInput{Rule: api.ListenerRule{MinSeverity: severityDisaster}})
 	notCovering, _ := f.createListeningUser(t, api.ListenerInput{Rule: api.ListenerRule{SourceIds: &[]uuid.UUID{uuid.New()}}})
 
-	for _, hasEnded := range []bool{false, true} {
-		gap := notification.Gap{CompanyID: admin.CompanyID, SourceID: f.source.ID, SourceName: "Oslo", HasEnded: hasEnded}
-		require.NoError(t, f.App.Services().Notifications.EnqueueGap(f.DB.WithContext(t.Context()), gap))
-		f.waitUntilIdle(t)
-	}
+	f.reportGap(t, notification.Gap{CompanyID: admin.CompanyID})
+	f.reportGap(t, notification.Gap{CompanyID: admin.CompanyID, HasEnded: true})
 
 	require.Equal(t, []string{"gap_start", "gap_end"}, f.listKinds(t, admin))
 	require.Equal(t, []string{"gap_start", "gap_end"}, f.listKinds(t, covering))

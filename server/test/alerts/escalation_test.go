@@ -24,6 +24,7 @@ const (
 type escalationFixture struct {
 	*fixture
 	owner, backup, teammate *testserver.User
+	listener                api.Listener
 	problem                 change.Problem
 	incidentID              uuid.UUID
 }
@@ -33,7 +34,7 @@ func startEscalation(t *testing.T) *escalationFixture {
 	f := &escalationFixture{fixture: startFixture(t)}
 	f.owner, f.backup, f.teammate = f.addPhone(t, f.CreateLead(t)), f.addPhone(t, f.CreateOperator(t)), f.addPhone(t, f.CreateOperator(t))
 	teamID := f.owner.Company.CreateTeam(t, "Platform", f.teammate)
-	f.owner.CreateListener(t, api.ListenerInput{
+	f.listener = f.owner.CreateListener(t, api.ListenerInput{
 		Reminders:       &api.ListenerReminders{IntervalMinutes: 5, Count: 2},
 		EscalationSteps: &[]api.EscalationStep{{DelayMinutes: 5, UserID: &f.backup.ID}, {DelayMinutes: 5, TeamID: &teamID}},
 	})
@@ -145,6 +146,17 @@ func TestRaisedSeverityDoesNotRestartTheSequence(t *testing.T) {
 
 	f.problem.Severity = severityDisaster
 	f.applyProblem(t, f.problem)
+	f.advanceClock(t, time.Hour)
+
+	f.requireCompleteSequence(t)
+}
+
+func TestRemovingTheRemindersDuringAnIncidentSkipsNoEscalationStep(t *testing.T) {
+	f := startEscalation(t)
+	f.advanceClock(t, 2*followUpInterval)
+
+	withoutReminders := api.ListenerInput{Name: "On call", Urgency: api.UrgencyHigh, EscalationSteps: &f.listener.EscalationSteps}
+	f.owner.Put(t, "/listeners/"+f.listener.ID.String(), withoutReminders).RequireSuccess(t)
 	f.advanceClock(t, time.Hour)
 
 	f.requireCompleteSequence(t)

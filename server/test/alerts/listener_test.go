@@ -165,3 +165,15 @@ func TestPauseMustEndWithinThirtyDays(t *testing.T) {
 		require.Equal(t, "pausedUntil", response.RequireProblem(t, http.StatusBadRequest).Field)
 	}
 }
+
+func TestDeletingASharedListenerUpdatesItsSubscribers(t *testing.T) {
+	f := startFixture(t)
+	owner, subscriber := f.CreateLead(t), f.CreateOperator(t)
+	shared := owner.CreateListener(t, api.ListenerInput{Scope: new(api.SharingScopeCompany)})
+	changeSubscription(t, subscriber, shared.ID, api.ListenerSubscriptionChange{Active: new(true)})
+	socket := subscriber.OpenSocket(t)
+
+	owner.Delete(t, "/listeners/"+shared.ID.String()).RequireSuccess(t)
+
+	require.Equal(t, "listener.update", socket.TakeFrame(t, "listener.update").Type)
+}

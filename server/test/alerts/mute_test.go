@@ -68,6 +68,23 @@ func TestHostAndTriggerMutesWithholdNewIncidentsUntilTheyEnd(t *testing.T) {
 	}
 }
 
+func TestMuteThatEndsDuringMaintenanceNotifiesWhenTheMaintenanceEnds(t *testing.T) {
+	f := startFixture(t)
+	earlierID := f.openIncident(t)
+	user, _ := f.createListeningUser(t, api.ListenerInput{})
+	f.createMute(t, user, earlierID, api.MuteKindHost, time.Hour)
+	problem := f.buildProblem(severityHigh)
+	f.applyProblem(t, problem)
+	problem.IsSuppressed = true
+	f.applyProblem(t, problem)
+	f.advanceClock(t, time.Hour)
+
+	problem.IsSuppressed = false
+	f.applyProblem(t, problem)
+
+	require.Equal(t, []string{"incident"}, f.listKinds(t, user))
+}
+
 func TestMuteLeavesOtherHostsAndOtherUsersAlone(t *testing.T) {
 	f := startFixture(t)
 	earlierID := f.openIncident(t)

@@ -27,6 +27,35 @@ func TestEndOfAPauseNotifiesOfWhatIsStillOpenAndUnacknowledged(t *testing.T) {
 	require.Equal(t, openID, *pushes[0].IncidentID)
 }
 
+func TestEndOfAPauseRepeatsAnAlertThatPrecededIt(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	f.openIncident(t)
+	user.Acknowledge(t, "", f.openIncident(t))
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+
+	f.advanceClock(t, time.Hour-time.Second)
+	require.Len(t, f.listPushes(t, user), 2)
+	f.advanceClock(t, time.Hour)
+
+	require.Equal(t, []string{"incident", "incident", "mute_end"}, f.listKinds(t, user))
+}
+
+func TestAcknowledgmentThatIsUndoneDuringAPauseLosesNoAlert(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+	incidentID := f.openIncident(t)
+	user.Acknowledge(t, "", incidentID)
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(2 * time.Hour))})
+	f.waitUntilIdle(t)
+
+	user.PerformAction(t, incidentID, api.IncidentActionRequest{Action: api.IncidentActionKindUnack}).RequireSuccess(t)
+	f.advanceClock(t, 2*time.Hour)
+
+	require.Equal(t, []string{"incident"}, f.listKinds(t, user))
+}
+
 func TestEndingAPauseEarlyNotifiesAtOnce(t *testing.T) {
 	f := startFixture(t)
 	user, created := f.createListeningUser(t, api.ListenerInput{})

@@ -74,6 +74,25 @@ func TestSummaryHasTheUrgencyAndSeverityOfItsWorstMember(t *testing.T) {
 	require.EqualValues(t, "siren", summary.Tone)
 }
 
+func TestResolvedIncidentsOfACatchUpDoNotDisplaceAnOpenOne(t *testing.T) {
+	f := startFixture(t)
+	user, _ := f.createListeningUser(t, api.ListenerInput{BundleStorms: new(true), Urgency: api.UrgencyCritical})
+	var catchUp change.Batch
+	for range 10 {
+		problem := f.buildProblem(severityHigh)
+		catchUp.Problems = append(catchUp.Problems, problem)
+		catchUp.Resolutions = append(catchUp.Resolutions, change.Resolution{ExternalID: problem.ExternalID, ResolvedAt: f.getTime()})
+	}
+	f.applyBatch(t, catchUp)
+	f.waitUntilIdle(t)
+
+	openID := f.openIncident(t)
+
+	pushes := f.listPushes(t, user)
+	require.Len(t, pushes, 6)
+	require.Equal(t, openID, *pushes[5].IncidentID)
+}
+
 func TestIncidentAfterAStormIsSentIndividually(t *testing.T) {
 	f := startFixture(t)
 	user, _ := f.createListeningUser(t, api.ListenerInput{BundleStorms: new(true)})
