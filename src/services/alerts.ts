@@ -9,6 +9,8 @@ export interface AlertPermission {
   status: 'granted' | 'denied' | 'undetermined';
   /** Critical alerts on iOS, Do Not Disturb access on Android. */
   canOverrideDoNotDisturb: boolean;
+  /** The app's sounds are off on iOS, or one of its audible channels is silent or blocked on Android. */
+  isSoundOff?: boolean;
 }
 
 /** What the user did with a notification. */
@@ -27,7 +29,7 @@ export interface AlertsService {
   /** Rejects when the build has no push credentials or the platform's push service is unreachable. */
   getPushToken(): Promise<string>;
   subscribeToTokenChanges(listener: () => void): Unsubscribe;
-  /** Reports the pushes that arrive in the foreground, where the system shows no banner and plays no sound. */
+  /** Reports the pushes that arrive in the foreground. While there is a listener, the system stays silent. */
   subscribeToPushes(listener: (alert: Alert) => void): Unsubscribe;
   /**
    * Reports the response that launched the app, then every later one. A response can be reported again until the

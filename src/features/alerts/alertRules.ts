@@ -20,9 +20,15 @@ function getSubjectId({ incidentId, gapSourceId, notificationId }: Alert): strin
   return incidentId ?? gapSourceId ?? notificationId;
 }
 
-/** Adds `alert` in place of an earlier one about the same subject. The most urgent comes first, then the newest. */
+/**
+ * Adds `alert` in place of an earlier one about the same subject, unless it only repeats that one at a lower urgency.
+ * The most urgent comes first, then the newest.
+ */
 export function insertAlert(alerts: Alert[], alert: Alert): Alert[] {
-  const others = alerts.filter((other) => getSubjectId(other) !== getSubjectId(alert));
   const isMoreUrgent = (other: Alert) => exceedsUrgency(other.urgency, alert.urgency);
+  const earlier = alerts.find((other) => getSubjectId(other) === getSubjectId(alert));
+  if (earlier && isMoreUrgent(earlier) && getAwaitedIncidentId(alert)) return alerts;
+
+  const others = alerts.filter((other) => other !== earlier);
   return [...others.filter(isMoreUrgent), alert, ...others.filter((other) => !isMoreUrgent(other))];
 }

@@ -67,6 +67,19 @@ test('keeps the most urgent alert in front', async () => {
   expect(screen.getByText('Database is down')).toBeOnTheScreen();
 });
 
+test('a less urgent reminder does not replace a critical alert', async () => {
+  const app = await renderHome();
+  const alert = buildAlert();
+  const reminder = buildAlert({ incidentId: alert.incidentId, kind: 'reminder', urgency: 'low', title: 'Reminder' });
+
+  await app.socketServer.emit('notification.new', alert);
+  await app.socketServer.emit('notification.new', reminder);
+  await app.socketServer.emit('notification.new', buildAlert({ urgency: 'high', title: 'Backup is late' }));
+
+  await screen.findByText('and 1 other alert');
+  expect(screen.getByText(alert.title)).toBeOnTheScreen();
+});
+
 test('the end of a gap replaces its start', async () => {
   const app = await renderHome();
   const gap = { incidentId: undefined, gapSourceId: SOURCE_ID };

@@ -62,8 +62,11 @@ describe('each failure has its fix', () => {
     expect(screen.getByText(READY_TEXT)).toBeOnTheScreen();
   });
 
-  test('permission denied', async () => {
-    const app = await renderReadiness({}, { status: 'denied' });
+  test.each([
+    ['permission denied', { status: 'denied' as const }],
+    ['sound off', { isSoundOff: true }],
+  ])('%s', async (_name, permission) => {
+    const app = await renderReadiness({}, permission);
 
     await pressOnlyFix('Open Settings');
 

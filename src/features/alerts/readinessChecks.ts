@@ -43,8 +43,11 @@ function buildCheck(
   return { title, status, detail, fix };
 }
 
-function checkPermission({ permission: { status } }: ReadinessFacts): ReadinessCheck {
+function checkPermission({ permission: { status, isSoundOff } }: ReadinessFacts): ReadinessCheck {
   const title = 'Notifications';
+  if (status === 'granted' && isSoundOff) {
+    return buildCheck(title, 'failed', 'Their sound is off in your phone’s settings.', 'openSettings');
+  }
   if (status === 'granted') return buildCheck(title, 'passed', 'Allowed on this phone');
   return status === 'denied'
     ? buildCheck(title, 'failed', 'Turned off for Nocturn in your phone’s settings.', 'openSettings')
@@ -85,6 +88,9 @@ function checkListeners({ listeners }: ReadinessFacts): ReadinessCheck {
   const activeListeners = listeners.filter((listener) => listener.active);
   if (activeListeners.length === 0) {
     return buildCheck(title, 'failed', 'None is on, so no incident alerts you.', 'openListeners');
+  }
+  if (activeListeners.every(({ effectiveUrgency }) => effectiveUrgency === 'low')) {
+    return buildCheck(title, 'advice', 'All of them have low urgency, which is silent.', 'openListeners');
   }
   return activeListeners.some(({ state }) => state === 'listening')
     ? buildCheck(title, 'passed', `${activeListeners.length} on`)

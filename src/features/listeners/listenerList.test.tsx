@@ -79,6 +79,7 @@ describe('notification permission', () => {
       expect(await app.server.getRequestBodies('PUT', '/push-device')).toContainEqual({
         platform: 'ios',
         token: 'token-1',
+        allowsCriticalAlerts: true,
       }),
     );
     expect(app.services.alerts.requestPermission).toHaveBeenCalledTimes(1);
@@ -122,6 +123,7 @@ test('registers a changed push token', async () => {
     expect(await app.server.getRequestBodies('PUT', '/push-device')).toContainEqual({
       platform: 'ios',
       token: 'token-2',
+      allowsCriticalAlerts: true,
     }),
   );
 });

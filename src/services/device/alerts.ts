@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import type { Alert, AlertPermission, AlertResponse, AlertsService } from '../alerts';
-import { canCriticalChannelsBypassDoNotDisturb, createChannels } from './notificationChannels';
+import { createChannels, readChannelSettings } from './notificationChannels';
 import { createTonePlayer } from './tonePlayer';
 
 const INCIDENT_CATEGORY = 'incident';
@@ -32,9 +32,9 @@ async function getPermission(): Promise<AlertPermission> {
   const statusWithoutGrant = canAskAgain ? 'undetermined' : 'denied';
   return {
     status: status === Notifications.PermissionStatus.GRANTED ? 'granted' : statusWithoutGrant,
-    canOverrideDoNotDisturb: isAndroid
-      ? await canCriticalChannelsBypassDoNotDisturb()
-      : ios?.allowsCriticalAlerts === true,
+    ...(isAndroid
+      ? await readChannelSettings()
+      : { canOverrideDoNotDisturb: ios?.allowsCriticalAlerts === true, isSoundOff: ios?.allowsSound === false }),
   };
 }
 
@@ -54,6 +54,30 @@ function createTokenSource(): Pick<AlertsService, 'getPushToken' | 'subscribeToT
       });
       return () => subscription.remove();
     },
+  };
+}
+
+/** The system presents a push until the app can, which it cannot while it starts or loads the user. */
+function setForegroundPresenter(presenter: 'system' | 'app'): void {
+  const isSystem = presenter === 'system';
+  const behavior = {
+    shouldShowBanner: isSystem,
+    shouldPlaySound: isSystem,
+    shouldShowList: true,
+    shouldSetBadge: false,
+  };
+  Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(behavior) });
+}
+
+function subscribeToPushes(listener: (alert: Alert) => void) {
+  const subscription = Notifications.addNotificationReceivedListener((notification) => {
+    const alert = readAlert(notification);
+    if (alert) listener(alert);
+  });
+  setForegroundPresenter('app');
+  return () => {
+    setForegroundPresenter('system');
+    subscription.remove();
   };
 }
 
@@ -84,15 +108,13 @@ async function dismissAlerts(notificationIds: string[]): Promise<void> {
 
 export function createDeviceAlerts(): AlertsService {
   void Notifications.setNotificationCategoryAsync(INCIDENT_CATEGORY, INCIDENT_ACTIONS);
-  Notifications.setNotificationHandler({
-    handleNotification: () =>
-      Promise.resolve({ shouldShowBanner: false, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
-  });
+  setForegroundPresenter('system');
 
   return {
     ...createTonePlayer(),
     ...createTokenSource(),
     getPermission,
+    subscribeToPushes,
     subscribeToResponses,
     dismissAlerts,
     async requestPermission() {
@@ -104,13 +126,6 @@ export function createDeviceAlerts(): AlertsService {
       Platform.OS === 'android'
         ? Linking.sendIntent('android.settings.NOTIFICATION_POLICY_ACCESS_SETTINGS')
         : Linking.openSettings(),
-    subscribeToPushes(listener) {
-      const subscription = Notifications.addNotificationReceivedListener((notification) => {
-        const alert = readAlert(notification);
-        if (alert) listener(alert);
-      });
-      return () => subscription.remove();
-    },
     async listDeliveredAlerts() {
       return (await Notifications.getPresentedNotificationsAsync()).flatMap((item) => readAlert(item) ?? []);
     },

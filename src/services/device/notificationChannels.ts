@@ -1,11 +1,12 @@
 import {
   AndroidAudioUsage,
   AndroidImportance,
-  getNotificationChannelAsync,
+  getNotificationChannelsAsync,
   setNotificationChannelAsync,
   type NotificationChannelInput,
 } from 'expo-notifications';
 
+import type { AlertPermission } from '../alerts';
 import { TONE_NAMES, TONES } from '../tones';
 
 const AUDIBLE_URGENCIES: Record<string, NotificationChannelInput & { name: string }> = {
@@ -42,7 +43,15 @@ export async function createChannels(): Promise<void> {
   ]);
 }
 
-export async function canCriticalChannelsBypassDoNotDisturb(): Promise<boolean> {
-  const channels = await Promise.all(TONE_NAMES.map((tone) => getNotificationChannelAsync(`critical_${tone}`)));
-  return channels.every((channel) => channel?.bypassDnd);
+/** Reads what the user has changed in the system settings. Android 7 has no channels. */
+export async function readChannelSettings(): Promise<Omit<AlertPermission, 'status'>> {
+  const channels = await getNotificationChannelsAsync();
+  const listChannels = (urgency: string) => channels.filter(({ id }) => id.startsWith(`${urgency}_`));
+  const criticalChannels = listChannels('critical');
+  return {
+    canOverrideDoNotDisturb: criticalChannels.length > 0 && criticalChannels.every(({ bypassDnd }) => bypassDnd),
+    isSoundOff: Object.keys(AUDIBLE_URGENCIES)
+      .flatMap(listChannels)
+      .some(({ importance, sound }) => importance < AndroidImportance.DEFAULT || sound === null),
+  };
 }

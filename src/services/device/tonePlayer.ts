@@ -18,7 +18,8 @@ export function createTonePlayer(): Pick<AlertsService, 'playTone' | 'stopTone'>
     async playTone(tone) {
       await setAudioModeAsync({ playsInSilentMode: true });
       stopTone();
-      player = createAudioPlayer(TONES[tone].asset);
+      // Otherwise iOS deactivates the audio session 100 ms after a pause, which stops a tone that is still loading.
+      player = createAudioPlayer(TONES[tone].asset, { keepAudioSessionActive: true });
       player.play();
     },
   };

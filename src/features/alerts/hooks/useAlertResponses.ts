@@ -16,6 +16,10 @@ function toHeldAction({ alert: { incidentId }, action, text = '' }: AlertRespons
   return action === 'reply' && text.trim() !== '' ? { incidentId, message: text.trim() } : undefined;
 }
 
+function showSaveError(error: unknown): void {
+  showErrorToast('Couldn’t save your answer on this phone', error);
+}
+
 /** Opens what a notification is about, and puts its Acknowledge and Reply actions in the outbox after unlock. */
 export function useAlertResponses(): void {
   const { alerts } = useServices();
@@ -37,7 +41,7 @@ export function useAlertResponses(): void {
     confirmTestReceipt(response.alert);
     const action = toHeldAction(response);
     if (!action) return;
-    await heldActions.holdAction(action);
+    await heldActions.holdAction(action).catch(showSaveError);
     setHeldCount((count) => count + 1);
   });
   useEffect(() => alerts.subscribeToResponses((response) => handleResponse(response)), [alerts]);
@@ -50,6 +54,6 @@ export function useAlertResponses(): void {
           ? outbox.enqueue('incident.ack', { ids: [incidentId], message: '', close: false })
           : outbox.enqueue('incident.message', { incidentId, message }),
       )
-      .catch((error: unknown) => showErrorToast('Couldn’t save your answer on this phone', error));
+      .catch(showSaveError);
   }, [isLocked, heldCount, heldActions, outbox]);
 }

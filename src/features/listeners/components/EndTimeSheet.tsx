@@ -1,5 +1,6 @@
 import { addDays, addHours, set } from 'date-fns';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { FieldGroup } from '../../../components/FieldGroup';
@@ -73,6 +74,7 @@ export function EndTimeSheet({ title, verb, isBusy, onConfirm, onClose, children
               label={preset.label}
               isSelected={preset.endsAt.getTime() === endsAt.getTime()}
               onPress={() => setEndsAt(preset.endsAt)}
+              style={styles.preset}
             />
           ))}
         </Row>
@@ -85,3 +87,7 @@ export function EndTimeSheet({ title, verb, isBusy, onConfirm, onClose, children
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  preset: { flexGrow: 1, flexBasis: '40%', justifyContent: 'center' },
+});

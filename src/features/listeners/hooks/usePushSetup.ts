@@ -26,10 +26,11 @@ function useRegistrationOptions() {
     ...DEVICE_QUERY_OPTIONS,
     queryKey: [PUSH_SETUP_KEY, 'registration'],
     queryFn: async ({ client: queryClient }) => {
-      const isGranted = (await alerts.getPermission()).status === 'granted';
+      const { status, canOverrideDoNotDisturb: allowsCriticalAlerts } = await alerts.getPermission();
+      const isGranted = status === 'granted';
       if (isGranted) {
         await client.PUT('/push-device', {
-          body: { platform: deviceInfo.platform, token: await alerts.getPushToken() },
+          body: { platform: deviceInfo.platform, token: await alerts.getPushToken(), allowsCriticalAlerts },
         });
       } else {
         await client.DELETE('/push-device');
