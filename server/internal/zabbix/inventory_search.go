@@ -30,7 +30,9 @@ func (s Search) buildParams(fields ...string) Params {
 		for _, field := range fields {
 			patterns[field] = "*" + strings.Join(s.Words, "*") + "*"
 		}
-		params["search"], params["searchByAny"], params["searchWildcardsEnabled"] = patterns, true, true
+		params["search"], params["searchWildcardsEnabled"] = patterns, true
+		// searchByAny also joins "filter" with Zabbix's implicit filter by OR, so it is set only where needed.
+		params["searchByAny"] = len(fields) > 1
 	}
 	return params
 }

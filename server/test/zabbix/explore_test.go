@@ -3,7 +3,9 @@ package zabbix_test
 import (
 	"net/url"
 	"testing"
+	"time"
 
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"nocturn/server/api"
@@ -32,6 +34,22 @@ func TestSearchFindsWhatZabbixHolds(t *testing.T) {
 			require.Len(t, page.Items, search.expectedCount, "%s with query %q", search.route, search.query)
 		}
 	})
+}
+
+func TestTriggerSearchKeepsProblemBeyondLimit(t *testing.T) {
+	site := newExploreSite(t)
+	site.createItem(t, "load", zabbix.ValueTypeFloat, nil)
+	lastValue := "last(/" + site.hostName + "/load)"
+	createObject(t, "trigger", zabbix.Params{"description": "Load is extreme", "priority": 5, "expression": lastValue + ">90"})
+	problemID := createObject(t, "trigger", zabbix.Params{"description": "Load is high", "priority": 2, "expression": lastValue + ">5"})
+	site.sendValues(t, zabbixsandbox.Value{Key: "load", Value: "10"})
+	search := zabbix.Search{Words: []string{"load"}, HostIDs: []string{site.hostID}, Limit: 1}
+
+	require.EventuallyWithT(t, func(collect *assert.CollectT) {
+		matches, err := sandbox.Client.SearchTriggers(t.Context(), search)
+		require.NoError(collect, err)
+		require.Contains(collect, matches, zabbix.Match{ID: problemID, HasProblem: true})
+	}, time.Minute, 200*time.Millisecond)
 }
 
 func TestHostHasItsAddressAndGroup(t *testing.T) {
