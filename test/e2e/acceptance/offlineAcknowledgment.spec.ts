@@ -15,7 +15,8 @@ function blockApiRequests(page: Page) {
 }
 
 async function waitForCachedList(page: Page): Promise<void> {
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('pageParams'));
+  const activeListKey = JSON.stringify(['get', '/incidents', { status: 'problem' }]);
+  await page.waitForFunction((key) => Object.values(localStorage).join().includes(key), activeListKey);
 }
 
 test('an offline acknowledgment survives a restart and is applied once', async ({ server, openPhone }) => {

@@ -30,8 +30,26 @@ test('a counter follows a change of severity', async () => {
   expect(await screen.findByRole('button', { name: 'Disaster: 1' })).toBeVisible();
 });
 
+test('Review opens the unacknowledged list', async () => {
+  await renderApp({ features, handlers: new IncidentBackend([buildIncident()]).handlers });
+
+  await pressButton('Review');
+
+  expect(await screen.findByRole('checkbox', { name: 'Unacknowledged' })).toBeChecked();
+});
+
+test('a list that was never opened is available offline', async () => {
+  const backend = new IncidentBackend([buildIncident(), buildIncident({ name: 'Replication lag' })]);
+  const { server, setOnline } = await renderApp({ features, handlers: backend.handlers });
+  await waitFor(() => expect(server.getRequests('GET', '/incidents').length).toBeGreaterThanOrEqual(2));
+  setOnline(false);
+
+  await pressButton('Review');
+
+  expect(await screen.findByText('Replication lag')).toBeVisible();
+});
+
 test.each([
-  [/^Review/, { status: 'problem', acknowledged: 'false' }],
   [/^High: /, { status: 'problem', severities: '4' }],
   [/^Databases, /, { status: 'problem', hostGroups: 'Databases' }],
 ])('%s opens the list that it counts', async (buttonName, expectedQuery) => {
@@ -42,7 +60,9 @@ test.each([
   await pressButton(buttonName);
 
   await waitFor(() => {
-    const [request] = server.getRequests('GET', '/incidents');
-    expect(Object.fromEntries(new URL(request!.url).searchParams)).toEqual({ ...expectedQuery, limit: '50' });
+    const queries = server
+      .getRequests('GET', '/incidents')
+      .map(({ url }) => Object.fromEntries(new URL(url).searchParams));
+    expect(queries).toContainEqual({ ...expectedQuery, limit: '50' });
   });
 });

@@ -14,6 +14,8 @@ import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
 import { HandoverRow } from '../../handover/components/HandoverRow';
 import { IncidentBanners } from '../../incidents/components/IncidentBanners';
 import { NoSourcesView } from '../../incidents/components/NoSourcesView';
+import { ACTIVE_FILTER, UNACKNOWLEDGED_FILTER } from '../../incidents/filter';
+import { useListPrefetch } from '../../incidents/hooks/useIncidents';
 import { GapBanner } from '../../integrations/components/GapBanner';
 import { useSources } from '../../integrations/hooks/useSources';
 import { ActivityCard } from '../components/ActivityCard';
@@ -55,6 +57,9 @@ function DashboardSections({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
 export function DashboardScreen() {
   const queryClient = useQueryClient();
   const query = useApi().useQuery('get', '/dashboard');
+  useListPrefetch(ACTIVE_FILTER, query.dataUpdatedAt);
+  useListPrefetch(UNACKNOWLEDGED_FILTER, query.dataUpdatedAt);
+
   return (
     <ScreenLayout>
       <DashboardHeader updatedAt={query.dataUpdatedAt} />

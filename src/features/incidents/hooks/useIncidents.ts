@@ -1,7 +1,7 @@
-import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getData, useApi, useApiClient, useIsOnline, type Schemas } from '../../../api';
+import { getData, useApi, useApiClient, useIsOnline, type ApiClient, type Schemas } from '../../../api';
 import { CURSOR_PAGING, flattenPages } from '../../../utils/pages';
 import { normalizeFilter } from '../filter';
 import { findListedIncident, trimPages } from '../incidentCache';
@@ -21,11 +21,9 @@ function getListKey(filter: IncidentFilter) {
   return ['get', '/incidents', normalizeFilter(filter)];
 }
 
-/** `data` is the flat list of the loaded pages. */
-export function useIncidentList(filter: IncidentFilter) {
-  const client = useApiClient();
+function getListOptions(client: ApiClient, filter: IncidentFilter) {
   const query = normalizeFilter(filter);
-  return useInfiniteQuery({
+  return infiniteQueryOptions({
     ...CURSOR_PAGING,
     queryKey: getListKey(filter),
     queryFn: ({ pageParam, signal }) =>
@@ -35,6 +33,22 @@ export function useIncidentList(filter: IncidentFilter) {
     select: selectUniqueIncidents,
     gcTime: query.text ? SEARCH_CACHE_TIME_MS : LIST_CACHE_TIME_MS,
   });
+}
+
+/** `data` is the flat list of the loaded pages. */
+export function useIncidentList(filter: IncidentFilter) {
+  return useInfiniteQuery(getListOptions(useApiClient(), filter));
+}
+
+/** Caches the first page of `filter` whenever `updatedAt` changes, so that the list opens at once, and also offline. */
+export function useListPrefetch(filter: IncidentFilter, updatedAt: number): void {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const options = getListOptions(client, filter);
+    const isDisplayed = queryClient.getQueryCache().find({ queryKey: options.queryKey })?.isActive();
+    if (updatedAt > 0 && !isDisplayed) void queryClient.prefetchInfiniteQuery({ ...options, pages: 1 });
+  }, [client, queryClient, filter, updatedAt]);
 }
 
 export type IncidentListQuery = ReturnType<typeof useIncidentList>;
