@@ -14,21 +14,18 @@ import { HeaderIconButton } from './HeaderIconButton';
 import { SheetContext } from './sheetContext';
 import { Row } from './Stack';
 import { useHardwareBack } from './useHardwareBack';
-import { useSheetDismissal } from './useSheetDismissal';
+import { useSheetDismissal, type SheetDismissalProps } from './useSheetDismissal';
 
 const TOP_CLEARANCE = 48;
 const OPENING_TIMING = { duration: durationsMs.sheetIn, easing: Easing.out(Easing.cubic) };
 
-interface ModalSheetProps {
+interface ModalSheetProps extends SheetDismissalProps {
   title: string;
-  onClose: () => void;
   children: ReactNode;
   /** Buttons that stay visible under the content. */
   footer?: ReactNode;
   /** Shown before the close button. */
   headerAction?: ReactNode;
-  /** Asks before closing. */
-  hasUnsavedChanges?: boolean;
   /** Takes the full height and does not scroll, for content that has its own list. */
   isFullHeight?: boolean;
 }
@@ -52,7 +49,7 @@ function SheetOverlay(props: ModalSheetProps) {
   const sheetIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({ opacity: sheetIndex.get() + 1 }), [sheetIndex]);
 
-  const { sheetRef, isClosing, dismissSheet } = useSheetDismissal(onClose, hasUnsavedChanges);
+  const { sheetRef, isClosing, dismissSheet } = useSheetDismissal(props);
   useHardwareBack(dismissSheet);
   // The sheet rises above the keyboard only for its own inputs.
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -91,7 +88,7 @@ function SheetOverlay(props: ModalSheetProps) {
             </SheetContext>
           </BottomSheetView>
         </BottomSheet>
-        {/* Absorbs touches, so that discarded input cannot be submitted while the sheet slides out. */}
+        {/* Absorbs touches, so that nothing is submitted while the sheet slides out. */}
         {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </Portal>

@@ -5,10 +5,19 @@ import { Keyboard } from 'react-native';
 import { durationsMs } from '../theme';
 import { confirmDiscard } from './confirm';
 
-/** `dismissSheet` asks about unsaved changes, slides the sheet of `sheetRef` out, then calls `onClose`. */
-export function useSheetDismissal(onClose: () => void, hasUnsavedChanges = false) {
+export interface SheetDismissalProps {
+  onClose: () => void;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+  /** Closes the sheet without a question, once its task is done. */
+  isCompleted?: boolean;
+}
+
+/** Slides the sheet of `sheetRef` out after `dismissSheet` or `isCompleted`, then calls `onClose`. */
+export function useSheetDismissal({ onClose, hasUnsavedChanges, isCompleted = false }: SheetDismissalProps) {
   const sheetRef = useRef<BottomSheet>(null);
-  const [isClosing, setIsClosing] = useState(false);
+  const [isDismissed, setIsDismissed] = useState(false);
+  const isClosing = isDismissed || isCompleted;
   const handleClose = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -22,7 +31,8 @@ export function useSheetDismissal(onClose: () => void, hasUnsavedChanges = false
   }, [isClosing]);
 
   const dismissAfterConfirmation = async () => {
-    if (!hasUnsavedChanges || (await confirmDiscard())) setIsClosing(true);
+    if (isClosing) return;
+    if (!hasUnsavedChanges || (await confirmDiscard())) setIsDismissed(true);
   };
   return { sheetRef, isClosing, dismissSheet: () => void dismissAfterConfirmation() };
 }

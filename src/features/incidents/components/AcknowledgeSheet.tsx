@@ -63,7 +63,7 @@ interface AcknowledgeIdsSheetProps extends SheetCallbacks {
 export function AcknowledgeIdsSheet({ ids, canClose, summary, onClose, onQueued = onClose }: AcknowledgeIdsSheetProps) {
   const [message, setMessage] = useState('');
   const [shouldClose, setShouldClose] = useState(false);
-  const queueAction = useQueueAction('incident.ack', onQueued);
+  const queueAction = useQueueAction('incident.ack');
   const isBulk = ids.length > 1;
   const trimmedMessage = message.trim();
   const hasTypedText = trimmedMessage !== '' && !CANNED_REPLIES.includes(trimmedMessage);
@@ -72,7 +72,8 @@ export function AcknowledgeIdsSheet({ ids, canClose, summary, onClose, onQueued 
     <ModalSheet
       title={isBulk ? `Acknowledge ${formatQuantity(ids.length, 'incident')}` : 'Acknowledge incident'}
       hasUnsavedChanges={hasTypedText}
-      onClose={onClose}
+      isCompleted={queueAction.isSuccess}
+      onClose={queueAction.isSuccess ? onQueued : onClose}
       footer={
         <ActionButton
           flex={1}

@@ -26,6 +26,7 @@ interface IncidentFilterSheetProps {
 
 export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveView }: IncidentFilterSheetProps) {
   const [filter, setFilter] = useState(initialFilter);
+  const [isApplied, setIsApplied] = useState(false);
   const [countedFilter] = useDebounce(filter, SEARCH_DELAY_MS);
   const matchCount = useIncidentCount(countedFilter).data?.totalCount;
   const matchesText = matchCount === undefined ? 'incidents' : formatQuantity(matchCount, 'incident');
@@ -35,7 +36,8 @@ export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveVie
   return (
     <ModalSheet
       title="Filters"
-      onClose={onClose}
+      isCompleted={isApplied}
+      onClose={isApplied ? () => onApply(filter) : onClose}
       headerAction={<TextLink isLarge label="Reset" onPress={() => setFilter(ACTIVE_FILTER)} />}
       footer={
         <>
@@ -52,7 +54,7 @@ export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveVie
             flex={9}
             label={onSaveView ? `Show ${matchesText}` : `Use filter (${matchesText})`}
             disabled={isInvalid}
-            onPress={() => onApply(filter)}
+            onPress={() => setIsApplied(true)}
           />
         </>
       }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../api';
@@ -43,6 +43,7 @@ export function OptionPickerSheet({
   onSearchTextChange,
   onEndReached,
 }: OptionPickerSheetProps) {
+  const [isDone, setIsDone] = useState(false);
   const subject = title.toLowerCase();
   const isFull = selectedKeys.length >= MAX_SELECTED_COUNT;
   const toggleKey = (key: string) => {
@@ -53,13 +54,14 @@ export function OptionPickerSheet({
     <ModalSheet
       isFullHeight
       title={title}
+      isCompleted={isDone}
       onClose={onClose}
       headerAction={
         selectedKeys.length > 0 && (
           <TextLink isLarge label={`Clear ${selectedKeys.length}`} onPress={() => onChange([])} />
         )
       }
-      footer={<ActionButton flex={1} label="Done" onPress={onClose} />}
+      footer={<ActionButton flex={1} label="Done" onPress={() => setIsDone(true)} />}
     >
       <SearchField placeholder={`Search ${subject}`} value={searchText} onChangeText={onSearchTextChange} />
       {isFull && <FieldError message={`You can choose up to ${MAX_SELECTED_COUNT}.`} />}

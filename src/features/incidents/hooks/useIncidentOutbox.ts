@@ -16,7 +16,7 @@ export function useIsAcknowledgmentPending(incidentId: string): boolean {
 }
 
 /** Returns a mutation that stores an action in the outbox, then calls `onQueued`. */
-export function useQueueAction<Kind extends 'incident.ack' | 'incident.message'>(kind: Kind, onQueued: () => void) {
+export function useQueueAction<Kind extends 'incident.ack' | 'incident.message'>(kind: Kind, onQueued?: () => void) {
   const { outbox } = useConnection();
   const isOnline = useIsOnline();
   return useMutation({
@@ -24,7 +24,7 @@ export function useQueueAction<Kind extends 'incident.ack' | 'incident.message'>
     onError: (error) => showErrorToast('Couldn’t save on this phone', error),
     onSuccess: () => {
       if (!isOnline) showToast('Saved on this phone', { kind: 'info', detail: 'It sends when you’re back online.' });
-      onQueued();
+      onQueued?.();
     },
   });
 }

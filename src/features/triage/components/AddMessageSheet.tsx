@@ -7,13 +7,14 @@ import { useQueueAction } from '../../incidents/hooks/useIncidentOutbox';
 
 export function AddMessageSheet({ incidentId, onClose }: { incidentId: string; onClose: () => void }) {
   const [message, setMessage] = useState('');
-  const queueAction = useQueueAction('incident.message', onClose);
+  const queueAction = useQueueAction('incident.message');
   const trimmedMessage = message.trim();
 
   return (
     <ModalSheet
       title="Add message"
       hasUnsavedChanges={trimmedMessage !== ''}
+      isCompleted={queueAction.isSuccess}
       onClose={onClose}
       footer={
         <ActionButton

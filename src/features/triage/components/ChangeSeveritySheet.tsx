@@ -17,6 +17,7 @@ export function ChangeSeveritySheet({ incident, onClose }: { incident: Incident;
   return (
     <ModalSheet
       title="Change severity"
+      isCompleted={incidentAction.isSuccess}
       onClose={onClose}
       footer={
         <ActionButton
@@ -24,9 +25,7 @@ export function ChangeSeveritySheet({ incident, onClose }: { incident: Incident;
           label={isChanged ? `Change to ${getSeverityStyle(selectedSeverity).label}` : 'Change severity'}
           disabled={!isChanged}
           isBusy={incidentAction.isPending}
-          onPress={() =>
-            incidentAction.mutate({ action: 'severity_change', severity: selectedSeverity }, { onSuccess: onClose })
-          }
+          onPress={() => incidentAction.mutate({ action: 'severity_change', severity: selectedSeverity })}
         />
       }
     >

@@ -62,7 +62,6 @@ export function ViewEditorSheet({ view, onClose, onSaved }: ViewEditorSheetProps
     try {
       const savedView = await saveView.mutateAsync({ name, filter: normalizeFilter(filter), ...sharing });
       showToast(`“${name}” saved`);
-      onClose();
       onSaved?.(savedView);
     } catch (error) {
       setFormError(form, error);
@@ -73,6 +72,7 @@ export function ViewEditorSheet({ view, onClose, onSaved }: ViewEditorSheetProps
     <ModalSheet
       title={view.id ? 'Edit view' : 'New view'}
       hasUnsavedChanges={isDirty}
+      isCompleted={saveView.isSuccess}
       onClose={onClose}
       footer={
         <>
