@@ -29,7 +29,6 @@ var renamedParameters = []struct {
 }{
 	{"host.get", "selectHostGroups", "selectGroups", 6, 2},
 	{"trigger.get", "selectHostGroups", "selectGroups", 6, 2},
-	{"hostgroup.get", "with_hosts", "real_hosts", 6, 2},
 	{"event.get", "selectAcknowledges", "select_acknowledges", 7, 0},
 }
 
