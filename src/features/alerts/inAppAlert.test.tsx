@@ -124,7 +124,7 @@ test('clears the alert when a colleague acknowledges the incident', async () => 
 
   await app.socketServer.emit('incident.update', buildUpdate(alert.incidentId, true));
 
-  await waitFor(() => expect(screen.queryByText(alert.title)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(alert.title)).not.toBeOnTheScreen());
 });
 
 test('clears an alert whose acknowledgment the socket missed', async () => {
@@ -139,7 +139,7 @@ test('clears an alert whose acknowledgment the socket missed', async () => {
 
   app.socketServer.disconnectClients();
 
-  await waitFor(() => expect(screen.queryByText('Disk is full')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Disk is full')).not.toBeOnTheScreen());
 });
 
 test('removes answered incidents from the system list and the badge', async () => {
@@ -172,7 +172,8 @@ test('confirms a test that arrives by push, without ringing again', async () => 
 });
 
 test('shows a call-out, but no mention, for the open conversation', async () => {
-  const chat: FeatureRoutes = { screens: [{ name: 'Conversation', component: () => <Text>Messages</Text> }] };
+  const ConversationScreen = () => <Text>Messages</Text>;
+  const chat: FeatureRoutes = { screens: [{ name: 'Conversation', component: ConversationScreen }] };
   const app = await renderScreen('Conversation', { conversationId: 'room' }, { features: [alertsRoutes, chat] });
   await screen.findByText('Messages');
   const message = { conversationId: 'room', incidentId: undefined, canAcknowledge: false };

@@ -74,7 +74,7 @@ describe('mutes', () => {
     await renderScreen('Mutes', undefined, { handlers: [...mutes, ...buildAlertHandlers({ listeners })], features });
 
     await pressButton('Unmute');
-    await waitFor(() => expect(screen.queryByText('db-01')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('db-01')).not.toBeOnTheScreen());
     await pressButton('Resume');
 
     expect(await screen.findByText('Nothing is muted')).toBeOnTheScreen();

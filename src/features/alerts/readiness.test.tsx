@@ -16,7 +16,8 @@ import { alertsRoutes } from './routes';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
 
 const READY_TEXT = 'Yes, alerts can reach you';
-const statusRoutes: FeatureRoutes = { screens: [{ name: 'ConnectionStatus', component: () => <Text>Status</Text> }] };
+const StatusScreen = () => <Text>Status</Text>;
+const statusRoutes: FeatureRoutes = { screens: [{ name: 'ConnectionStatus', component: StatusScreen }] };
 // Without its effects, the listeners feature leaves the permission request to the readiness screen.
 const features = [{ screens: listenersRoutes.screens }, alertsRoutes, statusRoutes];
 const receivedTest = { sentAt: '2026-01-05T03:00:00Z', receivedAt: '2026-01-05T03:00:01Z' };
