@@ -112,11 +112,12 @@ export function ReadinessScreen({ navigation }: ScreenProps<'Readiness'>) {
       </ScreenScrollView>
       <BottomActionBar>
         <ActionButton
+          flex={1}
           variant="secondary"
           label="Listeners"
           onPress={() => navigation.navigate('Listeners', undefined, { pop: true })}
         />
-        <ActionButton flex={1} icon={Play} {...fixes.sendTest} label="Test my alerts" />
+        <ActionButton flex={2} icon={Play} {...fixes.sendTest} label="Test my alerts" />
       </BottomActionBar>
     </ScreenLayout>
   );

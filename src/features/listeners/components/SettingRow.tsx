@@ -3,6 +3,9 @@ import { useState, type ReactNode } from 'react';
 
 import { ListRow } from '../../../components/ListRow';
 
+/** A longer value goes below the title, which it would otherwise squeeze on a small phone. */
+const MAX_INLINE_VALUE_LENGTH = 16;
+
 interface SettingRowProps {
   icon: LucideIcon;
   title: string;
@@ -20,7 +23,7 @@ export function SettingRow({ icon, title, value, isSet, renderSheet }: SettingRo
       <ListRow
         icon={icon}
         title={title}
-        value={value}
+        {...(value.length > MAX_INLINE_VALUE_LENGTH ? { subtitle: value } : { value })}
         isValueHighlighted={isSet}
         onPress={() => setIsSheetOpen(true)}
       />
