@@ -7,7 +7,9 @@ const COLOR_SCHEMES = ['dark', 'light'] as const;
 
 /** Imitates the phone's text size setting, which the browser lacks. Returns the function that undoes it. */
 function scaleText(scale: number): () => void {
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea')];
+  const elements = Array.from(
+    document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
+  );
   const originals = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize, lineHeight, cssText: element.style.cssText };

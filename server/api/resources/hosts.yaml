@@ -107,8 +107,7 @@ components:
       maxLength: 18
     Host:
       type: object
-      required:
-        [id, name, address, groups, availability, isMonitored, isInMaintenance, problemCount, highestSeverity]
+      required: [id, name, address, groups, availability, isMonitored, isInMaintenance, problemCount, highestSeverity]
       properties:
         id: { type: string }
         name: { type: string }

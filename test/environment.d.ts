@@ -1,0 +1,5 @@
+declare namespace NodeJS {
+  interface ProcessEnv {
+    CHROMIUM_PATH?: string;
+  }
+}
