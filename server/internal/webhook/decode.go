@@ -10,6 +10,9 @@ import (
 	"unicode/utf8"
 )
 
+// byteOrderMark starts the files that Windows PowerShell writes as UTF-8.
+const byteOrderMark = "\ufeff"
+
 // text is a JSON string, number or boolean. Null is empty. It is trimmed and has no U+0000, which PostgreSQL rejects.
 type text string
 
@@ -42,6 +45,11 @@ func (t text) toKeyword() string {
 	return strings.ToLower(string(t))
 }
 
+// toInteger returns a whole number without the zero fraction that some JSON encoders add.
+func (t text) toInteger() text {
+	return text(strings.TrimSuffix(string(t), ".0"))
+}
+
 // truncate returns at most maxLength characters. An overlong text is shortened, so that its alert is not lost.
 func (t text) truncate(maxLength int) string {
 	if len(t) <= maxLength {
@@ -59,7 +67,7 @@ func (t text) truncate(maxLength int) string {
 
 // decodeJSON reads encoded into target. path locates encoded in the body, and is empty for the body itself.
 func decodeJSON(encoded []byte, target any, path string) *FieldError {
-	err := json.Unmarshal(encoded, target)
+	err := json.Unmarshal(bytes.TrimPrefix(encoded, []byte(byteOrderMark)), target)
 	if err == nil {
 		return nil
 	}

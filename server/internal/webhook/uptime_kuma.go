@@ -65,6 +65,7 @@ func (p uptimeKumaPayload) convertNotice(defaults Defaults) (change.Batch, *Fiel
 }
 
 func (p uptimeKumaPayload) convertHeartbeat(defaults Defaults) (change.Batch, *FieldError) {
+	p.Monitor.ID = p.Monitor.ID.toInteger()
 	if p.Monitor.ID == "" {
 		return change.Batch{}, &FieldError{Field: "monitor.id", Reason: "is required"}
 	}
@@ -72,7 +73,7 @@ func (p uptimeKumaPayload) convertHeartbeat(defaults Defaults) (change.Batch, *F
 	if err != nil {
 		return change.Batch{}, err
 	}
-	switch p.Heartbeat.Status {
+	switch p.Heartbeat.Status.toInteger() {
 	case statusDown:
 		return change.Batch{Problems: []change.Problem{p.toProblem(checkedAt, defaults)}}, nil
 	case statusUp:

@@ -35,6 +35,14 @@ func TestUpHeartbeatResolvesTheMonitor(t *testing.T) {
 	require.Equal(t, "12", parseDelivery(t, webhook.FormatUptimeKuma, buildHeartbeat(1)).Batch.Resolutions[0].ExternalID)
 }
 
+func TestWholeNumbersMayHaveAZeroFraction(t *testing.T) {
+	require.Equal(t, "12", parseProblem(t, webhook.FormatUptimeKuma, `{"heartbeat": {"status": 0.0}, "monitor": {"id": 12.0}}`).ExternalID)
+}
+
+func TestByteOrderMarkIsIgnored(t *testing.T) {
+	require.Equal(t, "12", parseProblem(t, webhook.FormatUptimeKuma, "\ufeff"+buildHeartbeat(0)).ExternalID)
+}
+
 func TestPendingAndMaintenanceChangeNothing(t *testing.T) {
 	for _, status := range []int{2, 3} {
 		require.True(t, parseDelivery(t, webhook.FormatUptimeKuma, buildHeartbeat(status)).Batch.IsEmpty(), status)
