@@ -106,6 +106,14 @@ CREATE TABLE filter_options (
     PRIMARY KEY (source_id, kind, external_id)
 );
 
+-- The last reported name of each Zabbix host group, by which a rename is detected.
+CREATE TABLE host_groups (
+    source_id uuid NOT NULL REFERENCES sources (id) ON DELETE CASCADE,
+    external_id text NOT NULL,
+    name text NOT NULL,
+    PRIMARY KEY (source_id, external_id)
+);
+
 -- Counters are append-only deltas that triggers write and readers sum. They are exact in every
 -- snapshot, and writers never wait for a counter row. A job merges the deltas.
 CREATE TABLE incident_count_deltas (
@@ -166,5 +174,5 @@ CREATE TRIGGER subtract_deleted_rows AFTER DELETE ON incidents
     REFERENCING OLD TABLE AS changed_rows EXECUTE FUNCTION record_incident_deltas('-1');
 
 -- +goose Down
-DROP TABLE incident_activity_deltas, incident_count_deltas, filter_options, history_entries, incidents;
+DROP TABLE incident_activity_deltas, incident_count_deltas, host_groups, filter_options, history_entries, incidents;
 DROP FUNCTION record_incident_deltas;

@@ -60,6 +60,9 @@ func (s *Service) Apply(ctx context.Context, sourceID uuid.UUID, batch change.Ba
 
 // ApplyToSource is Apply for a caller that has already loaded the source.
 func (s *Service) ApplyToSource(ctx context.Context, source Source, batch change.Batch) error {
+	if err := s.followGroupRenames(ctx, source, batch); err != nil {
+		return err
+	}
 	batchOrigin := origin{Source: source, now: s.now()}
 	reports := groupByExternalID(batch)
 	// Sorted ids keep concurrent batches from deadlocking on the unique index.
