@@ -28,8 +28,8 @@ type scenario struct {
 	startedAt time.Time
 }
 
+// checkProperty is not parallel: the properties share generators, which rapid initializes without a lock.
 func checkProperty(t *testing.T, property func(*rapid.T, *testserver.Server, scenario)) {
-	t.Parallel()
 	server := testserver.Start(t)
 	rapid.Check(t, func(run *rapid.T) {
 		company := server.CreateCompany(t)
