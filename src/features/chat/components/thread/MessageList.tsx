@@ -44,7 +44,12 @@ export function MessageList({ conversation, rows, historyStatus, onReachOldest, 
   const unreadIndex = rows.findIndex((row) => row.isFirstUnread);
   const unreadReveal = useUnreadReveal(list, unreadIndex);
 
-  const scrollToNewest = () => list.current?.scrollToOffset({ offset: 0 });
+  // The jump counts as reading at once, because the user can leave before the minimum view time has passed.
+  function scrollToNewest() {
+    setNewestSeenMessage(rows.find((row) => !row.message.outgoing)?.message);
+    list.current?.scrollToOffset({ offset: 0 });
+  }
+
   const newestOutgoingId = rows[0]?.message.outgoing && rows[0].message.id;
   useEffect(() => {
     if (newestOutgoingId) list.current?.scrollToOffset({ offset: 0 });
