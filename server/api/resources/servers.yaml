@@ -114,7 +114,20 @@ components:
         nextCursor: { type: string, nullable: true }
     MonitoringServer:
       type: object
-      required: [id, name, mode, url, caCertificate, pollIntervalSeconds, zabbixVersion, linkStatus, lastPollAt, hasPollHook, lastHookAt]
+      required:
+        [
+          id,
+          name,
+          mode,
+          url,
+          caCertificate,
+          pollIntervalSeconds,
+          zabbixVersion,
+          linkStatus,
+          lastPollAt,
+          hasPollHook,
+          lastHookAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -157,7 +170,12 @@ components:
         url: { type: string, maxLength: 2048 }
         apiToken: { type: string, maxLength: 512 }
         caCertificate: { type: string, maxLength: 65536 }
-        serverId: { type: string, format: uuid, description: The server being edited; its saved token applies when url is unchanged and apiToken is empty }
+        serverId:
+          {
+            type: string,
+            format: uuid,
+            description: The server being edited; its saved token applies when url is unchanged and apiToken is empty,
+          }
     ConnectionTest:
       type: object
       required: [zabbixVersion, hostCount]
