@@ -35,6 +35,8 @@ type Sender struct {
 	Sources *source.Service
 	Events  *event.Bus
 	Now     func() time.Time
+	// StartedAt is when this replica started.
+	StartedAt time.Time
 	// busyServers holds the ids of the servers that this replica is writing to. Other runs skip
 	// them, so that a server that hangs does not occupy every task worker.
 	busyServers sync.Map
@@ -93,7 +95,7 @@ func (s *Sender) sendWrite(ctx context.Context, entries []pendingEntry) error {
 // skipWrittenEntries returns the entries that no earlier attempt wrote. event.acknowledge is not
 // idempotent, and an attempt can succeed without its answer arriving.
 func (s *Sender) skipWrittenEntries(ctx context.Context, client *zabbix.Client, entries []pendingEntry) ([]pendingEntry, error) {
-	if !slices.ContainsFunc(entries, func(entry pendingEntry) bool { return entry.AttemptCount > 1 }) {
+	if !slices.ContainsFunc(entries, s.mayBeWritten) {
 		return entries, nil
 	}
 	events, err := client.GetEvents(ctx, listEventIDs(entries))
@@ -111,6 +113,11 @@ func (s *Sender) skipWrittenEntries(ctx context.Context, client *zabbix.Client, 
 		partitions[isWritten[entry.ExternalEventID]] = append(partitions[isWritten[entry.ExternalEventID]], entry)
 	}
 	return partitions[false], s.recordSuccess(ctx, partitions[true])
+}
+
+// mayBeWritten includes an entry that predates this replica: a restored backup lacks the attempts made after it.
+func (s *Sender) mayBeWritten(entry pendingEntry) bool {
+	return entry.AttemptCount > 1 || entry.At.Before(s.StartedAt)
 }
 
 func (s *Sender) sendEntries(ctx context.Context, client *zabbix.Client, update zabbix.EventUpdate, entries []pendingEntry) error {

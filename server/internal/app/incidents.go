@@ -20,7 +20,7 @@ func (a *App) wireIncidents() error {
 		Views:           view.NewService(a.db, incidents),
 		Now:             now,
 	}
-	sender := &acknowledgment.Sender{DB: a.db, Writer: writer, Sources: a.handler.Sources, Events: a.events, Now: now}
+	sender := &acknowledgment.Sender{DB: a.db, Writer: writer, Sources: a.handler.Sources, Events: a.events, Now: now, StartedAt: now()}
 	a.queue.Register(job.NewSendZabbixWritesTask(sender))
 	a.queue.Register(job.NewMergeIncidentCountersTask(incidents))
 	a.queue.Register(job.NewDeleteExpiredIncidentsTask(incidents, a.config.IncidentRetentionMonths))
