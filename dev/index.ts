@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { PreviewApp } from './PreviewApp';
+import { listenForFontScale } from './standIns/fontScale';
 
+listenForFontScale();
 registerRootComponent(PreviewApp);

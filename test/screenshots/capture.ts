@@ -1,44 +1,49 @@
 import type { Page } from '@playwright/test';
 
+import { scaleText } from './scaleText';
+
 /** Covers the longest animation, a sheet's. */
 const ANIMATION_DURATION_MS = 450;
 
-const COLOR_SCHEMES = ['dark', 'light'] as const;
-
-/** Imitates the phone's text size setting, which the browser lacks. Returns the function that undoes it. */
-function scaleText(scale: number): () => void {
-  const elements = Array.from(
-    document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
-  );
-  const originals = elements.map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontSize, lineHeight, cssText: element.style.cssText };
-  });
-  for (const { element, fontSize, lineHeight } of originals) {
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-  }
-  return () => originals.forEach(({ element, cssText }) => (element.style.cssText = cssText));
+interface Variant {
+  name: string;
+  colorScheme: 'light' | 'dark';
+  viewport: { width: number; height: number };
+  fontScale: number;
 }
 
-/**
- * Writes screenshots/NAME.light.png and NAME.dark.png.
- * SCREENSHOT_WIDTH=360 and SCREENSHOT_TEXT_SCALE=1.3 select a small phone and large text.
- */
+const DEFAULT_VARIANT: Variant = {
+  name: 'light',
+  colorScheme: 'light',
+  viewport: { width: 390, height: 844 },
+  fontScale: 1,
+};
+
+const VARIANTS: Variant[] = [
+  DEFAULT_VARIANT,
+  { ...DEFAULT_VARIANT, name: 'dark', colorScheme: 'dark' },
+  { ...DEFAULT_VARIANT, name: 'large', viewport: { width: 360, height: 780 }, fontScale: 1.3 },
+];
+
+async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  await page.evaluate((detail) => dispatchEvent(new CustomEvent('preview:fontScale', { detail })), fontScale);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+/** Writes screenshots/NAME.light.png, NAME.dark.png and NAME.large.png, a small phone with 130% text. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-  if (process.env.SCREENSHOT_WIDTH) {
-    await page.setViewportSize({ width: Number(process.env.SCREENSHOT_WIDTH), height: 844 });
-  }
   await page.mouse.move(0, 0);
-  for (const colorScheme of COLOR_SCHEMES) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    const undoScaling = await page.evaluateHandle(scaleText, Number(process.env.SCREENSHOT_TEXT_SCALE ?? 1));
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant);
+    const undoScaling = await page.evaluateHandle(scaleText, variant.fontScale);
     // Sheets and selection indicators move to fit the larger text.
-    if (process.env.SCREENSHOT_TEXT_SCALE) await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: `screenshots/${name}.${colorScheme}.png` });
+    if (variant.fontScale > 1) await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({ path: `screenshots/${name}.${variant.name}.png` });
     await undoScaling.evaluate((undo) => undo());
   }
+  await applyVariant(page, DEFAULT_VARIANT);
 }
 
 /** Leaves API requests whose path matches unanswered, which holds a screen in its loading state. */
