@@ -18,6 +18,7 @@ type Recorder struct {
 	payloadsByUser     map[uuid.UUID][]push.Payload
 	payloadsByToken    map[string][]push.Payload
 	unregisteredTokens map[string]bool
+	failingTokens      map[string]bool
 	isUnavailable      bool
 }
 
@@ -27,6 +28,7 @@ func New() *Recorder {
 		payloadsByUser:     map[uuid.UUID][]push.Payload{},
 		payloadsByToken:    map[string][]push.Payload{},
 		unregisteredTokens: map[string]bool{},
+		failingTokens:      map[string]bool{},
 	}
 }
 
@@ -35,7 +37,7 @@ func (r *Recorder) Register(context.Context, push.Device) error {
 	return nil
 }
 
-// Send records payload once when at least one of recipient's devices is registered.
+// Send records payload once when at least one of recipient's devices accepts it.
 func (r *Recorder) Send(_ context.Context, recipient push.Recipient, payload push.Payload) (push.Result, error) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
@@ -44,18 +46,22 @@ func (r *Recorder) Send(_ context.Context, recipient push.Recipient, payload pus
 	}
 
 	var result push.Result
+	var err error
 	for _, device := range recipient.Devices {
-		if r.unregisteredTokens[device.Token] {
+		switch {
+		case r.unregisteredTokens[device.Token]:
 			result.UnregisteredTokens = append(result.UnregisteredTokens, device.Token)
-		} else {
-			result.AcceptedCount++
+		case r.failingTokens[device.Token]:
+			err = errors.New("push token is set to failing")
+		default:
+			result.AcceptedDeviceIDs = append(result.AcceptedDeviceIDs, device.ID)
 			r.payloadsByToken[device.Token] = append(r.payloadsByToken[device.Token], payload)
 		}
 	}
-	if result.AcceptedCount > 0 {
+	if len(result.AcceptedDeviceIDs) > 0 {
 		r.payloadsByUser[recipient.UserID] = append(r.payloadsByUser[recipient.UserID], payload)
 	}
-	return result, nil
+	return result, err
 }
 
 // ListPayloads returns the payloads accepted for userID, oldest first.
@@ -79,6 +85,13 @@ func (r *Recorder) SetUnavailable(isUnavailable bool) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	r.isUnavailable = isUnavailable
+}
+
+// SetTokenFailing makes Send fail with a temporary error for token while isFailing is true.
+func (r *Recorder) SetTokenFailing(token string, isFailing bool) {
+	r.mutex.Lock()
+	defer r.mutex.Unlock()
+	r.failingTokens[token] = isFailing
 }
 
 // UnregisterToken makes Send report token as permanently invalid.

@@ -2,6 +2,7 @@ package notification
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus"
@@ -27,7 +28,8 @@ var delayHistogram = promauto.NewHistogramVec(prometheus.HistogramOpts{
 }, []string{"channel"})
 
 // attemptDelivery pushes payload, falls back to one e-mail, and records the result. A push that
-// failed temporarily is retried even after the e-mail, because only a push wakes the user.
+// failed temporarily is retried even after the e-mail or a push to another device, because the
+// server cannot know which device wakes the user.
 func (s *Service) attemptDelivery(ctx context.Context, recipient account.Principal, row *Notification, payload push.Payload) error {
 	ids := listIDs([]*Notification{row})
 	if isEmptySummary(payload) {
@@ -38,53 +40,66 @@ func (s *Service) attemptDelivery(ctx context.Context, recipient account.Princip
 		return err
 	}
 	needsRetry := pushFailure == PushFailureRelayError
-	if pushFailure != "" && s.needsMail(row) && !s.sendMail(ctx, recipient.Email, row, payload) {
+	if s.needsMail(row) && !s.sendMail(ctx, recipient.Email, row, payload) {
 		needsRetry = true
 	}
 
 	now := s.getTime()
 	return updateNotifications(s.getDB(ctx), ids, map[string]any{
-		"status":        row.getStatusAfterAttempt(needsRetry, now),
-		"due_at":        now.Add(getRetryDelay(row.AttemptCount)),
-		"leased_until":  nil,
-		"attempt_count": row.AttemptCount + 1,
-		"push_failure":  pushFailure,
-		"pushed_at":     row.PushedAt,
-		"mailed_at":     row.MailedAt,
+		"status":            row.getStatusAfterAttempt(needsRetry, now),
+		"due_at":            now.Add(getRetryDelay(row.AttemptCount)),
+		"leased_until":      nil,
+		"attempt_count":     row.AttemptCount + 1,
+		"push_failure":      pushFailure,
+		"pushed_at":         row.PushedAt,
+		"pushed_device_ids": row.PushedDeviceIDs,
+		"mailed_at":         row.MailedAt,
 	})
 }
 
-// sendPush sets row.PushedAt or returns the failure. Its error is a database error.
+// sendPush pushes to the devices that have not accepted row yet, and returns the failure, if any.
+// Its error is a database error.
 func (s *Service) sendPush(ctx context.Context, row *Notification, payload push.Payload) (PushFailure, error) {
 	if s.dependencies.Push == nil {
 		return PushFailureNoRelay, nil
 	}
 	devices, err := s.listDevices(ctx, row.UserID)
-	if err != nil || len(devices) == 0 {
-		return PushFailureNoDevice, err
+	if err != nil {
+		return "", err
 	}
-	sendContext, cancel := context.WithTimeout(ctx, channelTimeout)
-	defer cancel()
-	result, sendErr := s.dependencies.Push.Send(sendContext, push.Recipient{UserID: row.UserID, Devices: devices}, payload)
+	devices = slices.DeleteFunc(devices, func(device push.Device) bool { return slices.Contains(row.PushedDeviceIDs, device.ID) })
+	result, sendErr := s.sendToDevices(ctx, push.Recipient{UserID: row.UserID, Devices: devices}, payload)
 	if err := s.deleteTokens(ctx, result.UnregisteredTokens); err != nil {
 		return "", err
+	}
+	row.PushedDeviceIDs = append(row.PushedDeviceIDs, result.AcceptedDeviceIDs...)
+	if row.PushedAt == nil && len(result.AcceptedDeviceIDs) > 0 {
+		row.PushedAt = s.observeDelay(row, "push")
 	}
 
 	switch {
 	case sendErr != nil:
 		s.dependencies.Logger.Warn("push notification", "notificationId", row.ID, "error", sendErr)
 		return PushFailureRelayError, nil
-	case result.AcceptedCount == 0:
+	case row.PushedAt == nil:
 		return PushFailureNoDevice, nil
 	default:
-		row.PushedAt = s.observeDelay(row, "push")
 		return "", nil
 	}
 }
 
+func (s *Service) sendToDevices(ctx context.Context, recipient push.Recipient, payload push.Payload) (push.Result, error) {
+	if len(recipient.Devices) == 0 {
+		return push.Result{}, nil
+	}
+	ctx, cancel := context.WithTimeout(ctx, channelTimeout)
+	defer cancel()
+	return s.dependencies.Push.Send(ctx, recipient, payload)
+}
+
 // needsMail excludes direct messages, of which a conversation would mail every line.
 func (s *Service) needsMail(row *Notification) bool {
-	return s.dependencies.Mail != nil && row.MailedAt == nil && row.Kind != KindDirectMessage
+	return s.dependencies.Mail != nil && row.PushedAt == nil && row.MailedAt == nil && row.Kind != KindDirectMessage
 }
 
 // sendMail sets row.MailedAt and returns true when the SMTP server accepts the message.

@@ -137,6 +137,9 @@ func (c *claim) decideStatus(row *Notification) Status {
 	target := c.incidents[*row.IncidentID]
 	isRepetition := row.Kind != KindIncident && row.Kind != KindResolution
 	switch {
+	case row.PushedAt != nil && (isMuted(c.mutes, target) || (row.Kind != KindResolution && !isUnanswered(target))):
+		// One device has the notification, and the others no longer need it.
+		return StatusSent
 	case !target.IsVisible() && row.Kind != KindResolution, isRepetition && !isUnanswered(target):
 		return StatusObsolete
 	case isMuted(c.mutes, target):

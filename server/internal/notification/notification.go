@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"nocturn/server/internal/database"
 	"nocturn/server/internal/push"
 )
 
@@ -46,7 +47,7 @@ const (
 	StatusFailed   Status = "failed"
 )
 
-// PushFailure tells why the last attempt to push did not succeed. It is empty otherwise.
+// PushFailure tells why the last attempt to push did not reach every device. It is empty otherwise.
 type PushFailure string
 
 // The push failures. Only PushFailureRelayError is retried.
@@ -77,17 +78,18 @@ type Draft struct {
 // Notification is a row of notifications.
 type Notification struct {
 	Draft
-	Position     int64
-	UserName     string `gorm:"->"`
-	CreatedAt    time.Time
-	DueAt        time.Time
-	Status       Status
-	AttemptCount int
-	DispatchedAt *time.Time
-	PushedAt     *time.Time
-	PushFailure  PushFailure
-	MailedAt     *time.Time
-	ReceivedAt   *time.Time
+	Position        int64
+	UserName        string `gorm:"->"`
+	CreatedAt       time.Time
+	DueAt           time.Time
+	Status          Status
+	AttemptCount    int
+	DispatchedAt    *time.Time
+	PushedAt        *time.Time
+	PushedDeviceIDs database.Array[uuid.UUID]
+	PushFailure     PushFailure
+	MailedAt        *time.Time
+	ReceivedAt      *time.Time
 }
 
 // newDraft returns a notification with the default tone of urgency.
@@ -112,7 +114,7 @@ func insertDrafts(tx *gorm.DB, drafts []Draft, now, dueAt time.Time) error {
 			notify_on_resolve = notifications.notify_on_resolve OR excluded.notify_on_resolve,
 			created_at = excluded.created_at, due_at = excluded.due_at, status = DEFAULT, summary_id = NULL,
 			leased_until = NULL, attempt_count = 0, dispatched_at = NULL, pushed_at = NULL,
-			push_failure = DEFAULT, mailed_at = NULL, received_at = NULL
+			pushed_device_ids = DEFAULT, push_failure = DEFAULT, mailed_at = NULL, received_at = NULL
 		WHERE excluded.urgency > notifications.urgency OR notifications.status IN ('obsolete', 'no_access', 'muted')`,
 		drafts, now, dueAt)
 	if err != nil {

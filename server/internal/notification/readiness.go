@@ -12,7 +12,7 @@ import (
 	"nocturn/server/internal/push"
 )
 
-// RelayStatus tells whether pushes to one user get through the relay.
+// RelayStatus tells whether pushes to one session get through the relay.
 type RelayStatus string
 
 // The relay statuses.
@@ -40,7 +40,7 @@ type MemberReadiness struct {
 
 // GetReadiness checks the path to the phone of principal's session.
 func (s *Service) GetReadiness(ctx context.Context, principal account.Principal) (Readiness, error) {
-	relayStatus, err := s.getRelayStatus(ctx, principal.UserID)
+	relayStatus, err := s.getRelayStatus(ctx, principal)
 	if err != nil {
 		return Readiness{}, err
 	}
@@ -66,17 +66,17 @@ func (s *Service) GetReadiness(ctx context.Context, principal account.Principal)
 	return readiness, nil
 }
 
-func (s *Service) getRelayStatus(ctx context.Context, userID uuid.UUID) (RelayStatus, error) {
+func (s *Service) getRelayStatus(ctx context.Context, principal account.Principal) (RelayStatus, error) {
 	if s.dependencies.Push == nil {
 		return RelayStatusNotConfigured, nil
 	}
-	var lastFailures []PushFailure
-	err := s.getDB(ctx).Model(&Notification{}).Where("user_id = ? AND dispatched_at IS NOT NULL AND attempt_count > 0", userID).
-		Order("dispatched_at DESC, position DESC").Limit(1).Pluck("push_failure", &lastFailures).Error
+	var last Notification
+	err := s.getDB(ctx).Where("user_id = ? AND dispatched_at IS NOT NULL AND attempt_count > 0", principal.UserID).
+		Order("dispatched_at DESC, position DESC").Limit(1).Find(&last).Error
 	if err != nil {
-		return "", fmt.Errorf("find last push to user %s: %w", userID, err)
+		return "", fmt.Errorf("find last push to user %s: %w", principal.UserID, err)
 	}
-	if slices.Contains(lastFailures, PushFailureRelayError) {
+	if last.PushFailure == PushFailureRelayError && !slices.Contains(last.PushedDeviceIDs, principal.SessionID) {
 		return RelayStatusFailing, nil
 	}
 	return RelayStatusOK, nil

@@ -16,7 +16,7 @@ var ErrMalformedToken = errors.New("malformed push token")
 type Gateway interface {
 	// Register returns an error when the gateway cannot address device.
 	Register(ctx context.Context, device Device) error
-	// Send returns an error when no device accepted payload and a retry may succeed.
+	// Send returns an error when a device has not accepted payload and a retry may succeed.
 	// Result is valid together with an error.
 	Send(ctx context.Context, recipient Recipient, payload Payload) (Result, error)
 }
@@ -47,7 +47,7 @@ type Recipient struct {
 
 // Result is the outcome of Gateway.Send.
 type Result struct {
-	AcceptedCount int
+	AcceptedDeviceIDs []uuid.UUID
 	// UnregisteredTokens will never be accepted again and must be deleted.
 	UnregisteredTokens []string
 }

@@ -48,17 +48,34 @@ func (r *Relay) Register(_ context.Context, device Device) error {
 	return nil
 }
 
-// Send posts one relay notification per device, because the relay masks tokens in its failure log.
+// Send posts one request per platform, because the relay reveals a disabled platform only by a count of 0.
 func (r *Relay) Send(ctx context.Context, recipient Recipient, payload Payload) (Result, error) {
-	var request relayRequest
+	devicesByPlatform := map[Platform][]Device{}
 	for _, device := range recipient.Devices {
+		devicesByPlatform[device.Platform] = append(devicesByPlatform[device.Platform], device)
+	}
+	var total Result
+	var failures []error
+	for _, devices := range devicesByPlatform {
+		result, err := r.sendToDevices(ctx, devices, payload)
+		total.AcceptedDeviceIDs = append(total.AcceptedDeviceIDs, result.AcceptedDeviceIDs...)
+		total.UnregisteredTokens = append(total.UnregisteredTokens, result.UnregisteredTokens...)
+		failures = append(failures, err)
+	}
+	return total, errors.Join(failures...)
+}
+
+// sendToDevices posts one relay notification per device, because the relay masks tokens in its failure log.
+func (r *Relay) sendToDevices(ctx context.Context, devices []Device, payload Payload) (Result, error) {
+	var request relayRequest
+	for _, device := range devices {
 		request.Notifications = append(request.Notifications, r.buildNotification(device, payload))
 	}
 	response, err := r.postRequest(ctx, request)
 	if err != nil {
 		return Result{}, err
 	}
-	return parseResponse(response, recipient.Devices)
+	return parseResponse(response, devices)
 }
 
 func (r *Relay) postRequest(ctx context.Context, body relayRequest) (relayResponse, error) {
@@ -100,7 +117,7 @@ func parseResponse(response relayResponse, devices []Device) (Result, error) {
 		reason, hasFailed := failureReasons[device.ID.String()]
 		switch {
 		case !hasFailed:
-			result.AcceptedCount++
+			result.AcceptedDeviceIDs = append(result.AcceptedDeviceIDs, device.ID)
 		case slices.Contains(unregisteredTokenErrors, reason):
 			result.UnregisteredTokens = append(result.UnregisteredTokens, device.Token)
 		default:
@@ -111,9 +128,6 @@ func parseResponse(response relayResponse, devices []Device) (Result, error) {
 	if response.Counts == 0 {
 		// The relay drops notifications for a disabled platform without a log entry.
 		return Result{}, errors.New("relay counted 0 notifications: the device's platform is disabled")
-	}
-	if result.AcceptedCount > 0 {
-		return result, nil
 	}
 	return result, temporaryError
 }

@@ -44,7 +44,12 @@ export function describeDelivery({ kind, listenerName, createdAt, pushedAt, mail
   return `${formatTimestamp(mailedAt ?? pushedAt ?? createdAt)} · ${KIND_LABELS[kind] ?? 'Alert'} · ${listenerName}`;
 }
 
-export function describePushFailure({ pushFailure, status }: Delivery): string | undefined {
+export function describePushFailure({ pushFailure, pushedAt, status }: Delivery): string | undefined {
+  if (pushFailure && pushedAt) {
+    return status === 'pending'
+      ? 'One of their phones failed; it is being retried'
+      : 'One of their phones didn’t get it';
+  }
   if (pushFailure === 'relay_error' && status === 'pending') return 'The relay failed; the push is being retried';
   return pushFailure && PUSH_FAILURE_LABELS[pushFailure];
 }
