@@ -15,12 +15,17 @@ type Array[T any] []T
 // typeMaps holds pgtype maps, which cache scan plans and are not safe for concurrent use.
 var typeMaps = sync.Pool{New: func() any { return pgtype.NewMap() }}
 
-// Value passes the elements to pgx as one parameter. A nil Array is empty, not NULL.
+// Value passes the elements to pgx as one parameter.
 func (a Array[T]) Value() (driver.Value, error) {
+	return a.ToSlice(), nil
+}
+
+// ToSlice never returns nil, which pgx would write as NULL.
+func (a Array[T]) ToSlice() []T {
 	if a == nil {
-		return []T{}, nil
+		return []T{}
 	}
-	return []T(a), nil
+	return a
 }
 
 // Scan reads an array column.

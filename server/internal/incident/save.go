@@ -6,9 +6,9 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
-)
 
-const insertIncidentsSQL = `INSERT INTO incidents SELECT * FROM json_populate_recordset(NULL::incidents, ?)`
+	"nocturn/server/internal/database"
+)
 
 const updateIncidentsSQL = `
 	UPDATE incidents SET
@@ -42,7 +42,7 @@ const updateEntriesSQL = `
 	FROM json_populate_recordset(NULL::history_entries, ?) AS revised
 	WHERE history_entries.id = revised.id`
 
-func saveIncidents(db *gorm.DB, revisions []*Revision) error {
+func saveIncidents(db *gorm.DB, copyRows database.CopyFunc, revisions []*Revision) error {
 	var states []stateRow
 	var updatedIncidents, addedIncidents []*Incident
 	for _, revision := range revisions {
@@ -61,7 +61,7 @@ func saveIncidents(db *gorm.DB, revisions []*Revision) error {
 	if err := writeRows(db, updateIncidentsSQL, updatedIncidents); err != nil {
 		return err
 	}
-	return writeRows(db, insertIncidentsSQL, addedIncidents)
+	return insertIncidents(copyRows, addedIncidents)
 }
 
 func saveEntries(db *gorm.DB, revisions []*Revision) error {

@@ -5,16 +5,15 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 
+	"nocturn/server/internal/database"
 	"nocturn/server/internal/event"
 )
 
-const (
-	maxWriteAttemptCount = 10
-	deadlockErrorCode    = "40P01"
-)
+const maxWriteAttemptCount = 10
 
 // Writer is the one path on which incidents and their history change.
 type Writer struct {
@@ -42,12 +41,12 @@ func (w *Writer) Write(ctx context.Context, edit func(*Transaction) error) error
 func (w *Writer) writeOnce(ctx context.Context, edit func(*Transaction) error) error {
 	var transaction Transaction
 	var callbacks []func(context.Context)
-	err := w.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	err := database.TransactWithCopy(ctx, w.db, func(tx *gorm.DB, copyRows database.CopyFunc) (err error) {
 		transaction.DB = tx
 		if err := edit(&transaction); err != nil {
 			return err
 		}
-		if err := saveIncidents(tx, transaction.revisions); err != nil {
+		if err := saveIncidents(tx, copyRows, transaction.revisions); err != nil {
 			return err
 		}
 		if err := saveEntries(tx, transaction.revisions); err != nil {
@@ -91,5 +90,8 @@ func (w *Writer) callObservers(transaction *Transaction) (callbacks []func(conte
 
 func isConflict(err error) bool {
 	databaseError, isDatabaseError := errors.AsType[*pgconn.PgError](err)
-	return errors.Is(err, gorm.ErrDuplicatedKey) || (isDatabaseError && databaseError.Code == deadlockErrorCode)
+	if isDatabaseError {
+		return databaseError.Code == pgerrcode.UniqueViolation || databaseError.Code == pgerrcode.DeadlockDetected
+	}
+	return errors.Is(err, gorm.ErrDuplicatedKey)
 }

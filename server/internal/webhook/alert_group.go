@@ -2,10 +2,12 @@ package webhook
 
 import (
 	"cmp"
-	"encoding/json"
 	"fmt"
 	"maps"
 	"slices"
+	"strconv"
+
+	"github.com/go-json-experiment/json/jsontext"
 
 	"nocturn/server/internal/change"
 )
@@ -13,8 +15,8 @@ import (
 // alertGroup is the payload of Alertmanager, which Grafana extends.
 type alertGroup struct {
 	// Alerts are decoded one by one, so that a malformed alert does not lose the others.
-	Alerts          []json.RawMessage `json:"alerts"`
-	TruncatedAlerts json.Number       `json:"truncatedAlerts"`
+	Alerts          []jsontext.Value `json:"alerts"`
+	TruncatedAlerts text             `json:"truncatedAlerts"`
 }
 
 type groupedAlert struct {
@@ -47,8 +49,8 @@ func parseAlertGroup(body []byte, defaults Defaults) (Delivery, *FieldError) {
 		return Delivery{}, &FieldError{Field: "alerts", Reason: fmt.Sprintf("must have at most %d entries", maxAlertCount)}
 	}
 
-	truncatedCount, _ := group.TruncatedAlerts.Float64()
-	delivery := Delivery{TruncatedAlertCount: int(truncatedCount)}
+	truncatedCount, _ := strconv.Atoi(string(group.TruncatedAlerts.toInteger()))
+	delivery := Delivery{TruncatedAlertCount: truncatedCount}
 	states := alertStates{problems: map[string]change.Problem{}, resolutions: map[string]change.Resolution{}}
 	for index, encoded := range group.Alerts {
 		if err := states.addAlert(encoded, fmt.Sprintf("alerts[%d]", index), defaults); err != nil {

@@ -2,38 +2,37 @@ package webhook
 
 import (
 	"bytes"
-	"encoding/json"
 	"errors"
-	"reflect"
+	"slices"
 	"strings"
 	"time"
-	"unicode/utf8"
+
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 )
 
 // byteOrderMark starts the files that Windows PowerShell writes as UTF-8.
 const byteOrderMark = "\ufeff"
 
+// lenientOptions accept the sloppy JSON of hand-written senders. Invalid UTF-8 becomes U+FFFD.
+var lenientOptions = json.JoinOptions(
+	json.MatchCaseInsensitiveNames(true), jsontext.AllowDuplicateNames(true), jsontext.AllowInvalidUTF8(true))
+
+var errNotScalar = errors.New("expected a string, number, boolean or null")
+
 // text is a JSON string, number or boolean. Null is empty. It is trimmed and has no U+0000, which PostgreSQL rejects.
 type text string
 
-func (t *text) UnmarshalJSON(encoded []byte) error {
-	switch encoded[0] {
-	case '{', '[':
-		return &json.UnmarshalTypeError{Value: "object or array", Type: reflect.TypeFor[string]()}
-	case '"', 'n':
-		// The decoder has checked the syntax, so a string without escapes needs no second pass.
-		if encoded[0] == '"' && bytes.IndexByte(encoded, '\\') < 0 && utf8.Valid(encoded) {
-			*t = cleanText(string(encoded[1 : len(encoded)-1]))
-			return nil
-		}
-		var decoded string
-		err := json.Unmarshal(encoded, &decoded)
-		*t = cleanText(decoded)
-		return err
-	default:
-		*t = text(encoded)
-		return nil
+func (t *text) UnmarshalJSONFrom(decoder *jsontext.Decoder) error {
+	if kind := decoder.PeekKind(); kind == '{' || kind == '[' {
+		return errNotScalar
 	}
+	token, err := decoder.ReadToken()
+	*t = ""
+	if err == nil && token.Kind() != 'n' {
+		*t = cleanText(token.String())
+	}
+	return err
 }
 
 func cleanText(value string) text {
@@ -67,12 +66,13 @@ func (t text) truncate(maxLength int) string {
 
 // decodeJSON reads encoded into target. path locates encoded in the body, and is empty for the body itself.
 func decodeJSON(encoded []byte, target any, path string) *FieldError {
-	err := json.Unmarshal(bytes.TrimPrefix(encoded, []byte(byteOrderMark)), target)
+	err := json.Unmarshal(bytes.TrimPrefix(encoded, []byte(byteOrderMark)), target, lenientOptions)
 	if err == nil {
 		return nil
 	}
-	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
-		return &FieldError{Field: strings.Trim(path+"."+typeError.Field, "."), Reason: "has the wrong JSON type"}
+	if typeError, ok := errors.AsType[*json.SemanticError](err); ok {
+		field := strings.Join(slices.Collect(typeError.JSONPointer.Tokens()), ".")
+		return &FieldError{Field: strings.Trim(path+"."+field, "."), Reason: "has the wrong JSON type"}
 	}
 	return &FieldError{Field: path, Reason: "is not valid JSON, or is nested too deeply"}
 }

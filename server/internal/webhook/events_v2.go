@@ -1,10 +1,10 @@
 package webhook
 
 import (
-	"bytes"
 	"cmp"
-	"encoding/json"
+	"strings"
 
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"nocturn/server/internal/change"
@@ -23,14 +23,14 @@ type pagingEvent struct {
 		Text text `json:"text"`
 	} `json:"links"`
 	Payload struct {
-		Summary       text            `json:"summary"`
-		Source        text            `json:"source"`
-		Severity      text            `json:"severity"`
-		Timestamp     text            `json:"timestamp"`
-		Component     text            `json:"component"`
-		Group         text            `json:"group"`
-		Class         text            `json:"class"`
-		CustomDetails json.RawMessage `json:"custom_details"`
+		Summary       text           `json:"summary"`
+		Source        text           `json:"source"`
+		Severity      text           `json:"severity"`
+		Timestamp     text           `json:"timestamp"`
+		Component     text           `json:"component"`
+		Group         text           `json:"group"`
+		Class         text           `json:"class"`
+		CustomDetails jsontext.Value `json:"custom_details"`
 	} `json:"payload"`
 }
 
@@ -93,13 +93,13 @@ func (e pagingEvent) toBatch(action string, defaults Defaults) (change.Batch, *F
 }
 
 // listCustomDetails returns one entry per key of an object, and a single entry for any other JSON value.
-func listCustomDetails(encoded json.RawMessage) []change.Tag {
+func listCustomDetails(encoded jsontext.Value) []change.Tag {
 	if len(encoded) == 0 {
 		return nil
 	}
-	var encodedValues map[string]json.RawMessage
-	if json.Unmarshal(encoded, &encodedValues) != nil {
-		encodedValues = map[string]json.RawMessage{"details": encoded}
+	var encodedValues map[string]jsontext.Value
+	if decodeJSON(encoded, &encodedValues, "") != nil {
+		encodedValues = map[string]jsontext.Value{"details": encoded}
 	}
 	values := make(map[string]text, len(encodedValues))
 	for key, encodedValue := range encodedValues {
@@ -109,13 +109,12 @@ func listCustomDetails(encoded json.RawMessage) []change.Tag {
 }
 
 // formatDetail returns a scalar as text, and an object or array as compact JSON.
-func formatDetail(encoded json.RawMessage) text {
+func formatDetail(encoded jsontext.Value) text {
 	var scalar text
-	if json.Unmarshal(encoded, &scalar) == nil {
+	if decodeJSON(encoded, &scalar, "") == nil {
 		return scalar
 	}
-	var compacted bytes.Buffer
 	// encoded is part of a valid document.
-	_ = json.Compact(&compacted, encoded)
-	return text(bytes.ToValidUTF8(compacted.Bytes(), nil))
+	_ = encoded.Compact()
+	return text(strings.ToValidUTF8(string(encoded), ""))
 }
