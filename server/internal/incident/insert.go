@@ -3,8 +3,6 @@ package incident
 import (
 	"fmt"
 
-	"github.com/jackc/pgx/v5"
-
 	"nocturn/server/internal/database"
 )
 
@@ -17,14 +15,12 @@ var insertedColumns = []string{
 	"started_at", "latest_started_at", "last_event_at", "acknowledged_at", "resolved_at",
 }
 
-func insertIncidents(copyRows database.CopyFunc, incidents []*Incident) error {
-	if len(incidents) == 0 {
-		return nil
+func insertIncidents(insert database.InsertFunc, incidents []*Incident) error {
+	rows := make([][]any, len(incidents))
+	for index, added := range incidents {
+		rows[index] = listInsertedValues(added)
 	}
-	rows := pgx.CopyFromSlice(len(incidents), func(index int) ([]any, error) {
-		return listInsertedValues(incidents[index]), nil
-	})
-	if err := copyRows("incidents", insertedColumns, rows); err != nil {
+	if err := insert("incidents", insertedColumns, rows); err != nil {
 		return fmt.Errorf("insert %d incidents: %w", len(incidents), err)
 	}
 	return nil

@@ -42,7 +42,7 @@ const updateEntriesSQL = `
 	FROM json_populate_recordset(NULL::history_entries, ?) AS revised
 	WHERE history_entries.id = revised.id`
 
-func saveIncidents(db *gorm.DB, copyRows database.CopyFunc, revisions []*Revision) error {
+func saveIncidents(db *gorm.DB, insert database.InsertFunc, revisions []*Revision) error {
 	var states []stateRow
 	var updatedIncidents, addedIncidents []*Incident
 	for _, revision := range revisions {
@@ -61,7 +61,7 @@ func saveIncidents(db *gorm.DB, copyRows database.CopyFunc, revisions []*Revisio
 	if err := writeRows(db, updateIncidentsSQL, updatedIncidents); err != nil {
 		return err
 	}
-	return insertIncidents(copyRows, addedIncidents)
+	return insertIncidents(insert, addedIncidents)
 }
 
 func saveEntries(db *gorm.DB, revisions []*Revision) error {

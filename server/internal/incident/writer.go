@@ -41,12 +41,12 @@ func (w *Writer) Write(ctx context.Context, edit func(*Transaction) error) error
 func (w *Writer) writeOnce(ctx context.Context, edit func(*Transaction) error) error {
 	var transaction Transaction
 	var callbacks []func(context.Context)
-	err := database.TransactWithCopy(ctx, w.db, func(tx *gorm.DB, copyRows database.CopyFunc) (err error) {
+	err := database.TransactWithBulkInsert(ctx, w.db, func(tx *gorm.DB, insert database.InsertFunc) (err error) {
 		transaction.DB = tx
 		if err := edit(&transaction); err != nil {
 			return err
 		}
-		if err := saveIncidents(tx, copyRows, transaction.revisions); err != nil {
+		if err := saveIncidents(tx, insert, transaction.revisions); err != nil {
 			return err
 		}
 		if err := saveEntries(tx, transaction.revisions); err != nil {

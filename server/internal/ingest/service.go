@@ -128,8 +128,9 @@ func applyReports(transaction *incident.Transaction, source origin, externalIDs 
 // lockByExternalID omits resolved webhook incidents, whose dedup keys open new incidents.
 func lockByExternalID(transaction *incident.Transaction, source origin, externalIDs []string) (map[string]*incident.Revision, error) {
 	revisions, err := transaction.Lock(func(query *gorm.DB) *gorm.DB {
-		return query.Where("source_id = ? AND external_event_id = ANY(?) AND (status = 'problem' OR source_kind = 'monitor')",
-			source.ID, database.Array[string](externalIDs))
+		return query.Where("source_id = ? AND (status = 'problem' OR source_kind = 'monitor')", source.ID).
+			// The subquery hides the number of ids from the planner, which would otherwise plan each small batch anew.
+			Where("external_event_id = ANY(ARRAY(SELECT unnest(?::text[])))", database.Array[string](externalIDs))
 	})
 	if err != nil {
 		return nil, err

@@ -68,6 +68,20 @@ func TestNullCharacterIsRemoved(t *testing.T) {
 	require.Equal(t, "DiskFull", parseLabels(t, `"alertname": "Disk\u0000Full"`).Name)
 }
 
+func TestInvalidUTF8IsReplaced(t *testing.T) {
+	require.Equal(t, []change.Tag{{Key: "k\ufffd", Value: "v\ufffd"}}, parseLabels(t, "\"k\xff\": \"v\xff\"").Tags)
+}
+
+func TestLastOfTwoEqualKeysApplies(t *testing.T) {
+	require.Equal(t, "Second", parseLabels(t, `"alertname": "First", "alertname": "Second"`).Name)
+}
+
+func TestFieldNamesIgnoreCase(t *testing.T) {
+	body := `{"Alerts": [{"STATUS": "firing", "Labels": {"alertname": "DiskFull"}}]}`
+
+	require.Equal(t, "DiskFull", parseProblem(t, webhook.FormatAlertmanager, body).Name)
+}
+
 func TestOverlongNameIsShortened(t *testing.T) {
 	require.Equal(t, strings.Repeat("é", 1024), parseLabels(t, `"alertname": "`+strings.Repeat("é", 2000)+`"`).Name)
 }

@@ -3,6 +3,7 @@ package webhooksource
 import (
 	"context"
 	"crypto/hmac"
+	"database/sql"
 	"errors"
 	"fmt"
 	"io"
@@ -10,7 +11,6 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"nocturn/server/internal/apierror"
 	"nocturn/server/internal/database"
@@ -29,14 +29,18 @@ type endpoint struct {
 	SecretHashes    database.Array[[]byte]
 }
 
+const selectEndpointSQL = `
+	SELECT id, company_id, kind, name, format, default_severity,
+		ARRAY(SELECT secret_hash FROM webhook_secrets WHERE source_id = id AND (expires_at IS NULL OR expires_at > ?))
+	FROM webhook_sources JOIN sources USING (id)
+	WHERE id = ?`
+
 // loadEndpoint answers an unknown source like a wrong secret, so that ids cannot be probed.
 func (r *Receiver) loadEndpoint(ctx context.Context, sourceID uuid.UUID) (endpoint, error) {
 	var target endpoint
-	err := r.db.WithContext(ctx).Table("webhook_sources").Joins("JOIN sources USING (id)").
-		Select(`id, company_id, kind, name, format, default_severity,
-			ARRAY(SELECT secret_hash FROM webhook_secrets WHERE source_id = id AND (expires_at IS NULL OR expires_at > ?)) AS secret_hashes`, r.now()).
-		Where("id = ?", sourceID).Take(&target).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
+	err := r.db.WithContext(ctx).Raw(selectEndpointSQL, r.now(), sourceID).Row().
+		Scan(&target.ID, &target.CompanyID, &target.Kind, &target.Name, &target.Format, &target.DefaultSeverity, &target.SecretHashes)
+	if errors.Is(err, sql.ErrNoRows) {
 		return endpoint{}, errWrongSecret
 	}
 	if err != nil {

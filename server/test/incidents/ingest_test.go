@@ -127,6 +127,20 @@ func TestConcurrentCopiesOfABatchOpenEachIncidentOnce(t *testing.T) {
 	require.Len(t, f.operator.ListIncidents(t, "limit=200"), 150)
 }
 
+func TestIncidentIsStoredAlikeAloneAndInABatch(t *testing.T) {
+	f := startFixture(t)
+	problem := change.Problem{
+		Name: `Диск "C:\" full`, Description: "Line 1\n\tLine 2", Severity: 3, StartedAt: time.Unix(1_700_000_000, 123_456_000),
+		Hosts: []change.Host{{Name: "db,{01}"}}, HostGroups: buildGroups("NULL"), Tags: []change.Tag{{Key: "env", Value: "<prod>"}},
+		Links: []change.Link{{Label: "Runbook", URL: "https://wiki.example/?a&b"}},
+	}
+
+	alone, batched := f.source.OpenIncident(t, problem), f.source.OpenIncidents(t, problem, problem)[0]
+
+	batched.ID, batched.ExternalEventID, batched.LastEventAt = alone.ID, alone.ExternalEventID, alone.LastEventAt
+	require.Equal(t, alone, batched)
+}
+
 func TestReusedZabbixEventIDOpensANewIncident(t *testing.T) {
 	f := startZabbixFixture(t)
 	problem := f.raiseProblem(t, diskTrigger)
