@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
 import { ModalSheet } from './ModalSheet';
+import { useSheetCompletion } from './useSheetCompletion';
 
 export interface MenuAction {
   label: string;
@@ -22,8 +23,9 @@ interface ActionMenuSheetProps {
 /** Calls `onClose` before the selected action, so the action can open another sheet. */
 export function ActionMenuSheet({ title, actions, onClose }: ActionMenuSheetProps) {
   const visibleActions = actions.filter((action) => !action.isHidden);
+  const { sheetProps, closeSheetBefore } = useSheetCompletion(onClose);
   return (
-    <ModalSheet title={title} onClose={onClose}>
+    <ModalSheet title={title} {...sheetProps}>
       <ListCard>
         {visibleActions.map(({ label, icon, description, isDestructive, onPress }) => (
           <ListRow
@@ -34,10 +36,7 @@ export function ActionMenuSheet({ title, actions, onClose }: ActionMenuSheetProp
             tone={isDestructive ? 'danger' : 'accent'}
             titleColor={isDestructive ? 'dangerText' : 'textPrimary'}
             hasChevron={false}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
+            onPress={() => closeSheetBefore(onPress)}
           />
         ))}
       </ListCard>

@@ -42,14 +42,14 @@ function ScreenSheet(props: ModalSheetProps) {
 }
 
 function SheetOverlay(props: ModalSheetProps) {
-  const { title, onClose, hasUnsavedChanges } = props;
+  const { title, onClose } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // The index moves from -1 (closed) to 0 (open), also during a drag.
   const sheetIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({ opacity: sheetIndex.get() + 1 }), [sheetIndex]);
 
-  const { sheetRef, isClosing, dismissSheet } = useSheetDismissal(props);
+  const { sheetRef, isClosing, needsConfirmation, dismissSheet } = useSheetDismissal(props);
   useHardwareBack(dismissSheet);
   // The sheet rises above the keyboard only for its own inputs.
   useLayoutEffect(() => Keyboard.dismiss(), []);
@@ -77,7 +77,7 @@ function SheetOverlay(props: ModalSheetProps) {
           enableContentPanningGesture={false}
           enableOverDrag={false}
           overDragResistanceFactor={0}
-          enablePanDownToClose={!hasUnsavedChanges}
+          enablePanDownToClose={!needsConfirmation}
           keyboardBlurBehavior="restore"
           onClose={isClosing ? undefined : onClose}
           topInset={insets.top}

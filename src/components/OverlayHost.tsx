@@ -1,3 +1,4 @@
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -16,14 +17,23 @@ const TOAST_CONFIG: ToastConfig = {
   error: (params) => renderToast('error', params),
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 /** Renders confirm dialogs and toasts. Mount it once, after the navigator. */
 export function OverlayHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const bottomOffset = Math.max(insets.bottom, sizes.tabBarBottomMargin) + sizes.tabBar + spacing.xxl;
   return (
     <>
       <ConfirmDialog />
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} visibilityTime={4000} />
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={bottomOffset}
+        visibilityTime={4000}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
     </>
   );
 }

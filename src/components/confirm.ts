@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-interface ConfirmOptions {
+export interface ConfirmOptions {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -29,12 +29,10 @@ export function confirmAction(options: ConfirmOptions): Promise<boolean> {
   });
 }
 
-export function confirmDiscard(): Promise<boolean> {
-  return confirmAction({
-    title: 'Discard changes?',
-    message: 'What you entered here will be lost.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
-}
+export const DISCARD_CONFIRMATION: ConfirmOptions = {
+  title: 'Discard changes?',
+  message: 'What you entered here will be lost.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};

@@ -1,13 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { confirmDiscard } from './confirm';
+import { confirmAction, DISCARD_CONFIRMATION } from './confirm';
 
 /**
  * Asks before the screen is removed while `hasUnsavedChanges` is true.
  * Returns `disableGuard`: call it after a save, before navigating away.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, confirmation = DISCARD_CONFIRMATION): () => void {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
 
@@ -16,7 +16,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
       navigation.dispatch(data.action);
       return;
     }
-    void confirmDiscard().then((isConfirmed) => {
+    void confirmAction(confirmation).then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

@@ -3,21 +3,29 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { durationsMs } from '../theme';
-import { confirmDiscard } from './confirm';
+import { confirmAction, DISCARD_CONFIRMATION, type ConfirmOptions } from './confirm';
 
 export interface SheetDismissalProps {
   onClose: () => void;
   /** Asks before closing. */
   hasUnsavedChanges?: boolean;
+  /** The question to ask before closing, for content that cannot be shown again. */
+  closeConfirmation?: ConfirmOptions;
   /** Closes the sheet without a question, once its task is done. */
   isCompleted?: boolean;
 }
 
 /** Slides the sheet of `sheetRef` out after `dismissSheet` or `isCompleted`, then calls `onClose`. */
-export function useSheetDismissal({ onClose, hasUnsavedChanges, isCompleted = false }: SheetDismissalProps) {
+export function useSheetDismissal({
+  onClose,
+  hasUnsavedChanges,
+  closeConfirmation,
+  isCompleted = false,
+}: SheetDismissalProps) {
   const sheetRef = useRef<BottomSheet>(null);
   const [isDismissed, setIsDismissed] = useState(false);
   const isClosing = isDismissed || isCompleted;
+  const confirmation = hasUnsavedChanges ? DISCARD_CONFIRMATION : closeConfirmation;
   const handleClose = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -32,7 +40,12 @@ export function useSheetDismissal({ onClose, hasUnsavedChanges, isCompleted = fa
 
   const dismissAfterConfirmation = async () => {
     if (isClosing) return;
-    if (!hasUnsavedChanges || (await confirmDiscard())) setIsDismissed(true);
+    if (!confirmation || (await confirmAction(confirmation))) setIsDismissed(true);
   };
-  return { sheetRef, isClosing, dismissSheet: () => void dismissAfterConfirmation() };
+  return {
+    sheetRef,
+    isClosing,
+    needsConfirmation: confirmation !== undefined,
+    dismissSheet: () => void dismissAfterConfirmation(),
+  };
 }

@@ -8,6 +8,7 @@ import { EmptyStateView } from '../../../components/EmptyStateView';
 import { FieldError } from '../../../components/FieldError';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { showToast } from '../../../components/toast';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { useAppLock } from '../hooks/useAppLock';
 import { useBiometricAvailability } from '../hooks/useBiometricAvailability';
 
@@ -16,12 +17,13 @@ function BiometricSetupSheet({ confirmationSecret }: { confirmationSecret: strin
   const availability = useBiometricAvailability();
   const [isDismissed, setIsDismissed] = useState(false);
   const dismissSheet = () => setIsDismissed(true);
+  const { sheetProps, closeSheet } = useSheetCompletion(dismissSheet);
   const setup = useMutation({
     mutationFn: () => appLock.enable(confirmationSecret),
     onSuccess(isEnabled) {
       if (!isEnabled) return;
       showToast('Biometric unlock is on');
-      dismissSheet();
+      closeSheet();
     },
   });
   // Enrolling biometrics later in the session must not bring up the offer, which asks for no password.
@@ -31,10 +33,10 @@ function BiometricSetupSheet({ confirmationSecret }: { confirmationSecret: strin
   return (
     <ModalSheet
       title="Use biometric unlock?"
-      onClose={dismissSheet}
+      {...sheetProps}
       footer={
         <>
-          <ActionButton flex={1} label="Not now" variant="secondary" onPress={dismissSheet} />
+          <ActionButton flex={1} label="Not now" variant="secondary" onPress={closeSheet} />
           <ActionButton flex={2} label="Turn on" isBusy={setup.isPending} onPress={() => setup.mutate()} />
         </>
       }

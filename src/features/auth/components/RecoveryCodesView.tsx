@@ -1,36 +1,32 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { confirmAction } from '../../../components/confirm';
 import { copyText } from '../../../components/copyText';
 import { FormScreen } from '../../../components/FormScreen';
 import { StackHeader } from '../../../components/StackHeader';
 import { SurfaceCard } from '../../../components/SurfaceCard';
+import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { spacing, typography } from '../../../theme';
 import { StepIntro } from './StepIntro';
 
+const LEAVE_CONFIRMATION = {
+  title: 'Leave without your codes?',
+  message: 'They won’t be shown again.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+  isDestructive: true,
+};
+
 export function RecoveryCodesView({ recoveryCodes }: { recoveryCodes: string[] }) {
   const navigation = useNavigation();
-  const isSavedRef = useRef(false);
-
-  usePreventRemove(true, ({ data }) => {
-    if (isSavedRef.current) return navigation.dispatch(data.action);
-    void confirmAction({
-      title: 'Leave without your codes?',
-      message: 'They won’t be shown again.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-      isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
-  });
+  const disableGuard = useDiscardGuard(true, LEAVE_CONFIRMATION);
 
   function finishSetup() {
-    isSavedRef.current = true;
+    disableGuard();
     navigation.goBack();
   }
 

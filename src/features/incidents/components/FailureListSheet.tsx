@@ -10,6 +10,7 @@ import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Column } from '../../../components/Stack';
 import { StatusBanner } from '../../../components/StatusBanner';
 import { TextLink } from '../../../components/TextLink';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { formatCount, formatQuantity } from '../../../utils/formatCount';
 import { useIncident } from '../hooks/useIncidents';
 import type { FailedAction } from '../hooks/useIncidentOutbox';
@@ -63,12 +64,20 @@ function FailureGroup({ failure }: { failure: FailedAction }) {
 
 export function FailureListSheet({ failures, onClose }: { failures: FailedAction[]; onClose: () => void }) {
   const { outbox } = useConnection();
+  const { sheetProps, closeSheetBefore } = useSheetCompletion(onClose);
   const dismissFailures = () => void outbox.dismissFailures(failures.map(({ id }) => id));
   return (
     <ModalSheet
       title="What didn’t go through"
-      onClose={onClose}
-      footer={<ActionButton flex={1} variant="secondary" label="Dismiss all" onPress={dismissFailures} />}
+      {...sheetProps}
+      footer={
+        <ActionButton
+          flex={1}
+          variant="secondary"
+          label="Dismiss all"
+          onPress={() => closeSheetBefore(dismissFailures)}
+        />
+      }
     >
       {failures.map((failure) => (
         <FailureGroup key={failure.id} failure={failure} />

@@ -9,6 +9,7 @@ import { ModalSheet } from '../../../components/ModalSheet';
 import { SearchField } from '../../../components/SearchField';
 import { TextLink } from '../../../components/TextLink';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { formatQuantity } from '../../../utils/formatCount';
 import { ACTIVE_FILTER, SEARCH_DELAY_MS } from '../filter';
 import { useIncidentCount } from '../hooks/useIncidents';
@@ -26,7 +27,7 @@ interface IncidentFilterSheetProps {
 
 export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveView }: IncidentFilterSheetProps) {
   const [filter, setFilter] = useState(initialFilter);
-  const [isApplied, setIsApplied] = useState(false);
+  const { sheetProps, closeSheetBefore } = useSheetCompletion(onClose);
   const [countedFilter] = useDebounce(filter, SEARCH_DELAY_MS);
   const matchCount = useIncidentCount(countedFilter).data?.totalCount;
   const matchesText = matchCount === undefined ? 'incidents' : formatQuantity(matchCount, 'incident');
@@ -36,8 +37,7 @@ export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveVie
   return (
     <ModalSheet
       title="Filters"
-      isCompleted={isApplied}
-      onClose={isApplied ? () => onApply(filter) : onClose}
+      {...sheetProps}
       headerAction={<TextLink isLarge label="Reset" onPress={() => setFilter(ACTIVE_FILTER)} />}
       footer={
         <>
@@ -47,14 +47,14 @@ export function IncidentFilterSheet({ initialFilter, onApply, onClose, onSaveVie
               label="Save view"
               variant="secondary"
               disabled={isInvalid}
-              onPress={() => onSaveView(filter)}
+              onPress={() => closeSheetBefore(() => onSaveView(filter))}
             />
           )}
           <ActionButton
             flex={9}
             label={onSaveView ? `Show ${matchesText}` : `Use filter (${matchesText})`}
             disabled={isInvalid}
-            onPress={() => setIsApplied(true)}
+            onPress={() => closeSheetBefore(() => onApply(filter))}
           />
         </>
       }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../api';
@@ -12,6 +12,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { SearchField } from '../../../components/SearchField';
 import { SelectableRow } from '../../../components/SelectableRow';
 import { TextLink } from '../../../components/TextLink';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { spacing } from '../../../theme';
 import { toggleItem } from '../../../utils/toggleItem';
 
@@ -43,7 +44,7 @@ export function OptionPickerSheet({
   onSearchTextChange,
   onEndReached,
 }: OptionPickerSheetProps) {
-  const [isDone, setIsDone] = useState(false);
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
   const subject = title.toLowerCase();
   const isFull = selectedKeys.length >= MAX_SELECTED_COUNT;
   const toggleKey = (key: string) => {
@@ -54,14 +55,13 @@ export function OptionPickerSheet({
     <ModalSheet
       isFullHeight
       title={title}
-      isCompleted={isDone}
-      onClose={onClose}
+      {...sheetProps}
       headerAction={
         selectedKeys.length > 0 && (
           <TextLink isLarge label={`Clear ${selectedKeys.length}`} onPress={() => onChange([])} />
         )
       }
-      footer={<ActionButton flex={1} label="Done" onPress={() => setIsDone(true)} />}
+      footer={<ActionButton flex={1} label="Done" onPress={closeSheet} />}
     >
       <SearchField placeholder={`Search ${subject}`} value={searchText} onChangeText={onSearchTextChange} />
       {isFull && <FieldError message={`You can choose up to ${MAX_SELECTED_COUNT}.`} />}

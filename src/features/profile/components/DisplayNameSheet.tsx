@@ -7,6 +7,7 @@ import { getErrorMessage, invalidatePaths, useApiClient } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
 import { ControlledField } from '../../../components/ControlledField';
 import { ModalSheet } from '../../../components/ModalSheet';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { displayNameSchema } from '../../auth/fieldSchemas';
 import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
 
@@ -16,13 +17,14 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
   const { displayName, email } = useCurrentUser();
   const client = useApiClient();
   const queryClient = useQueryClient();
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } });
 
   const submit = form.handleSubmit(async (body) => {
     try {
       await client.PATCH('/me', { body });
       await invalidatePaths(queryClient, ['/me', '/colleagues', '/members']);
-      onClose();
+      closeSheet();
     } catch (error) {
       form.setError('displayName', { message: getErrorMessage(error) });
     }
@@ -32,7 +34,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }) {
     <ModalSheet
       title="Edit name"
       hasUnsavedChanges={form.formState.isDirty}
-      onClose={onClose}
+      {...sheetProps}
       footer={<ActionButton flex={1} label="Save" isBusy={form.formState.isSubmitting} onPress={() => void submit()} />}
     >
       <ControlledField

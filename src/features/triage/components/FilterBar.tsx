@@ -16,10 +16,6 @@ import type { ListFilter } from '../hooks/useListFilter';
 export function FilterBar({ filter, view, setFilter, updateFilter }: ListFilter) {
   const [openSheet, setOpenSheet] = useState<'filter' | 'viewPicker' | 'viewEditor' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const applyFilter = (nextFilter: IncidentFilter, viewId?: string) => {
-    setFilter(nextFilter, viewId);
-    closeSheet();
-  };
   const openViewEditor = (viewFilter: IncidentFilter) => {
     setFilter(viewFilter);
     setOpenSheet('viewEditor');
@@ -74,7 +70,7 @@ export function FilterBar({ filter, view, setFilter, updateFilter }: ListFilter)
       {openSheet === 'filter' && (
         <IncidentFilterSheet
           initialFilter={filter}
-          onApply={(nextFilter) => applyFilter(nextFilter, view?.id)}
+          onApply={(nextFilter) => setFilter(nextFilter, view?.id)}
           onSaveView={openViewEditor}
           onClose={closeSheet}
         />
@@ -83,7 +79,7 @@ export function FilterBar({ filter, view, setFilter, updateFilter }: ListFilter)
         <ViewPickerSheet
           filter={filter}
           selectedViewId={view?.id}
-          onSelect={applyFilter}
+          onSelect={setFilter}
           onSaveView={() => openViewEditor(filter)}
           onClose={closeSheet}
         />

@@ -14,6 +14,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { ScopePicker } from '../../../components/ScopePicker';
 import { showToast } from '../../../components/toast';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { useHasPermission } from '../../auth/hooks/useCurrentUser';
 import { IncidentFilterSheet } from '../../incidents/components/IncidentFilterSheet';
 import { describeFilter, normalizeFilter } from '../../incidents/filter';
@@ -46,6 +47,7 @@ export function ViewEditorSheet({ view, onClose, onSaved }: ViewEditorSheetProps
   const canShare = useHasPermission('share_company');
   const teams = useOwnTeams();
   const saveView = useSaveView(view.id);
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
   const form = useForm({
     resolver: zodResolver(viewSchema),
     defaultValues: {
@@ -63,6 +65,7 @@ export function ViewEditorSheet({ view, onClose, onSaved }: ViewEditorSheetProps
       const savedView = await saveView.mutateAsync({ name, filter: normalizeFilter(filter), ...sharing });
       showToast(`“${name}” saved`);
       onSaved?.(savedView);
+      closeSheet();
     } catch (error) {
       setFormError(form, error);
     }
@@ -72,11 +75,10 @@ export function ViewEditorSheet({ view, onClose, onSaved }: ViewEditorSheetProps
     <ModalSheet
       title={view.id ? 'Edit view' : 'New view'}
       hasUnsavedChanges={isDirty}
-      isCompleted={saveView.isSuccess}
-      onClose={onClose}
+      {...sheetProps}
       footer={
         <>
-          {view.id !== undefined && <DeleteViewButton viewId={view.id} onDeleted={onClose} />}
+          {view.id !== undefined && <DeleteViewButton viewId={view.id} onDeleted={closeSheet} />}
           <ActionButton flex={1} label="Save view" isBusy={isSubmitting} onPress={() => void submitForm()} />
         </>
       }
@@ -91,11 +93,6 @@ export function ViewEditorSheet({ view, onClose, onSaved }: ViewEditorSheetProps
 
 function ViewFilterField({ filter, onChange }: { filter: IncidentFilter; onChange: (filter: IncidentFilter) => void }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const applyFilter = (nextFilter: IncidentFilter) => {
-    onChange(nextFilter);
-    setIsSheetOpen(false);
-  };
-
   return (
     <FieldGroup label="Filter" hint="A view lists and counts the active incidents that match.">
       <ListCard>
@@ -108,7 +105,7 @@ function ViewFilterField({ filter, onChange }: { filter: IncidentFilter; onChang
         />
       </ListCard>
       {isSheetOpen && (
-        <IncidentFilterSheet initialFilter={filter} onApply={applyFilter} onClose={() => setIsSheetOpen(false)} />
+        <IncidentFilterSheet initialFilter={filter} onApply={onChange} onClose={() => setIsSheetOpen(false)} />
       )}
     </FieldGroup>
   );

@@ -11,6 +11,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SelectableRow } from '../../../components/SelectableRow';
 import { SelectionCheckbox } from '../../../components/SelectionCheckbox';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { ACTIVE_FILTER, areFiltersEqual, RESOLVED_FILTER } from '../../incidents/filter';
 import type { IncidentFilter } from '../../incidents/types';
 import { useSavedViews } from '../hooks/useSavedViews';
@@ -33,16 +34,26 @@ interface ViewPickerSheetProps {
 export function ViewPickerSheet({ filter, selectedViewId, onSelect, onSaveView, onClose }: ViewPickerSheetProps) {
   const navigation = useNavigation();
   const viewsQuery = useSavedViews();
-  const openSavedViews = () => {
-    onClose();
-    navigation.navigate('SavedViews');
+  const { sheetProps, closeSheet, closeSheetBefore } = useSheetCompletion(onClose);
+  const openSavedViews = () => closeSheetBefore(() => navigation.navigate('SavedViews'));
+  const selectView = (viewFilter: IncidentFilter, viewId?: string) => {
+    onSelect(viewFilter, viewId);
+    closeSheet();
   };
 
   return (
     <ModalSheet
       title="Views"
-      onClose={onClose}
-      footer={<ActionButton flex={1} variant="tinted" icon={Plus} label="Save current filter" onPress={onSaveView} />}
+      {...sheetProps}
+      footer={
+        <ActionButton
+          flex={1}
+          variant="tinted"
+          icon={Plus}
+          label="Save current filter"
+          onPress={() => closeSheetBefore(onSaveView)}
+        />
+      }
     >
       <ListCard>
         {BUILT_IN_VIEWS.map(({ filter: builtInFilter, ...rowProps }) => (
@@ -51,7 +62,7 @@ export function ViewPickerSheet({ filter, selectedViewId, onSelect, onSaveView, 
             {...rowProps}
             role="radio"
             isSelected={selectedViewId === undefined && areFiltersEqual(filter, builtInFilter)}
-            onPress={() => onSelect(builtInFilter)}
+            onPress={() => selectView(builtInFilter)}
           />
         ))}
       </ListCard>
@@ -67,7 +78,7 @@ export function ViewPickerSheet({ filter, selectedViewId, onSelect, onSaveView, 
                   key={view.id}
                   view={view}
                   trailing={<SelectionCheckbox isChecked={view.id === selectedViewId} />}
-                  onPress={() => onSelect(getActiveFilter(view), view.id)}
+                  onPress={() => selectView(getActiveFilter(view), view.id)}
                 />
               ))}
             </ListCard>
