@@ -9,6 +9,8 @@ export interface AlertPermission {
   status: 'granted' | 'denied' | 'undetermined';
   /** Critical alerts on iOS, Do Not Disturb access on Android. */
   canOverrideDoNotDisturb: boolean;
+  /** An iOS build without the critical alerts entitlement has no setting that grants the override. */
+  isOverrideUnsupported?: boolean;
   /** The app's sounds are off on iOS, or one of its audible channels is silent or blocked on Android. */
   isSoundOff?: boolean;
 }

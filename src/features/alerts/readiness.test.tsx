@@ -53,6 +53,13 @@ test('does not answer yes from cached results while offline', async () => {
   expect(await screen.findByText('Can’t check while offline')).toBeOnTheScreen();
 });
 
+test('advises a Focus exception, and counts no problem, in a build without critical alerts', async () => {
+  await renderReadiness({}, { canOverrideDoNotDisturb: false, isOverrideUnsupported: true });
+
+  await screen.findByText(READY_TEXT);
+  expect(screen.getByText(/Allow Nocturn under Settings › Focus/)).toBeOnTheScreen();
+});
+
 describe('each failure has its fix', () => {
   test('permission not yet requested', async () => {
     await renderReadiness({}, { status: 'undetermined' });

@@ -26,7 +26,7 @@ export interface ReadinessCheck {
   fix?: ReadinessFix;
 }
 
-export interface ReadinessFacts {
+export interface ReadinessInput {
   permission: AlertPermission;
   server: Schemas['AlertReadiness'];
   listeners: Listener[];
@@ -43,7 +43,7 @@ function buildCheck(
   return { title, status, detail, fix };
 }
 
-function checkPermission({ permission: { status, isSoundOff } }: ReadinessFacts): ReadinessCheck {
+function checkPermission({ permission: { status, isSoundOff } }: ReadinessInput): ReadinessCheck {
   const title = 'Notifications';
   if (status === 'granted' && isSoundOff) {
     return buildCheck(title, 'failed', 'Their sound is off in your phone’s settings.', 'openSettings');
@@ -54,10 +54,15 @@ function checkPermission({ permission: { status, isSoundOff } }: ReadinessFacts)
     : buildCheck(title, 'failed', 'Nocturn may not notify you yet.', 'requestPermission');
 }
 
-function checkDoNotDisturb({ permission, listeners }: ReadinessFacts): ReadinessCheck {
+function checkDoNotDisturb({ permission, listeners }: ReadinessInput): ReadinessCheck {
   const title = 'Do Not Disturb';
   if (permission.canOverrideDoNotDisturb) return buildCheck(title, 'passed', 'Critical alerts ring through it');
   if (permission.status !== 'granted') return buildCheck(title, 'advice', 'Checked once notifications are allowed.');
+  if (permission.isOverrideUnsupported) {
+    const detail =
+      'This version can’t ring through it. Allow Nocturn under Settings › Focus, and keep silent mode off.';
+    return buildCheck(title, 'advice', detail);
+  }
   const hasCriticalListener = listeners.some(
     ({ active, effectiveUrgency }) => active && effectiveUrgency === 'critical',
   );
@@ -66,7 +71,7 @@ function checkDoNotDisturb({ permission, listeners }: ReadinessFacts): Readiness
     : buildCheck(title, 'advice', 'It would silence a critical listener.', 'openDoNotDisturb');
 }
 
-function checkRegistration({ permission, server }: ReadinessFacts): ReadinessCheck {
+function checkRegistration({ permission, server }: ReadinessInput): ReadinessCheck {
   const title = 'This phone';
   if (server.isDeviceRegistered) return buildCheck(title, 'passed', 'Registered for push');
   return permission.status === 'granted'
@@ -74,7 +79,7 @@ function checkRegistration({ permission, server }: ReadinessFacts): ReadinessChe
     : buildCheck(title, 'advice', 'It registers for push once notifications are allowed.');
 }
 
-function checkRelay({ server: { relayStatus, isMailConfigured } }: ReadinessFacts): ReadinessCheck {
+function checkRelay({ server: { relayStatus, isMailConfigured } }: ReadinessInput): ReadinessCheck {
   const title = 'Push relay';
   const fallback = isMailConfigured ? 'Alerts go to your e-mail.' : 'Alerts ring only while Nocturn is open.';
   if (relayStatus === 'ok') return buildCheck(title, 'passed', 'Set up on your company’s server');
@@ -83,7 +88,7 @@ function checkRelay({ server: { relayStatus, isMailConfigured } }: ReadinessFact
     : buildCheck(title, 'failed', `Background alerts are not set up. ${fallback}`, 'copyRelayRequest');
 }
 
-function checkListeners({ listeners }: ReadinessFacts): ReadinessCheck {
+function checkListeners({ listeners }: ReadinessInput): ReadinessCheck {
   const title = 'Listeners';
   const activeListeners = listeners.filter((listener) => listener.active);
   if (activeListeners.length === 0) {
@@ -97,7 +102,7 @@ function checkListeners({ listeners }: ReadinessFacts): ReadinessCheck {
     : buildCheck(title, 'advice', 'All of them are outside their active hours.', 'openListeners');
 }
 
-function checkSources({ sources }: ReadinessFacts): ReadinessCheck {
+function checkSources({ sources }: ReadinessInput): ReadinessCheck {
   const title = 'Sources';
   if (sources.length === 0) {
     return buildCheck(title, 'failed', 'You can’t see any. Ask your admin to connect a server.', 'openSources');
@@ -108,7 +113,7 @@ function checkSources({ sources }: ReadinessFacts): ReadinessCheck {
     : buildCheck(title, 'passed', `${formatQuantity(sources.length, 'source')} reporting`);
 }
 
-function checkLastTest({ server: { lastTest }, now }: ReadinessFacts): ReadinessCheck {
+function checkLastTest({ server: { lastTest }, now }: ReadinessInput): ReadinessCheck {
   const title = 'Last test';
   if (!lastTest) return buildCheck(title, 'advice', 'None in the last 30 days.', 'sendTest');
   if (lastTest.receivedAt) return buildCheck(title, 'passed', `Received ${formatTimeAgo(lastTest.receivedAt, now)}`);
@@ -118,7 +123,7 @@ function checkLastTest({ server: { lastTest }, now }: ReadinessFacts): Readiness
 }
 
 /** One check for each part of the path from an incident to this phone. */
-export function listReadinessChecks(facts: ReadinessFacts): ReadinessCheck[] {
+export function listReadinessChecks(input: ReadinessInput): ReadinessCheck[] {
   return [
     checkPermission,
     checkDoNotDisturb,
@@ -127,7 +132,7 @@ export function listReadinessChecks(facts: ReadinessFacts): ReadinessCheck[] {
     checkListeners,
     checkSources,
     checkLastTest,
-  ].map((runCheck) => runCheck(facts));
+  ].map((runCheck) => runCheck(input));
 }
 
 export function countFailures(checks: ReadinessCheck[]): number {

@@ -34,7 +34,11 @@ async function getPermission(): Promise<AlertPermission> {
     status: status === Notifications.PermissionStatus.GRANTED ? 'granted' : statusWithoutGrant,
     ...(isAndroid
       ? await readChannelSettings()
-      : { canOverrideDoNotDisturb: ios?.allowsCriticalAlerts === true, isSoundOff: ios?.allowsSound === false }),
+      : {
+          canOverrideDoNotDisturb: ios?.allowsCriticalAlerts === true,
+          isOverrideUnsupported: ios?.allowsCriticalAlerts === null,
+          isSoundOff: ios?.allowsSound === false,
+        }),
   };
 }
 
