@@ -1,7 +1,7 @@
 import type { Alert } from '../../services/alerts';
 import { exceedsUrgency } from '../listeners/urgency';
 
-const KINDS_THAT_AWAIT_AN_ANSWER: Alert['kind'][] = ['incident', 'reminder', 'escalation', 'mute_end'];
+const ANSWERABLE_KINDS: Alert['kind'][] = ['incident', 'reminder', 'escalation', 'mute_end'];
 
 /** The deep link that a tap on `alert` opens. */
 export function getAlertLink({ kind, incidentId, conversationId }: Alert): string {
@@ -13,7 +13,7 @@ export function getAlertLink({ kind, incidentId, conversationId }: Alert): strin
 
 /** The incident whose acknowledgment or resolution makes `alert` obsolete, if there is one. */
 export function getAwaitedIncidentId({ kind, incidentId }: Alert): string | undefined {
-  return KINDS_THAT_AWAIT_AN_ANSWER.includes(kind) ? incidentId : undefined;
+  return ANSWERABLE_KINDS.includes(kind) ? incidentId : undefined;
 }
 
 function getSubjectId({ incidentId, gapSourceId, notificationId }: Alert): string {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
 import { buildAlertHandlers, buildListener } from '../../../test/buildAlerts';
@@ -68,13 +68,21 @@ describe('mutes', () => {
     expect(screen.getByRole('button', { name: /^Mute until/ })).toBeDisabled();
   });
 
-  test('lists mutes and pauses, and ends each early', async () => {
-    const listeners = [buildListener({ active: false, state: 'paused', pausedUntil: tomorrow })];
+  test('ends a mute early', async () => {
     const mutes = buildMuteHandlers([{ id: 'mute-1', kind: 'host', label: 'db-01', endsAt: tomorrow }]);
-    await renderScreen('Mutes', undefined, { handlers: [...mutes, ...buildAlertHandlers({ listeners })], features });
+    await renderScreen('Mutes', undefined, { handlers: [...mutes, ...buildAlertHandlers()], features });
+    await screen.findByText('db-01');
 
     await pressButton('Unmute');
-    await waitFor(() => expect(screen.queryByText('db-01')).not.toBeOnTheScreen());
+
+    expect(await screen.findByText('Nothing is muted')).toBeOnTheScreen();
+  });
+
+  test('ends a pause early', async () => {
+    const listeners = [buildListener({ active: false, state: 'paused', pausedUntil: tomorrow })];
+    const handlers = [...buildMuteHandlers([]), ...buildAlertHandlers({ listeners })];
+    await renderScreen('Mutes', undefined, { handlers, features });
+
     await pressButton('Resume');
 
     expect(await screen.findByText('Nothing is muted')).toBeOnTheScreen();

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 
 import type { Schemas } from '../../api';
+import { nameSchema } from '../../utils/nameSchema';
 
 const INTERVAL_ERROR = 'Enter a whole number from 5 to 3600.';
-
-export const sourceNameSchema = z.string().trim().min(1, 'Enter a name.').max(60, 'Use at most 60 characters.');
 
 /** The server checks the address and the token, by connecting with them. */
 export const serverFormSchema = z
   .object({
-    name: sourceNameSchema,
+    name: nameSchema,
     mode: z.enum(['direct', 'connector']),
     url: z.string().trim(),
     apiToken: z.string().trim(),

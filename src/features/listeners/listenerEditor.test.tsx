@@ -106,19 +106,40 @@ test('asks before discarding a changed rule', async () => {
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
 
-test('saves reminders and an escalation step, and shows when the step happens', async () => {
-  const app = await renderEditor(buildListener());
+async function setReminders() {
   fireEvent.press(screen.getByText('Reminders'));
   await pressButton('Set reminders');
+}
+
+async function addEscalationStep() {
   fireEvent.press(screen.getByText('Add escalation step'));
   fireEvent.press(await screen.findByText('Platform'));
   await pressButton('Add step');
-  await screen.findByText('After 25 min');
+}
 
-  expect(await app.saveListener()).toMatchObject({
-    reminders: { intervalMinutes: 5, count: 3 },
-    escalationSteps: [{ delayMinutes: 10, teamId: TEAM_ID }],
-  });
+test('saves reminders', async () => {
+  const app = await renderEditor(buildListener());
+
+  await setReminders();
+
+  expect(await app.saveListener()).toMatchObject({ reminders: { intervalMinutes: 5, count: 3 } });
+});
+
+test('saves an escalation step', async () => {
+  const app = await renderEditor(buildListener());
+
+  await addEscalationStep();
+
+  expect(await app.saveListener()).toMatchObject({ escalationSteps: [{ delayMinutes: 10, teamId: TEAM_ID }] });
+});
+
+test('includes the reminders in the time until an escalation step', async () => {
+  await renderEditor(buildListener());
+
+  await setReminders();
+  await addEscalationStep();
+
+  expect(await screen.findByText('After 25 min')).toBeOnTheScreen();
 });
 
 test('saves active hours', async () => {

@@ -4,17 +4,17 @@ import { z } from 'zod';
 import type { Schemas } from '../../api';
 import type { AlertTone } from '../../services/alerts';
 import { SEVERITIES_DESCENDING } from '../../components/severity';
+import { nameSchema } from '../../utils/nameSchema';
 import type { IncidentFilter } from '../incidents/types';
 import type { ActiveHours, EscalationStep, Listener, Reminders, Urgency } from './types';
 
 export const MAX_TAGS_LENGTH = 500;
-const MAX_NAME_LENGTH = 60;
 
 export type Rule = Required<Schemas['ListenerRule']>;
 
 // The other fields are set by pickers, which cannot produce an invalid value.
 export const listenerFormSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a name.').max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`),
+  name: nameSchema,
   rule: z.custom<Rule>(),
   urgency: z.custom<Urgency>(),
   tone: z.custom<AlertTone>(),

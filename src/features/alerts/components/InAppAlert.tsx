@@ -13,7 +13,7 @@ import { PressableScale } from '../../../components/PressableScale';
 import { Column, Row } from '../../../components/Stack';
 import { useOpenLink } from '../../../navigation/links';
 import type { Alert } from '../../../services/alerts';
-import { createStyles, radii, spacing, useAppTheme } from '../../../theme';
+import { createStyles, durationsMs, radii, spacing, useAppTheme } from '../../../theme';
 import { formatQuantity } from '../../../utils/formatCount';
 import { useIsLocked } from '../../auth/hooks/useAppLock';
 import { useQueueAction } from '../../incidents/hooks/useIncidentOutbox';
@@ -62,7 +62,7 @@ export function InAppAlert({ alert, otherCount, onHandled, onDismissAll }: InApp
     <Portal>
       <Animated.View
         testID="in-app-alert"
-        entering={FadeIn.duration(250)}
+        entering={FadeIn.duration(durationsMs.newRow)}
         style={[styles.card, { top: insets.top + spacing.md, borderColor: tones[colorTone].text }]}
       >
         <Row gap="xs" style={styles.heading}>

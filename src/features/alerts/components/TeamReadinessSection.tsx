@@ -1,14 +1,21 @@
+import { useState } from 'react';
+
 import { useApi, type Schemas } from '../../../api';
+import { ActionButton } from '../../../components/ActionButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { formatCount } from '../../../utils/formatCount';
+
+/** An admin's list holds the whole company, which can be too long to mount at once. */
+const ROW_COUNT_STEP = 25;
 
 type Member = Schemas['MemberReadiness'];
 
-function listObstacles({ hasPushDevice, hasActiveListener, canViewSources }: Member): string[] {
+function listFailureReasons({ hasPushDevice, hasActiveListener, canViewSources }: Member): string[] {
   return [
     ...(hasPushDevice ? [] : ['No phone']),
     ...(hasActiveListener ? [] : ['No listener']),
@@ -17,13 +24,13 @@ function listObstacles({ hasPushDevice, hasActiveListener, canViewSources }: Mem
 }
 
 function MemberRow({ member }: { member: Member }) {
-  const obstacles = listObstacles(member);
-  const isReachable = obstacles.length === 0;
+  const failureReasons = listFailureReasons(member);
+  const isReachable = failureReasons.length === 0;
   return (
     <ListRow
       leading={<UserAvatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={isReachable ? undefined : obstacles.join(' · ')}
+      subtitle={isReachable ? undefined : failureReasons.join(' · ')}
       trailing={
         isReachable ? <StatusBadge label="Ready" tone="success" /> : <StatusBadge label="Unreachable" tone="danger" />
       }
@@ -34,23 +41,34 @@ function MemberRow({ member }: { member: Member }) {
 /** Lists the lead's team members, the unreachable ones first. It requires `call_team`. */
 export function TeamReadinessSection() {
   const query = useApi().useQuery('get', '/alert-readiness/team');
+  const [rowCount, setRowCount] = useState(ROW_COUNT_STEP);
   const members = query.data?.items ?? [];
   if (query.data && members.length === 0) return null;
-  const unreachable = members.filter((member) => listObstacles(member).length > 0);
-  const reachable = members.filter((member) => !unreachable.includes(member));
+  const unreachable = members.filter((member) => listFailureReasons(member).length > 0);
+  const reachable = members.filter((member) => listFailureReasons(member).length === 0);
 
   return (
     <>
-      <SectionHeader title={unreachable.length > 0 ? `Your team · ${unreachable.length} unreachable` : 'Your team'} />
+      <SectionHeader
+        title={unreachable.length > 0 ? `Your team · ${formatCount(unreachable.length)} unreachable` : 'Your team'}
+      />
       <QueryStateView isCompact query={query} subject="your team">
         {() => (
           <ListCard>
-            {[...unreachable, ...reachable].map((member) => (
+            {[...unreachable, ...reachable].slice(0, rowCount).map((member) => (
               <MemberRow key={member.userId} member={member} />
             ))}
           </ListCard>
         )}
       </QueryStateView>
+      {members.length > rowCount && (
+        <ActionButton
+          isCompact
+          variant="tinted"
+          label="Show more"
+          onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+        />
+      )}
     </>
   );
 }

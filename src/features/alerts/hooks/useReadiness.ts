@@ -15,7 +15,7 @@ export function useReadiness() {
   // Until the first registration has ended, an unregistered phone is not a failure.
   const isRegistering = usePushRegistration().isLoading && server.data?.isDeviceRegistered === false;
 
-  const facts = permission.data &&
+  const input = permission.data &&
     server.data &&
     listeners.data &&
     sources.data && {
@@ -26,7 +26,7 @@ export function useReadiness() {
       now,
     };
   return {
-    data: facts && !isRegistering ? listReadinessChecks(facts) : undefined,
+    data: input && !isRegistering ? listReadinessChecks(input) : undefined,
     error: queries.find((query) => query.error)?.error ?? null,
     isPaused: queries.some((query) => query.isPaused),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),

@@ -27,7 +27,13 @@ import { useReadiness } from '../hooks/useReadiness';
 import { useReadinessFixes } from '../hooks/useReadinessFixes';
 import { countFailures, type ReadinessCheck } from '../readinessChecks';
 
-function getVerdict(failureCount: number, isOnline: boolean) {
+const CHECK_SECTIONS = [
+  { status: 'failed', title: 'Needs fixing' },
+  { status: 'advice', title: 'Worth a look' },
+  { status: 'passed', title: 'Working' },
+] as const;
+
+function getReadinessSummary(failureCount: number, isOnline: boolean) {
   if (failureCount > 0) {
     const detail = `${formatQuantity(failureCount, 'problem')} to fix`;
     return { icon: BellOff, tone: 'danger', title: 'You could miss an alert', detail } as const;
@@ -47,8 +53,8 @@ function getVerdict(failureCount: number, isOnline: boolean) {
       } as const);
 }
 
-function VerdictCard({ failureCount }: { failureCount: number }) {
-  const { icon, tone, title, detail } = getVerdict(failureCount, useIsOnline());
+function ReadinessSummaryCard({ failureCount }: { failureCount: number }) {
+  const { icon, tone, title, detail } = getReadinessSummary(failureCount, useIsOnline());
   return (
     <SurfaceCard>
       <Row gap="lg" aria-live="polite">
@@ -98,13 +104,15 @@ export function ReadinessScreen({ navigation }: ScreenProps<'Readiness'>) {
         <QueryStateView query={readiness} subject="the checks">
           {(checks) => (
             <>
-              <VerdictCard failureCount={countFailures(checks)} />
-              <CheckSection
-                title="Needs fixing"
-                fixes={fixes}
-                checks={checks.filter(({ status }) => status === 'failed')}
-              />
-              <CheckSection title="Checked" fixes={fixes} checks={checks.filter(({ status }) => status !== 'failed')} />
+              <ReadinessSummaryCard failureCount={countFailures(checks)} />
+              {CHECK_SECTIONS.map(({ status, title }) => (
+                <CheckSection
+                  key={status}
+                  title={title}
+                  fixes={fixes}
+                  checks={checks.filter((check) => check.status === status)}
+                />
+              ))}
               {canCallTeam && <TeamReadinessSection />}
             </>
           )}

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 
 import { getData, useConnection, type Schemas } from '../../../api';
 import { CURSOR_PAGING, flattenPages } from '../../../utils/pages';
-import { foldText } from '../model/mentions';
+import { matchesSearch } from '../../../utils/textSearch';
 import type { Conversation } from '../types';
 
 export const CONVERSATION_PATHS = ['/conversations', '/conversations/{id}'] as const;
@@ -33,15 +33,15 @@ export function useUnreadCount(): number {
 export function useConversationSearch(searchText: string) {
   const list = useConversationList();
   const { hasNextPage, isFetching, isError, fetchNextPage } = list.query;
-  const term = foldText(searchText.trim());
+  const isSearching = searchText.trim() !== '';
   useEffect(() => {
-    if (term && hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [term, hasNextPage, isFetching, isError, fetchNextPage]);
+    if (isSearching && hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [isSearching, hasNextPage, isFetching, isError, fetchNextPage]);
 
   const conversations = list.conversations.filter(({ title, members }) =>
-    [title, ...members.map((member) => member.displayName)].some((name) => foldText(name).includes(term)),
+    matchesSearch(searchText, title, ...members.map((member) => member.displayName)),
   );
-  return { ...list, conversations, isSearching: term !== '' };
+  return { ...list, conversations, isSearching };
 }
 
 function findListedConversation(queryClient: QueryClient, conversationId: string): Conversation | undefined {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
 import { useConnection, useSocketEvent } from '../../../api';
-import { getFirstName } from '../model/mentions';
+import { getFirstName } from '../../../utils/getFirstName';
 import type { Conversation } from '../types';
 
 const TYPING_SIGNAL_INTERVAL_MS = 3000;

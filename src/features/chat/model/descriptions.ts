@@ -10,12 +10,12 @@ export function formatUnreadCount(count: number): string {
 }
 
 /** A direct conversation loses its other member when they are removed from the company. */
-export function isAbandoned({ type, members }: Conversation): boolean {
+export function isPeerRemoved({ type, members }: Conversation): boolean {
   return type === 'direct' && members.length < 2;
 }
 
 export function describeConversation(conversation: Conversation): string {
-  if (conversation.type === 'direct') return isAbandoned(conversation) ? 'Former member' : 'Direct message';
+  if (conversation.type === 'direct') return isPeerRemoved(conversation) ? 'Former member' : 'Direct message';
   const typeLabel = conversation.type === 'group' ? 'Group' : 'War room';
   return `${typeLabel} · ${formatQuantity(conversation.members.length, 'member')}`;
 }

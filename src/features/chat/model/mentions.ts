@@ -1,3 +1,5 @@
+import { getFirstName } from '../../../utils/getFirstName';
+import { foldText } from '../../../utils/textSearch';
 import type { ConversationMember } from '../types';
 
 export const TEAM_HANDLE = 'team';
@@ -15,19 +17,6 @@ export interface MentionRange {
 const ADDRESS_PREFIX = /([\p{L}\p{M}\p{N}_]|:\/\/\S*)$/u;
 /** Text that makes a name part of a longer one, as in "@teammate" or "@team-db". */
 const NAME_CONTINUATION = /^-?[\p{L}\p{M}\p{N}_]/u;
-
-export function getFirstName(displayName: string): string {
-  return displayName.split(' ')[0] ?? displayName;
-}
-
-/** Ignores case and accents, and keeps the index of every character. */
-export function foldText(text: string): string {
-  return text.replace(/\p{L}/gu, (letter) => {
-    const baseLetter = letter.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
-    // A Hangul syllable decomposes into several letters.
-    return baseLetter.length === letter.length ? baseLetter : letter;
-  });
-}
 
 /** Returns the first name, or the full name when the first name is not unique. */
 export function getHandle(member: NamedMember, members: NamedMember[]): string {

@@ -6,9 +6,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Siren from 'lucide-react-native/icons/siren';
 import { useState } from 'react';
 
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { confirmAction } from '../../../components/confirm';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { HeaderIconButton } from '../../../components/HeaderIconButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -18,12 +17,12 @@ import { StackHeader } from '../../../components/StackHeader';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
 import type { ScreenProps } from '../../../navigation/types';
-import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
 import { ConversationLoader } from '../components/ConversationLoader';
 import { ConversationAvatar } from '../components/list/ConversationAvatar';
+import { LeaveButton } from '../components/members/LeaveButton';
 import { MemberSection } from '../components/members/MemberSection';
 import { RenameSheet } from '../components/members/RenameSheet';
-import { useRemoveMember, useUpdateConversation } from '../hooks/useConversationActions';
+import { useUpdateConversation } from '../hooks/useConversationActions';
 import { describeConversation } from '../model/descriptions';
 import type { Conversation } from '../types';
 
@@ -50,6 +49,7 @@ function ConversationInfo({ conversation }: { conversation: Conversation }) {
         title="Info"
         actions={!isDirect && <HeaderIconButton icon={Pencil} label="Rename" onPress={() => setIsRenaming(true)} />}
       />
+      <ConnectionBanner hasMargins />
       <ScreenScrollView>
         <SurfaceCard>
           <Row gap="lg">
@@ -96,33 +96,5 @@ function ConversationInfo({ conversation }: { conversation: Conversation }) {
       </ScreenScrollView>
       {isRenaming && <RenameSheet conversation={conversation} onClose={() => setIsRenaming(false)} />}
     </>
-  );
-}
-
-function LeaveButton({ conversation }: { conversation: Conversation }) {
-  const navigation = useNavigation();
-  const currentUser = useCurrentUser();
-  const removal = useRemoveMember(conversation.id, 'Couldn’t leave');
-  const isWarRoom = conversation.type === 'warroom';
-  const label = isWarRoom ? 'Leave war room' : 'Leave group';
-
-  async function leaveAfterConfirmation() {
-    const message = isWarRoom ? 'You can join again from the incident.' : 'A member can add you again later.';
-    if (!(await confirmAction({ title: `${label}?`, message, confirmLabel: 'Leave', isDestructive: true }))) return;
-    // Losing access unmounts this button, and a callback of `mutate` would then not run.
-    await removal.mutateAsync(currentUser.id).then(
-      () => navigation.navigate('Tabs', { screen: 'Chats' }, { pop: true }),
-      () => undefined,
-    );
-  }
-
-  return (
-    <ActionButton
-      label={label}
-      icon={LogOut}
-      variant="destructive"
-      isBusy={removal.isPending}
-      onPress={() => void leaveAfterConfirmation()}
-    />
   );
 }

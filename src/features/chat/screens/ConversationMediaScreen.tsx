@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { EmptyStateView } from '../../../components/EmptyStateView';
+import { NextPageStatus } from '../../../components/NextPageStatus';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StackHeader } from '../../../components/StackHeader';
@@ -14,6 +16,7 @@ import { useContentPadding } from '../../../components/useContentPadding';
 import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/formatTime';
+import { loadNextPage } from '../../../utils/pages';
 import { ConversationLoader } from '../components/ConversationLoader';
 import { DocumentAttachment } from '../components/DocumentAttachment';
 import { SURFACE_PALETTE } from '../components/palette';
@@ -40,6 +43,7 @@ export function ConversationMediaScreen({ route }: ScreenProps<'ConversationMedi
       {({ id, title }) => (
         <>
           <StackHeader title="Media & files" subtitle={title} />
+          <ConnectionBanner hasMargins />
           <View style={styles.tabs}>
             <SegmentedControl label="Kind of file" variant="tabs" options={options} value={tab} onChange={setTab} />
           </View>
@@ -61,7 +65,8 @@ function MediaList({ conversationId, tab }: { conversationId: string; tab: Media
       data={query.data}
       numColumns={isGrid ? PHOTO_COLUMN_COUNT : 1}
       contentContainerStyle={[padding, styles.content]}
-      onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
+      ListFooterComponent={<NextPageStatus query={query} />}
       renderItem={({ item }) =>
         isGrid ? (
           <View style={styles.cell}>

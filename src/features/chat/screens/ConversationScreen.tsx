@@ -19,7 +19,7 @@ import { MessageThread } from '../components/thread/MessageThread';
 import { ThreadSkeleton } from '../components/thread/ThreadSkeleton';
 import { useConversationList } from '../hooks/useConversations';
 import { useTypingStatus } from '../hooks/useTyping';
-import { describeConversation, isAbandoned } from '../model/descriptions';
+import { describeConversation, isPeerRemoved } from '../model/descriptions';
 import type { Conversation } from '../types';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
@@ -44,7 +44,7 @@ function ConversationContent({ conversation }: { conversation: Conversation }) {
         <ConnectionBanner asOf={dataUpdatedAt} />
       </Column>
       <MessageThread conversation={conversation} />
-      {isAbandoned(conversation) ? (
+      {isPeerRemoved(conversation) ? (
         <BottomActionBar>
           <AppText variant="label" color="textSecondary" isCentered style={styles.fill}>
             {conversation.title} is no longer in your company.

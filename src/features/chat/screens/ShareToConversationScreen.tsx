@@ -7,27 +7,19 @@ import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { EmptyStateView } from '../../../components/EmptyStateView';
 import { FormField } from '../../../components/FormField';
 import { FormScreen } from '../../../components/FormScreen';
 import { HeaderIconButton } from '../../../components/HeaderIconButton';
-import { ListCard } from '../../../components/ListCard';
-import { QueryStateView } from '../../../components/QueryStateView';
-import { SearchField } from '../../../components/SearchField';
-import { SelectableRow } from '../../../components/SelectableRow';
-import { Column } from '../../../components/Stack';
 import { StackHeader } from '../../../components/StackHeader';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import type { ScreenProps } from '../../../navigation/types';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { LiveEntityCard } from '../components/cards/LiveEntityCard';
-import { ConversationAvatar } from '../components/list/ConversationAvatar';
 import { NewConversationSheet } from '../components/members/NewConversationSheet';
 import { ShareReviewSheet } from '../components/ShareReviewSheet';
-import { useConversationSearch } from '../hooks/useConversations';
+import { ShareTargetList } from '../components/ShareTargetList';
 import { useShareContent } from '../hooks/useShareContent';
-import { describeConversation, isAbandoned } from '../model/descriptions';
 import { MAX_BODY_LENGTH } from '../model/outgoingMessages';
 import type { Conversation, SharedContent } from '../types';
 
@@ -44,7 +36,7 @@ export function ShareToConversationScreen({ route, navigation }: ScreenProps<'Sh
     'text' in content && content.reviewNotice ? { text: content.text, notice: content.reviewNotice } : undefined;
   const disableGuard = useDiscardGuard(comment.trim() !== '');
 
-  function share() {
+  function shareContent() {
     if (!target) return;
     const conversationId = target.id;
     const onSuccess = () => {
@@ -68,7 +60,7 @@ export function ShareToConversationScreen({ route, navigation }: ScreenProps<'Sh
       flex={1}
       disabled={!target}
       isBusy={sharing.isPending}
-      onPress={review ? () => setIsReviewing(true) : share}
+      onPress={review ? () => setIsReviewing(true) : shareContent}
     />
   );
   return (
@@ -77,7 +69,7 @@ export function ShareToConversationScreen({ route, navigation }: ScreenProps<'Sh
         <SharedContentPreview content={content} />
       </SurfaceCard>
       <FormField label="Comment (optional)" value={comment} maxLength={MAX_BODY_LENGTH} onChangeText={setComment} />
-      <TargetList target={target} onSelect={setTarget} onCreate={() => setIsCreating(true)} />
+      <ShareTargetList target={target} onSelect={setTarget} onCreate={() => setIsCreating(true)} />
       {isCreating && <NewConversationSheet onCreated={setTarget} onClose={() => setIsCreating(false)} />}
       {isReviewing && review && target && (
         <ShareReviewSheet
@@ -85,7 +77,7 @@ export function ShareToConversationScreen({ route, navigation }: ScreenProps<'Sh
           texts={[review.text, comment.trim()].filter(Boolean)}
           notice={review.notice}
           isSending={sharing.isPending}
-          onSend={share}
+          onSend={shareContent}
           onClose={() => setIsReviewing(false)}
         />
       )}
@@ -105,53 +97,6 @@ function SharedContentPreview({ content }: { content: SharedContent }) {
       contentFit="contain"
       style={styles.image}
     />
-  );
-}
-
-interface TargetListProps {
-  target?: Conversation;
-  onSelect: (conversation: Conversation) => void;
-  onCreate: () => void;
-}
-
-function TargetList({ target, onSelect, onCreate }: TargetListProps) {
-  const [searchText, setSearchText] = useState('');
-  const { query, conversations, isSearching } = useConversationSearch(searchText);
-  // A new direct conversation is not listed until its first message.
-  const unlisted = target && !conversations.some(({ id }) => id === target.id) ? [target] : [];
-  const choices = [...unlisted, ...conversations].filter((conversation) => !isAbandoned(conversation));
-
-  const emptyState = (
-    <EmptyStateView
-      icon={MessageCircle}
-      title={isSearching ? 'No matching conversations' : 'No chats yet'}
-      message="Start a conversation to share this in."
-      action={{ label: 'Start a conversation', icon: SquarePen, onPress: onCreate }}
-      isCompact
-    />
-  );
-  const choiceList = (
-    <ListCard>
-      {choices.map((conversation) => (
-        <SelectableRow
-          key={conversation.id}
-          role="radio"
-          leading={<ConversationAvatar conversation={conversation} size={sizes.tile} />}
-          title={conversation.title}
-          subtitle={describeConversation(conversation)}
-          isSelected={conversation.id === target?.id}
-          onPress={() => onSelect(conversation)}
-        />
-      ))}
-    </ListCard>
-  );
-  return (
-    <Column gap="lg">
-      <SearchField placeholder="Search conversations" value={searchText} onChangeText={setSearchText} />
-      <QueryStateView query={query} subject="conversations" isCompact>
-        {() => (choices.length === 0 ? emptyState : choiceList)}
-      </QueryStateView>
-    </Column>
   );
 }
 

@@ -3,9 +3,10 @@ import { ClipPath, Defs, G, Line, Rect } from 'react-native-svg';
 
 import { useAppTheme } from '../../../theme';
 import type { Series } from '../types';
-import { ChartAnnotation, ChartAxes, ThresholdLines } from './ChartAxes';
+import { ChartAnnotation, ChartAxes } from './ChartAxes';
 import type { ChartLayout } from './chartLayout';
 import { SeriesPaths } from './SeriesPaths';
+import { ThresholdLines } from './ThresholdLines';
 import { isUpperThreshold } from './thresholds';
 
 interface IncidentPeriod {

@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
 
+import { formatQuantity } from '../../../utils/formatCount';
 import type { Series } from '../types';
 import { formatMeasurement } from '../values/formatValue';
 import { findBreachedThreshold } from './thresholds';
@@ -35,7 +36,7 @@ export function describeSeries(series: Series, name: string, units: string): str
     `maximum ${formatValue(statistics.max)} on ${formatChartTime(peak.at)}.`,
     `Ends at ${formatValue(lastPoint.avg)}.`,
     breachedThreshold && `That is past the threshold of ${formatValue(breachedThreshold.value)}.`,
-    gapCount > 0 && `${String(gapCount)} ${gapCount === 1 ? 'gap' : 'gaps'} in the data.`,
+    gapCount > 0 && `${formatQuantity(gapCount, 'gap')} in the data.`,
   ]
     .filter(Boolean)
     .join(' ');

@@ -5,10 +5,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyStateView } from '../../../components/EmptyStateView';
+import { NextPageStatus } from '../../../components/NextPageStatus';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { useContentPadding } from '../../../components/useContentPadding';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { spacing } from '../../../theme';
+import { loadNextPage } from '../../../utils/pages';
 import { IncidentListItem } from '../../incidents/components/IncidentListItem';
 import { useIncidentList } from '../../incidents/hooks/useIncidents';
 import type { IncidentFilter } from '../../incidents/types';
@@ -65,7 +67,8 @@ export function HostProblemList({ serverId, hostId, header }: HostProblemListPro
       }
       contentContainerStyle={useContentPadding()}
       refreshControl={useRefreshControl(query.refetch)}
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={() => loadNextPage(query)}
     />
   );
 }

@@ -7,6 +7,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { formatQuantity } from '../../../utils/formatCount';
+import { getFirstName } from '../../../utils/getFirstName';
 import { useHostFollow } from '../hooks/useHostFollow';
 import { FollowersSheet } from './FollowersSheet';
 
@@ -21,7 +22,7 @@ function FollowersCard({ serverId, hostId, hostName }: { serverId: string; hostI
   if (!follow.followers) return null;
 
   const names = follow.followers.map(({ displayName }) => displayName);
-  const firstNames = names.map((name, index) => (follow.isFollowing && index === 0 ? 'You' : name.split(' ')[0]));
+  const firstNames = names.map((name, index) => (follow.isFollowing && index === 0 ? 'You' : getFirstName(name)));
   const summary =
     names.length > 0
       ? {

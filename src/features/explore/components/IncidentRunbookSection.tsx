@@ -1,20 +1,16 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../../api';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { openWebLink } from '../../../components/openWebLink';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { showToast } from '../../../components/toast';
 import { sizes, spacing } from '../../../theme';
 import { listRunbookLinks } from '../runbookLinks';
-
-function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showToast('Couldn’t open the link', { kind: 'error' }));
-}
 
 export function IncidentRunbookSection({ incident }: { incident: Schemas['Incident'] }) {
   const description = incident.description.trim();
@@ -40,7 +36,7 @@ export function IncidentRunbookSection({ incident }: { incident: Schemas['Incide
             subtitle={url}
             trailing={<AppIcon icon={ExternalLink} size={sizes.iconSmall} />}
             hasChevron={false}
-            onPress={() => openLink(url)}
+            onPress={() => openWebLink(url)}
           />
         ))}
       </ListCard>

@@ -3,11 +3,11 @@ import Activity from 'lucide-react-native/icons/activity';
 import Image from 'lucide-react-native/icons/image';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { ActionMenuSheet } from '../../../components/ActionMenuSheet';
 import { BottomActionBar } from '../../../components/BottomActionBar';
+import { useScaledWidth } from '../../../components/useScaledWidth';
 import type { ChartContent } from '../chart/ChartPlot';
 import { useLinkActions } from '../hooks/useLinkActions';
 import type { Item } from '../types';
@@ -33,8 +33,7 @@ export function ItemShareBar({ serverId, item, shownRange, content }: ItemShareB
   const linkActions = useLinkActions(
     `servers/${serverId}/items/${item.id}${range ? `?from=${range.from}&to=${range.to}` : ''}`,
   );
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = useScaledWidth() >= MIN_WIDTH_FOR_ICONS;
   const closeSheet = () => setOpenSheet(undefined);
 
   const shareCard = () => {

@@ -1,15 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText } from '../../../components/AppText';
 import { EmptyStateView } from '../../../components/EmptyStateView';
+import { NextPageStatus } from '../../../components/NextPageStatus';
 import { QueryStateView } from '../../../components/QueryStateView';
-import { Column } from '../../../components/Stack';
-import { TextLink } from '../../../components/TextLink';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
+import { loadNextPage } from '../../../utils/pages';
 import {
   useHostSearch,
   useItemSearch,
@@ -42,18 +41,12 @@ export function formatResultCount({ totalCount, isTruncated }: Omit<SearchResult
 }
 
 function ListFooter<Row extends { id: string }>({ search }: { search: Search<Row> }) {
+  if (!search.data?.isTruncated || search.hasNextPage) return <NextPageStatus query={search} />;
+
   return (
-    <Column style={styles.footer}>
-      {search.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" />}
-      {search.isFetchNextPageError && !search.isFetching && (
-        <TextLink label="Couldn’t load more. Try again" onPress={() => void search.fetchNextPage()} />
-      )}
-      {search.data?.isTruncated && !search.hasNextPage && (
-        <AppText variant="label" color="textSecondary" isCentered>
-          These are the first {formatCount(search.data.totalCount)}. Type more to narrow the search.
-        </AppText>
-      )}
-    </Column>
+    <AppText variant="label" color="textSecondary" isCentered style={styles.footer}>
+      These are the first {formatCount(search.data.totalCount)}. Type more to narrow the search.
+    </AppText>
   );
 }
 
@@ -83,9 +76,7 @@ function SearchResultList<Row extends { id: string }>({
         </QueryStateView>
       }
       onRefresh={search.refetch}
-      onEndReached={() =>
-        search.hasNextPage && !search.isFetchingNextPage && !search.isPlaceholderData && void search.fetchNextPage()
-      }
+      onEndReached={() => !search.isPlaceholderData && loadNextPage(search)}
     />
   );
 }

@@ -6,9 +6,8 @@ import { useFormState, type Control } from 'react-hook-form';
 import { ControlledField } from '../../../components/ControlledField';
 import { Row } from '../../../components/Stack';
 import { TextLink } from '../../../components/TextLink';
+import { VERBATIM_INPUT_PROPS } from '../../../components/verbatimInput';
 import type { ServerFormValues } from '../serverForm';
-
-const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
 interface DirectConnectionFieldsProps<Output> {
   control: Control<ServerFormValues, unknown, Output>;
@@ -22,7 +21,7 @@ export function DirectConnectionFields<Output>({ control, hasSavedToken }: Direc
   return (
     <>
       <ControlledField
-        {...VERBATIM_INPUT}
+        {...VERBATIM_INPUT_PROPS}
         control={control}
         name="url"
         label="Zabbix address"
@@ -31,7 +30,7 @@ export function DirectConnectionFields<Output>({ control, hasSavedToken }: Direc
         keyboardType="url"
       />
       <ControlledField
-        {...VERBATIM_INPUT}
+        {...VERBATIM_INPUT_PROPS}
         control={control}
         name="apiToken"
         label="API token"
@@ -45,7 +44,7 @@ export function DirectConnectionFields<Output>({ control, hasSavedToken }: Direc
       />
       {isCertificateRequested || errors.caCertificate ? (
         <ControlledField
-          {...VERBATIM_INPUT}
+          {...VERBATIM_INPUT_PROPS}
           control={control}
           name="caCertificate"
           label="Private CA certificate"

@@ -18,7 +18,7 @@ export function InstantEventsSection({ server }: { server: Schemas['MonitoringSe
   const creation = api.useMutation('post', '/servers/{id}/poll-hook', useActionOptions('Couldn’t turn it on'));
   const deletion = api.useMutation('delete', '/servers/{id}/poll-hook', useActionOptions('Couldn’t turn it off'));
 
-  async function turnOff() {
+  async function disableInstantEvents() {
     const message = 'Incidents will arrive with the next poll. Turning it back on gives you a new secret.';
     if (await confirmAction({ title: 'Turn off instant events?', message, confirmLabel: 'Turn off' })) {
       deletion.mutate(request);
@@ -42,7 +42,7 @@ export function InstantEventsSection({ server }: { server: Schemas['MonitoringSe
               label="Instant events"
               value={server.hasPollHook}
               disabled={creation.isPending || deletion.isPending}
-              onChange={(isOn) => (isOn ? creation.mutate(request) : void turnOff())}
+              onChange={(isOn) => (isOn ? creation.mutate(request) : void disableInstantEvents())}
             />
           }
         />

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
-import { useApi, type Schemas } from '../../../api';
+import { useApi } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { ControlledField } from '../../../components/ControlledField';
@@ -17,36 +16,13 @@ import type { ScreenProps } from '../../../navigation/types';
 import { WebhookFormatPicker } from '../components/WebhookFormatPicker';
 import { WebhookSecretSheet } from '../components/WebhookSecretSheet';
 import { useRefreshIntegrations } from '../hooks/useIntegrationActions';
-import { sourceNameSchema } from '../serverForm';
-import { WEBHOOK_FORMAT_NAMES } from '../webhookFormats';
-
-const INTERVAL_ERROR = 'Enter a number from 1 to 43200 (30 days), or leave it empty.';
-
-const formSchema = z.object({
-  name: sourceNameSchema,
-  format: z.enum(WEBHOOK_FORMAT_NAMES),
-  defaultSeverity: z.number(),
-  expectedIntervalMinutes: z
-    .string()
-    .trim()
-    .transform((text) => (text === '' ? undefined : Number(text)))
-    .pipe(z.number(INTERVAL_ERROR).min(1, INTERVAL_ERROR).max(43_200, INTERVAL_ERROR).optional()),
-});
-
-function getFormValues(webhook?: Schemas['WebhookSource']): z.input<typeof formSchema> {
-  return {
-    name: webhook?.name ?? '',
-    format: webhook?.format ?? 'alertmanager',
-    defaultSeverity: webhook?.defaultSeverity ?? 4,
-    expectedIntervalMinutes: webhook?.expectedIntervalSeconds ? String(webhook.expectedIntervalSeconds / 60) : '',
-  };
-}
+import { getWebhookFormValues, webhookFormSchema } from '../webhookForm';
 
 export function WebhookEditorScreen({ navigation, route }: ScreenProps<'WebhookEditor'>) {
   const webhook = route.params?.webhook;
   const api = useApi();
   const refreshIntegrations = useRefreshIntegrations();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: getFormValues(webhook) });
+  const form = useForm({ resolver: zodResolver(webhookFormSchema), defaultValues: getWebhookFormValues(webhook) });
   const { control, formState } = form;
   const format = useWatch({ control, name: 'format' });
   const disableGuard = useDiscardGuard(formState.isDirty);

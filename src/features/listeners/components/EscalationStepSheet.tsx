@@ -11,6 +11,8 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { SearchField } from '../../../components/SearchField';
 import { SelectableRow } from '../../../components/SelectableRow';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { formatCount } from '../../../utils/formatCount';
+import { matchesSearch } from '../../../utils/textSearch';
 import { listMinuteChoices } from '../followUps';
 import { isTargetOfStep, useEscalationTargets, type EscalationTarget } from '../hooks/useEscalationTargets';
 import type { EscalationStep } from '../types';
@@ -27,11 +29,11 @@ interface TargetListProps {
 
 function TargetList({ targets, step, onSelect }: TargetListProps) {
   const [searchText, setSearchText] = useState('');
-  const matches = targets.filter(({ name }) => name.toLowerCase().includes(searchText.trim().toLowerCase()));
+  const matches = targets.filter(({ name }) => matchesSearch(searchText, name));
   const hiddenCount = matches.length - MAX_SHOWN_TARGET_COUNT;
 
   return (
-    <FieldGroup label="Alert" hint={hiddenCount > 0 ? `Search to see ${hiddenCount} more.` : undefined}>
+    <FieldGroup label="Alert" hint={hiddenCount > 0 ? `Search to see ${formatCount(hiddenCount)} more.` : undefined}>
       {targets.length > MAX_SHOWN_TARGET_COUNT && (
         <SearchField placeholder="Search people and teams" value={searchText} onChangeText={setSearchText} />
       )}

@@ -25,12 +25,12 @@ import { UrgencySection } from './UrgencySection';
 function DeleteButton({ listener, onDeleted }: { listener: Listener; onDeleted: () => void }) {
   const deletion = useDeleteListener(listener.id, onDeleted);
   const subscriberCount = listener.subscriberNames.length;
-  const audience = subscriberCount > 0 ? `you and ${formatQuantity(subscriberCount, 'colleague')}` : 'you';
+  const recipients = subscriberCount > 0 ? `you and ${formatQuantity(subscriberCount, 'colleague')}` : 'you';
 
   const deleteAfterConfirmation = async () => {
     const isConfirmed = await confirmAction({
       title: `Delete “${listener.name}”?`,
-      message: `It will stop alerting ${audience}.`,
+      message: `It will stop alerting ${recipients}.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

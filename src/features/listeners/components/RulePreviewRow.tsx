@@ -7,12 +7,14 @@ import { useDebounce } from 'use-debounce';
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
+import { NextPageStatus } from '../../../components/NextPageStatus';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { getSeverityStyle } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { spacing } from '../../../theme';
 import { formatQuantity } from '../../../utils/formatCount';
 import { formatDateTime } from '../../../utils/formatTime';
+import { loadNextPage } from '../../../utils/pages';
 import { useIncidentCount, useIncidentList } from '../../incidents/hooks/useIncidents';
 import type { Incident, IncidentFilter } from '../../incidents/types';
 import { toIncidentFilter, type Rule } from '../listenerForm';
@@ -42,7 +44,8 @@ function MatchesSheet({ filter, onClose }: { filter: IncidentFilter; onClose: ()
               data={incidents}
               keyExtractor={(incident) => incident.id}
               renderItem={renderMatch}
-              onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+              onEndReached={() => loadNextPage(query)}
+              ListFooterComponent={<NextPageStatus query={query} />}
               ListEmptyComponent={
                 <EmptyStateView
                   isCompact

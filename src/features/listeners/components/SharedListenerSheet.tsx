@@ -15,7 +15,7 @@ import { PauseRow } from './PauseRow';
 import { TestButton } from './TestButton';
 import { UrgencyPicker } from './UrgencyPicker';
 
-function ListenerFacts({ listener }: { listener: Listener }) {
+function ListenerDetails({ listener }: { listener: Listener }) {
   const { activeHours, reminders, escalationSteps } = listener;
   const { getTargetName } = useEscalationTargets();
   return (
@@ -51,7 +51,7 @@ export function SharedListenerSheet({ listener, onClose }: { listener: Listener;
         />
       }
     >
-      <ListenerFacts listener={listener} />
+      <ListenerDetails listener={listener} />
       <UrgencyPicker label="Urgency for you" value={urgency} onChange={(value) => change.mutate({ urgency: value })} />
       <ListCard inset="icon">
         <ListRow

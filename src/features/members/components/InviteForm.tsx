@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { getErrorMessage, useApi, type Schemas } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { FormScreen } from '../../../components/FormScreen';
 import { StackHeader } from '../../../components/StackHeader';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
@@ -69,6 +70,7 @@ export function InviteForm({ presets, onCreated }: InviteFormProps) {
         </>
       }
     >
+      <ConnectionBanner />
       <EmailField
         control={form.control}
         name="email"

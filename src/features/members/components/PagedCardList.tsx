@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../api';
-import { ActionButton } from '../../../components/ActionButton';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
-import { ListSkeleton } from '../../../components/ListSkeleton';
+import { NextPageStatus } from '../../../components/NextPageStatus';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { useContentPadding } from '../../../components/useContentPadding';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { spacing } from '../../../theme';
+import { loadNextPage } from '../../../utils/pages';
 
 interface PagedCardListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>, Schemas['Problem']>;
@@ -26,10 +26,6 @@ export function PagedCardList<Item extends { id: string }>(props: PagedCardListP
   const padding = useContentPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   return (
     <>
       <ConnectionBanner hasMargins />
@@ -43,18 +39,12 @@ export function PagedCardList<Item extends { id: string }>(props: PagedCardListP
             {() => emptyState}
           </QueryStateView>
         }
-        ListFooterComponent={
-          query.isFetchingNextPage ? (
-            <ListSkeleton rowCount={1} />
-          ) : query.isFetchNextPageError ? (
-            <ActionButton label="Couldn’t load more. Try again" variant="tinted" isCompact onPress={loadNextPage} />
-          ) : null
-        }
+        ListFooterComponent={<NextPageStatus query={query} />}
         contentContainerStyle={padding}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         refreshControl={refreshControl}
       />
     </>

@@ -7,9 +7,8 @@ import { ControlledField } from '../../../components/ControlledField';
 import { FieldGroup } from '../../../components/FieldGroup';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StatusBanner } from '../../../components/StatusBanner';
+import { VERBATIM_INPUT_PROPS } from '../../../components/verbatimInput';
 import type { SignInSettingsFormState } from '../hooks/useSignInSettingsForm';
-
-const PLAIN_TEXT_PROPS = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
 
 interface ProviderFieldsProps {
   control: SignInSettingsFormState['control'];
@@ -38,16 +37,16 @@ export function ProviderFields({ control, settings }: ProviderFieldsProps) {
         label="Issuer address"
         placeholder="https://login.company.com"
         inputMode="url"
-        {...PLAIN_TEXT_PROPS}
+        {...VERBATIM_INPUT_PROPS}
       />
-      <ControlledField control={control} name="clientId" label="Client ID" {...PLAIN_TEXT_PROPS} />
+      <ControlledField control={control} name="clientId" label="Client ID" {...VERBATIM_INPUT_PROPS} />
       <ControlledField
         control={control}
         name="clientSecret"
         label="Client secret"
         placeholder={settings.hasClientSecret ? 'Saved. Leave empty to keep it' : undefined}
         secureTextEntry
-        {...PLAIN_TEXT_PROPS}
+        {...VERBATIM_INPUT_PROPS}
       />
       <FieldGroup label="Redirect address" hint="Register this address at your provider.">
         <CodeBlock label="Redirect address" code={settings.redirectUri} />

@@ -8,22 +8,23 @@ import { SearchField } from '../../../components/SearchField';
 import { SelectableRow } from '../../../components/SelectableRow';
 import { Column } from '../../../components/Stack';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { formatCount } from '../../../utils/formatCount';
+import { matchesSearch } from '../../../utils/textSearch';
 import { toggleItem } from '../../../utils/toggleItem';
 
 const MAX_ROW_COUNT = 50;
 
 /** Returns the colleagues that match `searchText`, with `firstIds` at the top. */
 function findColleagues(colleagues: Schemas['Colleague'][], searchText: string, firstIds: string[]) {
-  const search = searchText.trim().toLowerCase();
-  const matches = colleagues.filter(({ displayName, email }) =>
-    `${displayName} ${email}`.toLowerCase().includes(search),
-  );
+  const matches = colleagues.filter(({ displayName, email }) => matchesSearch(searchText, displayName, email));
   return [...matches.filter(({ id }) => firstIds.includes(id)), ...matches.filter(({ id }) => !firstIds.includes(id))];
 }
 
 function getListHint(matchCount: number): string | undefined {
   if (matchCount === 0) return 'Nobody matches this search.';
-  return matchCount > MAX_ROW_COUNT ? `Search to find the other ${matchCount - MAX_ROW_COUNT}.` : undefined;
+  return matchCount > MAX_ROW_COUNT
+    ? `Search to find the other ${formatCount(matchCount - MAX_ROW_COUNT)}.`
+    : undefined;
 }
 
 export function TeamMembersField({ value, onChange }: { value: string[]; onChange: (memberIds: string[]) => void }) {
@@ -34,7 +35,7 @@ export function TeamMembersField({ value, onChange }: { value: string[]; onChang
   const matches = findColleagues(query.data?.items ?? [], searchText, initialMemberIds);
 
   return (
-    <FieldGroup label={`Members · ${value.length}`} hint={query.data && getListHint(matches.length)}>
+    <FieldGroup label={`Members · ${formatCount(value.length)}`} hint={query.data && getListHint(matches.length)}>
       <Column gap="md">
         <SearchField placeholder="Search members" value={searchText} onChangeText={setSearchText} />
         <QueryStateView query={query} subject="members" isCompact />

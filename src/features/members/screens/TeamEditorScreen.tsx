@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { Trash } from 'lucide-react-native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getErrorMessage, useApiClient, type Schemas } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { ControlledField } from '../../../components/ControlledField';
 import { FormScreen } from '../../../components/FormScreen';
 import { HeaderIconButton } from '../../../components/HeaderIconButton';
@@ -12,12 +14,13 @@ import { StackHeader } from '../../../components/StackHeader';
 import { showToast } from '../../../components/toast';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import type { ScreenProps } from '../../../navigation/types';
+import { nameSchema } from '../../../utils/nameSchema';
 import { TeamMembersField } from '../components/TeamMembersField';
 import { useDestructiveAction } from '../hooks/useDestructiveAction';
 import { useRefreshMembers } from '../hooks/useRefreshMembers';
 
 const formSchema = z.object({
-  name: z.string().trim().min(1, 'Enter a name.').max(60, 'Use at most 60 characters.'),
+  name: nameSchema,
   memberIds: z.array(z.string()),
 });
 
@@ -37,7 +40,7 @@ function DeleteTeamButton({ team, onDeleted }: { team: Schemas['Team']; onDelete
   });
   return (
     <HeaderIconButton
-      icon={Trash2}
+      icon={Trash}
       label="Delete team"
       variant="destructive"
       disabled={isPending}
@@ -87,6 +90,7 @@ export function TeamEditorScreen({ route, navigation }: ScreenProps<'TeamEditor'
         <ActionButton flex={1} label="Save team" isBusy={form.formState.isSubmitting} onPress={() => void submit()} />
       }
     >
+      <ConnectionBanner />
       <ControlledField control={form.control} name="name" label="Team name" placeholder="Platform on-call" />
       <Controller
         control={form.control}

@@ -32,7 +32,7 @@ export function WatchScreen() {
 
 function WatchSkeleton() {
   return (
-    <Column fill gap="xl" role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <Column accessible fill gap="xl" role="progressbar" aria-label="Loading" style={styles.skeleton}>
       <SkeletonBlock width={132} height={132} radius={radii.full} />
       <SkeletonBlock width={220} height={28} />
       <SkeletonBlock width={280} height={16} />

@@ -54,7 +54,7 @@ export function CardStateView<Data>({ query, children }: CardStateViewProps<Data
     return <CardNotice icon={CloudOff} text="Couldn’t load this card" action={retryLink} />;
   }
   return (
-    <Row role="progressbar" aria-label="Loading card" gap="lg">
+    <Row accessible role="progressbar" aria-label="Loading card" gap="lg">
       <SkeletonBlock width={sizes.tile} height={sizes.tile} radius={radii.tile} />
       <Column gap="md" fill>
         <SkeletonBlock width="85%" />

@@ -28,14 +28,14 @@ export function AttachMenuSheet({ onPick, onClose }: AttachMenuSheetProps) {
   const pickPhotos = async () => (await media.pickPhotos()).map(convertPhoto);
   const pickDocuments = async () => (await media.pickDocuments()).map((file) => ({ kind: 'document' as const, file }));
 
-  function attach(pick: () => Promise<DraftAttachment[]>) {
-    pick().then(onPick, () => showToast('Couldn’t attach the file', { kind: 'error' }));
+  function attachFiles(pickFiles: () => Promise<DraftAttachment[]>) {
+    pickFiles().then(onPick, () => showToast('Couldn’t attach the file', { kind: 'error' }));
   }
 
   const actions: MenuAction[] = [
-    { label: 'Camera', icon: Camera, onPress: () => attach(takePhoto) },
-    { label: 'Photo library', icon: Images, onPress: () => attach(pickPhotos) },
-    { label: 'Document', description: 'Up to 25 MB', icon: FileText, onPress: () => attach(pickDocuments) },
+    { label: 'Camera', icon: Camera, onPress: () => attachFiles(takePhoto) },
+    { label: 'Photo library', icon: Images, onPress: () => attachFiles(pickPhotos) },
+    { label: 'Document', description: 'Up to 25 MB', icon: FileText, onPress: () => attachFiles(pickDocuments) },
   ];
   return <ActionMenuSheet title="Attach" actions={actions} onClose={onClose} />;
 }

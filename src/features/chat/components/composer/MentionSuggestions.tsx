@@ -5,8 +5,9 @@ import { IconTile } from '../../../../components/IconTile';
 import { ListRow } from '../../../../components/ListRow';
 import { UserAvatar } from '../../../../components/UserAvatar';
 import { spacing } from '../../../../theme';
+import { foldText } from '../../../../utils/textSearch';
 import { useCurrentUser } from '../../../auth/hooks/useCurrentUser';
-import { foldText, getHandle, matchesMentionQuery, TEAM_HANDLE } from '../../model/mentions';
+import { getHandle, matchesMentionQuery, TEAM_HANDLE } from '../../model/mentions';
 import type { ConversationMember } from '../../types';
 
 const MAX_HEIGHT = 190;

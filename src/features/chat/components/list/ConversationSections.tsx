@@ -5,7 +5,7 @@ import { SectionHeader } from '../../../../components/SectionHeader';
 import type { Conversation } from '../../types';
 import { ConversationRow } from './ConversationRow';
 
-/** Older war rooms are folded away, so that they do not push people and groups off the screen. */
+/** Older war rooms are collapsed, so that they do not push people and groups off the screen. */
 const RECENT_WAR_ROOM_COUNT = 4;
 
 interface ConversationSectionsProps {
@@ -20,15 +20,15 @@ export function ConversationSections({ conversations, isSearching }: Conversatio
     ({ unreadCount, incidentState }, index) =>
       index < RECENT_WAR_ROOM_COUNT || unreadCount > 0 || incidentState?.resolved === false,
   );
-  const canFold = !isSearching && currentWarRooms.length < warRooms.length;
-  const foldAction = { label: isExpanded ? 'Show fewer' : 'See all', onPress: () => setIsExpanded(!isExpanded) };
+  const canCollapse = !isSearching && currentWarRooms.length < warRooms.length;
+  const collapseAction = { label: isExpanded ? 'Show fewer' : 'See all', onPress: () => setIsExpanded(!isExpanded) };
 
   return (
     <>
       <Section
         title="War rooms"
-        action={canFold ? foldAction : undefined}
-        conversations={canFold && !isExpanded ? currentWarRooms : warRooms}
+        action={canCollapse ? collapseAction : undefined}
+        conversations={canCollapse && !isExpanded ? currentWarRooms : warRooms}
       />
       <Section title="People and groups" conversations={conversations.filter(({ type }) => type !== 'warroom')} />
     </>

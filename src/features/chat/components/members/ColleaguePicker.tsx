@@ -10,8 +10,8 @@ import { SelectableRow } from '../../../../components/SelectableRow';
 import { Column } from '../../../../components/Stack';
 import { UserAvatar } from '../../../../components/UserAvatar';
 import { spacing } from '../../../../theme';
+import { matchesSearch } from '../../../../utils/textSearch';
 import { toggleItem } from '../../../../utils/toggleItem';
-import { foldText } from '../../model/mentions';
 
 interface ColleaguePickerProps {
   excludedIds: string[];
@@ -23,9 +23,9 @@ interface ColleaguePickerProps {
 export function ColleaguePicker({ excludedIds, selectedIds, onChange }: ColleaguePickerProps) {
   const query = useApi().useQuery('get', '/colleagues');
   const [searchText, setSearchText] = useState('');
-  const term = foldText(searchText.trim());
+  const isSearching = searchText.trim() !== '';
   const isCandidate = ({ id, displayName, email }: Schemas['Colleague']) =>
-    !excludedIds.includes(id) && foldText(`${displayName} ${email}`).includes(term);
+    !excludedIds.includes(id) && matchesSearch(searchText, displayName, email);
 
   return (
     <Column gap="md" fill>
@@ -50,8 +50,8 @@ export function ColleaguePicker({ excludedIds, selectedIds, onChange }: Colleagu
             ListEmptyComponent={
               <EmptyStateView
                 icon={Users}
-                title={term ? 'No matching colleagues' : 'Nobody to add'}
-                message={term ? 'Check the spelling, or search by e-mail.' : 'An admin can invite more people.'}
+                title={isSearching ? 'No matching colleagues' : 'Nobody to add'}
+                message={isSearching ? 'Check the spelling, or search by e-mail.' : 'An admin can invite more people.'}
                 isCompact
               />
             }

@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CountBadge } from '../../../../components/CountBadge';
 import { HeaderIconButton } from '../../../../components/HeaderIconButton';
@@ -32,6 +33,7 @@ interface MessageListProps extends MessageHandlers {
 
 export function MessageList({ conversation, rows, historyStatus, onReachOldest, ...handlers }: MessageListProps) {
   const list = useRef<FlatList<ThreadRow>>(null);
+  const isMotionReduced = useReducedMotion();
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [newestSeenMessage, setNewestSeenMessage] = useState<Message>();
   const readSequence = findMember(conversation, useCurrentUser().id)?.readSequence ?? Infinity;
@@ -47,13 +49,13 @@ export function MessageList({ conversation, rows, historyStatus, onReachOldest, 
   // The jump counts as reading at once, because the user can leave before the minimum view time has passed.
   function scrollToNewest() {
     setNewestSeenMessage(rows.find((row) => !row.message.outgoing)?.message);
-    list.current?.scrollToOffset({ offset: 0 });
+    list.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }
 
   const newestOutgoingId = rows[0]?.message.outgoing && rows[0].message.id;
   useEffect(() => {
-    if (newestOutgoingId) list.current?.scrollToOffset({ offset: 0 });
-  }, [newestOutgoingId]);
+    if (newestOutgoingId) list.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }, [newestOutgoingId, isMotionReduced]);
 
   return (
     <Column fill>

@@ -1,8 +1,8 @@
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useConnection } from '../../../../api';
 import { AppText } from '../../../../components/AppText';
-import { showToast } from '../../../../components/toast';
+import { openWebLink } from '../../../../components/openWebLink';
 import { useOpenLink } from '../../../../navigation/links';
 import { splitText } from '../../model/textSegments';
 import type { ConversationMember, ThreadMessage } from '../../types';
@@ -21,7 +21,7 @@ export function MessageText({ message, members, palette }: MessageTextProps) {
   function openHref(href: string) {
     const url = href.replace(`${serverUrl}/links/`, 'nocturn://');
     if (url.startsWith('nocturn://')) openAppLink(url);
-    else Linking.openURL(url).catch(() => showToast('Couldn’t open the link', { kind: 'error' }));
+    else openWebLink(url);
   }
 
   return (

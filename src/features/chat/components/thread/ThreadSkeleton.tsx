@@ -14,7 +14,7 @@ const BUBBLES = [
 
 export function ThreadSkeleton() {
   return (
-    <Column role="progressbar" aria-label="Loading messages" gap="md" fill style={styles.thread}>
+    <Column accessible role="progressbar" aria-label="Loading messages" gap="md" fill style={styles.thread}>
       {BUBBLES.map(({ width, height, isOwn }) => (
         <Row key={width} style={isOwn && styles.ownLine}>
           <SkeletonBlock width={width} height={height} radius={radii.message} />
