@@ -78,6 +78,9 @@ test.describe('with demo data', () => {
     await captureScreen(page, 'conversation-media-voice-notes');
     await page.getByRole('tab', { name: 'Files' }).click();
     await captureScreen(page, 'conversation-media-empty');
+    await page.context().setOffline(true);
+    await page.getByRole('tab', { name: 'Photos' }).click();
+    await captureScreen(page, 'conversation-media-offline');
   });
 
   test('cards and sharing', async ({ openPhone }) => {
@@ -225,5 +228,8 @@ for (const [state, interceptRequests] of [
     await captureScreen(page, `chats-${state}`);
     await openConversationById(page, await createConversation(server, OPERATOR, LEAD));
     await captureScreen(page, `conversation-${state}`);
+    await pressButton(page, 'Conversation info');
+    await pressButton(page, 'Media & files');
+    await captureScreen(page, `conversation-media-${state}`);
   });
 }

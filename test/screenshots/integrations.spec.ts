@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openScreen } from '../e2e/support/alerts';
 import { ADMIN, expect, openLink, OPERATOR, test } from '../e2e/support/fixtures';
 import { fillServerForm, openIntegrationEditor, openIntegrations } from '../e2e/support/integrations';
 import { ZabbixSimulator } from '../e2e/support/zabbix';
@@ -86,15 +87,28 @@ test('empty state and editors', async ({ server, openPhone }) => {
   await captureScreen(page, 'integrations-server-editor');
 });
 
-test('loading', async ({ openPhone }) => {
-  const page = await openPhone({ account: ADMIN, prepare: (phone) => stallRequests(phone, /^\/sources/) });
-  await openIntegrations(page);
-  await captureScreen(page, 'integrations-loading');
+test('connection status without a source', async ({ openPhone }) => {
+  const page = await openPhone({ account: OPERATOR });
+  await openScreen(page, 'connection-status');
+  await page.getByText('No servers linked').filter({ visible: true }).waitFor();
+  await captureScreen(page, 'connections-empty');
 });
 
-test('error', async ({ openPhone }) => {
-  const page = await openPhone({ account: ADMIN, prepare: (phone) => failRequests(phone, /^\/sources/) });
-  await openIntegrations(page);
-  await page.getByText('Couldn’t load integrations').waitFor();
-  await captureScreen(page, 'integrations-error');
-});
+for (const [state, interceptRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
+  test(`${state} states`, async ({ server, openPhone }) => {
+    const page = await openPhone({ account: ADMIN, prepare: (phone) => interceptRequests(phone, /^\/sources/) });
+    await openIntegrations(page);
+    await captureScreen(page, `integrations-${state}`);
+    await openScreen(page, 'connection-status');
+    await captureScreen(page, `connections-${state}`);
+
+    await ZabbixSimulator.start(server, { mode: 'direct' });
+    const detailPage = await openPhone({
+      account: ADMIN,
+      prepare: (phone) => interceptRequests(phone, /^\/servers\//),
+    });
+    await openIntegrations(detailPage);
+    await detailPage.getByRole('button', { name: 'Zabbix Frankfurt' }).click();
+    await captureScreen(detailPage, `integrations-server-${state}`);
+  });
+}

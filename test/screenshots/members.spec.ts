@@ -66,9 +66,21 @@ for (const [state, interceptRequests] of [
   ['error', failRequests],
 ] as const) {
   test(`members ${state}`, async ({ openPhone }) => {
-    const page = await openPhone({ account: ADMIN, prepare: (newPage) => interceptRequests(newPage, /^\/members/) });
+    const page = await openPhone({
+      account: ADMIN,
+      prepare: (newPage) => interceptRequests(newPage, /^\/(members|teams|audit-log|company)/),
+    });
     await openSignedInLink(page, 'members');
     await expect(page.getByText('Audit log')).toBeVisible();
     await captureScreen(page, `members-${state}`);
+    for (const [rowName, name] of [
+      ['Teams', 'teams'],
+      ['Company sign-in', 'company-sign-in'],
+      ['Audit log', 'audit-log'],
+    ]) {
+      await page.getByRole('button', { name: rowName }).click();
+      await captureScreen(page, `members-${name}-${state}`);
+      await pressButton(page, 'Back');
+    }
   });
 }
