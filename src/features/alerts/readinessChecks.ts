@@ -115,7 +115,7 @@ function checkSources({ sources }: ReadinessInput): ReadinessCheck {
 
 function checkLastTest({ server: { lastTest }, now }: ReadinessInput): ReadinessCheck {
   const title = 'Last test';
-  if (!lastTest) return buildCheck(title, 'advice', 'None in the last 30 days.', 'sendTest');
+  if (!lastTest) return buildCheck(title, 'advice', 'None in the last 30 days. Test your alerts below.');
   if (lastTest.receivedAt) return buildCheck(title, 'passed', `Received ${formatTimeAgo(lastTest.receivedAt, now)}`);
   return now - Date.parse(lastTest.sentAt) < TEST_TIMEOUT_MS
     ? buildCheck(title, 'advice', 'Sent. Waiting for it to reach this phone…')

@@ -40,7 +40,7 @@ function MuteSections({ mutes, listeners }: { mutes: Schemas['Mute'][]; listener
       <EmptyStateView
         icon={Volume}
         title="Nothing is muted"
-        message="Mute an incident, its trigger or its host from the incident’s screen. Pause a listener from its own."
+        message="Incidents and hosts that you mute, and listeners that you pause, appear here."
       />
     );
   }

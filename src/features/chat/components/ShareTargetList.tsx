@@ -1,5 +1,4 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 

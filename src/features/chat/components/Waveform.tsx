@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: 1,
     // A touch must report its position in the parent, not in a bar.
     pointerEvents: 'none',
   },

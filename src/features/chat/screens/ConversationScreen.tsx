@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/AppText';
@@ -43,6 +44,7 @@ function ConversationContent({ conversation }: { conversation: Conversation }) {
         {incidentId && sourceId && <PinnedIncidentCard incidentId={incidentId} sourceId={sourceId} />}
         <ConnectionBanner asOf={dataUpdatedAt} />
       </Column>
+      <Divider />
       <MessageThread conversation={conversation} />
       {isPeerRemoved(conversation) ? (
         <BottomActionBar>
@@ -73,5 +75,5 @@ function ConversationHeader({ conversation }: { conversation: Conversation }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  pinnedArea: { paddingHorizontal: spacing.xl, zIndex: 1 },
+  pinnedArea: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
 });

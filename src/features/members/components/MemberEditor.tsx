@@ -12,6 +12,7 @@ import { StackHeader } from '../../../components/StackHeader';
 import { showErrorToast, showToast } from '../../../components/toast';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { formatEmail } from '../../../utils/formatEmail';
 import { formatDateTime } from '../../../utils/formatTime';
 import { useCurrentUser } from '../../auth/hooks/useCurrentUser';
 import { useRefreshMembers } from '../hooks/useRefreshMembers';
@@ -60,7 +61,7 @@ export function MemberEditor({ member, presets }: { member: Schemas['Member']; p
         <ListRow
           leading={<UserAvatar name={member.displayName} size={44} />}
           title={member.displayName}
-          subtitle={member.email}
+          subtitle={formatEmail(member.email)}
         />
         <KeyValueRow
           label="Last seen"

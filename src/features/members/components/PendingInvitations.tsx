@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { TextLink } from '../../../components/TextLink';
+import { formatEmail } from '../../../utils/formatEmail';
 import { formatDay } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
 import { ROLE_LABELS } from '../../auth/roles';
@@ -30,8 +31,7 @@ function InvitationRow({ invitation: { id, email, role, expiresAt } }: { invitat
     <ListRow
       icon={Mail}
       tone={isExpired ? 'neutral' : 'warning'}
-      // The zero-width space lets a long address wrap before its domain.
-      title={email.replace('@', '\u200B@')}
+      title={formatEmail(email)}
       subtitle={`${ROLE_LABELS[role]} · ${isExpired ? 'expired' : `expires ${formatDay(expiresAt, now)}`}`}
       trailing={
         <TextLink

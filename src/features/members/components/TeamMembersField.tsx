@@ -9,6 +9,7 @@ import { SelectableRow } from '../../../components/SelectableRow';
 import { Column } from '../../../components/Stack';
 import { UserAvatar } from '../../../components/UserAvatar';
 import { formatCount } from '../../../utils/formatCount';
+import { formatEmail } from '../../../utils/formatEmail';
 import { matchesSearch } from '../../../utils/textSearch';
 import { toggleItem } from '../../../utils/toggleItem';
 
@@ -47,7 +48,7 @@ export function TeamMembersField({ value, onChange }: { value: string[]; onChang
                 role="checkbox"
                 leading={<UserAvatar name={displayName} />}
                 title={displayName}
-                subtitle={email}
+                subtitle={formatEmail(email)}
                 isSelected={value.includes(id)}
                 onPress={() => onChange(toggleItem(value, id))}
               />

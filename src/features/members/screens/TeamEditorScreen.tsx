@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Trash } from 'lucide-react-native';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 

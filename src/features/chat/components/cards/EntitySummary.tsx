@@ -60,7 +60,7 @@ export function SeverityAndHost({ severity, hostName }: { severity: number; host
   const { label, tone } = getSeverityStyle(severity);
   return (
     <>
-      <AppText variant="label" tone={tone}>
+      <AppText variant="labelStrong" tone={tone}>
         {label}
       </AppText>
       {hostName !== '' && <AppText variant="label"> · {hostName}</AppText>}

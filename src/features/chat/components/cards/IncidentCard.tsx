@@ -64,12 +64,11 @@ export function IncidentCard({ incidentId, isPinned, onLongPress }: IncidentCard
 function AcknowledgeButton({ incident }: { incident: Schemas['Incident'] }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isPending = useIsAcknowledgmentPending(incident.id);
-  // With the keyboard open, the messages need the space.
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   const isOffered = incident.canAcknowledge && incident.status === 'problem' && !incident.acknowledged && !isPending;
   return (
     <>
-      {isOffered && !isKeyboardVisible && (
+      {isOffered && (
         <ActionButton
           label="Acknowledge"
           icon={Check}
@@ -84,8 +83,11 @@ function AcknowledgeButton({ incident }: { incident: Schemas['Incident'] }) {
 }
 
 export function PinnedIncidentCard({ incidentId, sourceId }: { incidentId: string; sourceId: string }) {
+  // With the keyboard open, the messages need the space. The card stays mounted, since it owns a sheet.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   return (
-    <SurfaceCard style={styles.pinned}>
+    <SurfaceCard style={[styles.pinned, isKeyboardVisible && styles.hidden]}>
       <CardAccessGuard sourceId={sourceId}>
         <IncidentCard incidentId={incidentId} isPinned />
       </CardAccessGuard>
@@ -95,4 +97,5 @@ export function PinnedIncidentCard({ incidentId, sourceId }: { incidentId: strin
 
 const styles = StyleSheet.create({
   pinned: { gap: spacing.md, padding: spacing.lg },
+  hidden: { display: 'none' },
 });

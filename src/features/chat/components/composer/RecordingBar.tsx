@@ -1,5 +1,5 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 
@@ -39,7 +39,7 @@ export function RecordingBar({ onEnd }: { onEnd: (outcome: RecordingOutcome, not
           <Waveform bars={recentBars} progress={1} activeColor="accentText" inactiveColor="textSecondary" />
         </Column>
         <InputIconButton
-          icon={Square}
+          icon={CircleStop}
           label="Stop and review"
           color="dangerText"
           onPress={() => void endRecording('keep')}

@@ -10,6 +10,7 @@ import { SelectableRow } from '../../../../components/SelectableRow';
 import { Column } from '../../../../components/Stack';
 import { UserAvatar } from '../../../../components/UserAvatar';
 import { spacing } from '../../../../theme';
+import { formatEmail } from '../../../../utils/formatEmail';
 import { matchesSearch } from '../../../../utils/textSearch';
 import { toggleItem } from '../../../../utils/toggleItem';
 
@@ -42,7 +43,7 @@ export function ColleaguePicker({ excludedIds, selectedIds, onChange }: Colleagu
                 role="checkbox"
                 leading={<UserAvatar name={item.displayName} />}
                 title={item.displayName}
-                subtitle={item.email}
+                subtitle={formatEmail(item.email)}
                 isSelected={selectedIds.includes(item.id)}
                 onPress={() => onChange(toggleItem(selectedIds, item.id))}
               />

@@ -1,9 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import Images from 'lucide-react-native/icons/images';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Siren from 'lucide-react-native/icons/siren';
 
 import { ActionButton } from '../../../../components/ActionButton';
 import { confirmAction } from '../../../../components/confirm';

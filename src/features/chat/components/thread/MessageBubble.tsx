@@ -23,7 +23,7 @@ import { MessageText } from './MessageText';
 import { UploadProgress } from './OutgoingStatus';
 import { TeamCallStatus } from './TeamCallStatus';
 
-const MEDIA_WIDTH = 264;
+const MEDIA_WIDTH = 280;
 const VOICE_NOTE_WIDTH = 236;
 const MIN_PHOTO_ASPECT_RATIO = 0.8;
 const MAX_PHOTO_ASPECT_RATIO = 2.5;

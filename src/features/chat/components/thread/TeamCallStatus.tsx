@@ -28,7 +28,8 @@ interface TeamCallStatusProps {
 export function TeamCallStatus({ message, members, onShowReceipts }: TeamCallStatusProps) {
   const styles = useStyles();
   const { canConfirm, isPending, isConfirmed, confirm } = useConfirmation(message);
-  const confirmLabel = useScaledWidth() < MIN_FULL_LABEL_WIDTH ? 'Confirm' : 'Confirm “Acknowledged”';
+  const isNarrow = useScaledWidth() < MIN_FULL_LABEL_WIDTH;
+  const confirmLabel = isNarrow ? 'Confirm' : 'Confirm “Acknowledged”';
   const recipients = listRecipients(message, members);
   const confirmedCount = recipients.filter(({ userId }) => message.acknowledgedBy.includes(userId)).length;
   const segmentCount = Math.min(recipients.length, MAX_SEGMENT_COUNT);
@@ -41,9 +42,11 @@ export function TeamCallStatus({ message, members, onShowReceipts }: TeamCallSta
           <AppText variant="labelStrong" style={styles.fill}>
             {confirmedCount} of {recipients.length} acknowledged
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {summarizeReceipts(message, members).readCount} viewed
-          </AppText>
+          {!isNarrow && (
+            <AppText variant="caption" color="textSecondary">
+              {summarizeReceipts(message, members).readCount} viewed
+            </AppText>
+          )}
           <AppIcon icon={ChevronRight} size={14} />
         </Row>
         <Row gap="xs">
