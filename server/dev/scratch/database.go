@@ -56,7 +56,12 @@ func CreateDatabase(ctx context.Context, name string) error {
 // DropDatabase removes the named database and ends its connections.
 func DropDatabase(ctx context.Context, name string) error {
 	return runAsAdministrator(ctx, func(connection *pgx.Conn) error {
-		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quote(name)+" WITH (FORCE)")
+		// WITH (FORCE) would refuse any role but a superuser while an autovacuum worker is in the database.
+		_, err := connection.Exec(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
+		if err != nil {
+			return err
+		}
+		_, err = connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quote(name))
 		return err
 	})
 }
@@ -77,7 +82,7 @@ func MigrateDatabase(ctx context.Context, name string) error {
 
 // createTemplate migrates one database per version of the migrations; copying it is much faster than migrating.
 func createTemplate(ctx context.Context, connection *pgx.Conn) (string, error) {
-	name, err := getTemplateName()
+	name, err := getTemplateName(connection.Config().User)
 	if err != nil {
 		return "", err
 	}
@@ -100,12 +105,14 @@ func createTemplate(ctx context.Context, connection *pgx.Conn) (string, error) {
 	return name, err
 }
 
-func getTemplateName() (string, error) {
+// getTemplateName depends on roleName, because a role may copy only its own database.
+func getTemplateName(roleName string) (string, error) {
 	fileNames, err := fs.Glob(migrations.Files, "*.sql")
 	if err != nil {
 		return "", err
 	}
 	hash := sha256.New()
+	hash.Write([]byte(roleName))
 	for _, fileName := range fileNames {
 		content, err := migrations.Files.ReadFile(fileName)
 		if err != nil {
