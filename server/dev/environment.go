@@ -89,7 +89,7 @@ func (e *environment) buildApp(ctx context.Context, name, attachmentDirectory st
 	if e.config, err = config.Parse(variables); err != nil {
 		return err
 	}
-	gateways := app.Gateways{Now: e.clock.Now, Logger: slog.Default(), Mail: mailPrinter{}, Push: e.push, PasswordHashCost: bcrypt.MinCost}
+	gateways := app.Gateways{Now: e.clock.Now, Logger: slog.Default(), Mail: mailLog{}, Push: e.push, PasswordHashCost: bcrypt.MinCost}
 	if e.isEphemeral {
 		gateways.Mail = e.mail
 	}
