@@ -45,12 +45,6 @@ func NewSharing(principal Principal, scope Scope, teamID *uuid.UUID) (Sharing, e
 	return Sharing{Scope: scope, TeamID: teamID}, nil
 }
 
-// IsVisibleTo reports whether principal can see a row of their own company that ownerID owns.
-func (s Sharing) IsVisibleTo(principal Principal, ownerID uuid.UUID) bool {
-	isInTeam := s.Scope == ScopeTeam && s.TeamID != nil && slices.Contains(principal.TeamIDs, *s.TeamID)
-	return ownerID == principal.UserID || s.Scope == ScopeCompany || isInTeam
-}
-
 // WhereVisibleTo is a GORM scope that keeps the rows of the queried table that principal can see.
 func WhereVisibleTo(principal Principal) func(*gorm.DB) *gorm.DB {
 	getColumn := func(name string) clause.Column { return clause.Column{Table: clause.CurrentTable, Name: name} }
