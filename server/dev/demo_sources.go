@@ -12,6 +12,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"nocturn/server/dev/wait"
 	"nocturn/server/dev/zabbixdemo"
 	"nocturn/server/dev/zabbixsim"
 	"nocturn/server/internal/collector"
@@ -164,17 +165,9 @@ func (e *environment) startConnector(simulator *simulatedZabbix, enrolmentToken 
 
 // waitForServer waits until the SQL condition holds for the server's row.
 func (e *environment) waitForServer(ctx context.Context, serverID uuid.UUID, condition string, arguments ...any) error {
-	ctx, cancel := context.WithTimeout(ctx, pollWaitTimeout)
-	defer cancel()
-	for {
+	return wait.Until(ctx, pollWaitTimeout, fmt.Sprintf("server %s has %s", serverID, condition), func() (bool, error) {
 		var matchCount int64
 		err := e.app.DB().WithContext(ctx).Model(&source.Server{}).Where("id = ?", serverID).Where(condition, arguments...).Count(&matchCount).Error
-		if err != nil {
-			return fmt.Errorf("wait until server %s has %s: %w", serverID, condition, err)
-		}
-		if matchCount > 0 {
-			return nil
-		}
-		time.Sleep(20 * time.Millisecond)
-	}
+		return matchCount > 0, err
+	})
 }

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"strconv"
 
+	"nocturn/server/dev/wait"
 	"nocturn/server/internal/zabbix"
 )
 
@@ -81,7 +82,7 @@ func (f *Fleet) OpenProblems(ctx context.Context, count int) error {
 	if err := f.sandbox.SendValues(ctx, values...); err != nil {
 		return err
 	}
-	err = WaitUntil(ctx, fmt.Sprintf("%d more problems are open", count), func() (bool, error) {
+	err = wait.Until(ctx, WaitTimeout, fmt.Sprintf("%d more problems are open", count), func() (bool, error) {
 		openCount, err := f.countProblems(ctx)
 		return openCount >= initialCount+count, err
 	})

@@ -4,13 +4,15 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"net"
+	"net/netip"
 	"os"
 	"os/exec"
 	"path/filepath"
 	"strconv"
 	"strings"
 	"syscall"
+
+	"nocturn/server/dev/process"
 )
 
 // The paths of Debian's packages.
@@ -66,83 +68,65 @@ func checkPackages() error {
 
 // StartServer starts the zabbix_server process. Start has already called it.
 func (s *Sandbox) StartServer(ctx context.Context) (err error) {
-	if s.trapperPort, err = findTrapperPort(); err != nil {
+	if s.trapperAddress, err = process.FindFreeAddress(); err != nil {
 		return err
 	}
-	settings := serverSettings + fmt.Sprintf("PidFile=%[1]s/server.pid\nSocketDir=%[1]s\nTmpDir=%[1]s\nListenPort=%d\n", s.directory, s.trapperPort) +
+	settings := serverSettings + fmt.Sprintf("PidFile=%[1]s/server.pid\nSocketDir=%[1]s\nTmpDir=%[1]s\nListenPort=%d\n", s.directory, s.trapperAddress.Port()) +
 		fmt.Sprintf("DBHost=%s\nDBPort=%d\nDBName=%s\nDBUser=%s\n", s.database.Host, s.database.Port, s.databaseName, s.database.User)
 	configPath := filepath.Join(s.directory, "server.conf")
 	if err := os.WriteFile(configPath, []byte(settings), 0o600); err != nil {
 		return err
 	}
-	s.server = exec.Command(serverPath, "--foreground", "--config", configPath)
-	s.server.Env = []string{"PGPASSWORD=" + s.database.Password}
-	return s.startProcess(ctx, s.server, s.trapperPort)
+	command := exec.Command(serverPath, "--foreground", "--config", configPath)
+	command.Env = []string{"PGPASSWORD=" + s.database.Password}
+	s.server, err = s.startProcess(ctx, command, s.trapperAddress)
+	return err
 }
 
 // StopServer shuts zabbix_server down, which also frees its shared memory. The API keeps working.
 func (s *Sandbox) StopServer() {
-	if s.server != nil && s.server.Process != nil {
-		// Both fail only when the process has already ended.
-		_ = s.server.Process.Signal(syscall.SIGTERM)
-		_ = s.server.Wait()
-	}
-	s.server = nil
+	s.server.Terminate()
 }
 
 // startFrontend serves a copy of the frontend, because the path of its configuration file is a constant.
 func (s *Sandbox) startFrontend(ctx context.Context) error {
 	root, configPath := filepath.Join(s.directory, "frontend"), filepath.Join(s.directory, "frontend.conf.php")
-	if output, err := exec.CommandContext(ctx, "cp", "-rL", frontendDirectory, root).CombinedOutput(); err != nil {
-		return fmt.Errorf("copy the frontend: %w: %s", err, output)
+	if _, err := process.Run(exec.CommandContext(ctx, "cp", "-rL", frontendDirectory, root)); err != nil {
+		return err
 	}
 	classPath := filepath.Join(root, "include/classes/core/CConfigFile.php")
 	class, err := os.ReadFile(classPath)
 	if err != nil {
 		return err
 	}
-	port, err := FindFreePort()
+	address, err := process.FindFreeAddress()
 	err = errors.Join(err,
 		os.WriteFile(classPath, []byte(strings.ReplaceAll(string(class), frontendConfigPath, configPath)), 0o600),
 		os.WriteFile(configPath, []byte(frontendSettings), 0o600))
 	if err != nil {
 		return err
 	}
-	s.URL = "http://" + getLoopbackAddress(port) + "/api_jsonrpc.php"
-	s.frontend = exec.Command("php", "-q", "-S", getLoopbackAddress(port), "-t", root,
+	s.URL = "http://" + address.String() + "/api_jsonrpc.php"
+	command := exec.Command("php", "-q", "-S", address.String(), "-t", root,
 		"-d", "memory_limit=128M", "-d", "post_max_size=16M", "-d", "max_execution_time=300", "-d", "date.timezone=UTC")
-	s.frontend.Env = []string{
-		"PHP_CLI_SERVER_WORKERS=8", "TRAPPER_PORT=" + strconv.Itoa(s.trapperPort),
+	command.Env = []string{
+		"PHP_CLI_SERVER_WORKERS=8", "TRAPPER_PORT=" + strconv.Itoa(int(s.trapperAddress.Port())),
 		"DB_HOST=" + s.database.Host, "DB_PORT=" + strconv.Itoa(int(s.database.Port)), "DB_NAME=" + s.databaseName,
 		"DB_USER=" + s.database.User, "DB_PASSWORD=" + s.database.Password,
 	}
-	return s.startProcess(ctx, s.frontend, port)
+	s.frontend, err = s.startProcess(ctx, command, address)
+	return err
 }
 
-// startProcess starts command in its own process group, and waits until it listens on port.
-func (s *Sandbox) startProcess(ctx context.Context, command *exec.Cmd, port int) error {
+// startProcess starts command in its own process group, and waits until it listens on address.
+func (s *Sandbox) startProcess(ctx context.Context, command *exec.Cmd, address netip.AddrPort) (*process.Process, error) {
 	logFile, err := os.OpenFile(filepath.Join(s.directory, logFileName), os.O_CREATE|os.O_WRONLY|os.O_APPEND, 0o600)
 	if err != nil {
-		return err
+		return nil, err
 	}
 	defer logFile.Close()
 	command.Stdout, command.Stderr, command.SysProcAttr = logFile, logFile, &syscall.SysProcAttr{Setpgid: true}
-	if err := command.Start(); err != nil {
-		return err
-	}
-	return WaitUntil(ctx, command.Path+" listens", func() (bool, error) {
-		connection, err := net.Dial("tcp", getLoopbackAddress(port))
-		return err == nil && connection.Close() == nil, nil
-	})
-}
-
-// killProcessGroup ends command with its workers.
-func killProcessGroup(command *exec.Cmd) {
-	if command != nil && command.Process != nil {
-		// Kill fails only when the processes have already ended, and Wait reports the signal.
-		_ = syscall.Kill(-command.Process.Pid, syscall.SIGKILL)
-		_ = command.Wait()
-	}
+	return process.StartServer(ctx, command, func() bool { return process.IsListening("tcp", address.String()) })
 }
 
 func (s *Sandbox) readLog() string {

@@ -7,25 +7,20 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"math/rand/v2"
-	"net"
+	"net/netip"
 	"os"
-	"os/exec"
 	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 
+	"nocturn/server/dev/process"
 	"nocturn/server/dev/scratch"
 	"nocturn/server/internal/zabbix"
 )
 
-const (
-	waitTimeout      = 5 * time.Minute
-	waitInterval     = 100 * time.Millisecond
-	firstTrapperPort = 21_510
-	trapperPortCount = 90
-)
+// WaitTimeout limits a wait for Zabbix to process values or configuration.
+const WaitTimeout = 5 * time.Minute
 
 // Sandbox is a running Zabbix without hosts or templates. It polls nothing: values arrive through SendValues.
 type Sandbox struct {
@@ -36,13 +31,13 @@ type Sandbox struct {
 	// Client calls the API with Token.
 	Client *zabbix.Client
 
-	directory    string
-	databaseName string
-	database     *pgx.ConnConfig
-	trapperPort  int
-	server       *exec.Cmd
-	frontend     *exec.Cmd
-	probeHostID  string
+	directory      string
+	databaseName   string
+	database       *pgx.ConnConfig
+	trapperAddress netip.AddrPort
+	server         *process.Process
+	frontend       *process.Process
+	probeHostID    string
 	// writeMutex serializes configuration changes: concurrent ones can fail in Zabbix with DBEXECUTE_ERROR.
 	writeMutex sync.Mutex
 }
@@ -67,50 +62,7 @@ func Start(ctx context.Context) (*Sandbox, error) {
 
 // Stop ends the processes, and removes the database and the files.
 func (s *Sandbox) Stop() error {
-	killProcessGroup(s.frontend)
+	s.frontend.Kill()
 	s.StopServer()
 	return errors.Join(scratch.DropDatabase(context.Background(), s.databaseName), os.RemoveAll(s.directory))
-}
-
-// WaitUntil calls isMet until it is true or fails, for at most 5 minutes.
-func WaitUntil(ctx context.Context, description string, isMet func() (bool, error)) error {
-	ctx, cancel := context.WithTimeout(ctx, waitTimeout)
-	defer cancel()
-	for {
-		isDone, err := isMet()
-		if err = errors.Join(err, ctx.Err()); err != nil {
-			return fmt.Errorf("wait until %s: %w", description, err)
-		}
-		if isDone {
-			return nil
-		}
-		time.Sleep(waitInterval)
-	}
-}
-
-// FindFreePort returns a loopback port that is unused now, for a process that cannot report its own.
-func FindFreePort() (int, error) {
-	return probePort(0)
-}
-
-// findTrapperPort avoids ephemeral ports, because zabbix_server accepts none above 32,767.
-func findTrapperPort() (port int, err error) {
-	for _, offset := range rand.Perm(trapperPortCount) {
-		if port, err = probePort(firstTrapperPort + offset); err == nil {
-			return port, nil
-		}
-	}
-	return 0, fmt.Errorf("all %d ports from %d are in use: %w", trapperPortCount, firstTrapperPort, err)
-}
-
-func probePort(port int) (int, error) {
-	listener, err := net.Listen("tcp", getLoopbackAddress(port))
-	if err != nil {
-		return 0, err
-	}
-	return listener.Addr().(*net.TCPAddr).Port, listener.Close()
-}
-
-func getLoopbackAddress(port int) string {
-	return fmt.Sprintf("127.0.0.1:%d", port)
 }

@@ -11,6 +11,7 @@ import (
 	"net"
 	"slices"
 
+	"nocturn/server/dev/wait"
 	"nocturn/server/internal/zabbix"
 )
 
@@ -57,7 +58,7 @@ func (s *Sandbox) WaitForConfiguration(ctx context.Context) error {
 		if _, err := s.Create(ctx, "item", NewItem(s.probeHostID, key, zabbix.ValueTypeUnsigned)); err != nil {
 			return err
 		}
-		err := WaitUntil(ctx, "zabbix_server loads its configuration", func() (bool, error) {
+		err := wait.Until(ctx, WaitTimeout, "zabbix_server loads its configuration", func() (bool, error) {
 			return s.sendBatch(ctx, []Value{{Host: probeHostName, Key: key, Value: "0"}})
 		})
 		if err != nil {
@@ -86,7 +87,7 @@ func (s *Sandbox) sendBatch(ctx context.Context, values []Value) (isAccepted boo
 	if err != nil {
 		return false, err
 	}
-	connection, err := new(net.Dialer).DialContext(ctx, "tcp", getLoopbackAddress(s.trapperPort))
+	connection, err := new(net.Dialer).DialContext(ctx, "tcp", s.trapperAddress.String())
 	if err != nil {
 		return false, err
 	}

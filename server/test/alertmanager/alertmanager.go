@@ -6,15 +6,14 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"net"
 	"net/http"
 	"os"
 	"os/exec"
 	"path/filepath"
 	"time"
-)
 
-const startTimeout = 30 * time.Second
+	"nocturn/server/dev/process"
+)
 
 // configTemplate sends each alert at once, in its own group, to the receiver that the app shows to admins.
 const configTemplate = `
@@ -47,7 +46,7 @@ type Alert struct {
 // Process is a running Alertmanager.
 type Process struct {
 	URL     string
-	command *exec.Cmd
+	process *process.Process
 }
 
 // Start returns once Alertmanager accepts alerts. It keeps its files in dataDirectory.
@@ -57,25 +56,22 @@ func Start(ctx context.Context, dataDirectory string, receiver Receiver) (*Proce
 	if err := os.WriteFile(configPath, config, 0o600); err != nil {
 		return nil, err
 	}
-	address, err := findFreeAddress()
+	address, err := process.FindFreeAddress()
 	if err != nil {
 		return nil, err
 	}
-	process := &Process{URL: "http://" + address, command: exec.Command("prometheus-alertmanager",
-		"--config.file="+configPath, "--storage.path="+dataDirectory, "--web.listen-address="+address, "--cluster.listen-address=")}
-	if err := process.command.Start(); err != nil {
-		return nil, fmt.Errorf("start prometheus-alertmanager: %w", err)
+	started := &Process{URL: "http://" + address.String()}
+	command := exec.Command("prometheus-alertmanager",
+		"--config.file="+configPath, "--storage.path="+dataDirectory, "--web.listen-address="+address.String(), "--cluster.listen-address=")
+	if started.process, err = process.StartServer(ctx, command, func() bool { return started.PostAlerts(ctx) == nil }); err != nil {
+		return nil, err
 	}
+	return started, nil
+}
 
-	deadline := time.Now().Add(startTimeout)
-	for err = process.PostAlerts(ctx); err != nil; err = process.PostAlerts(ctx) {
-		if time.Now().After(deadline) {
-			process.Stop()
-			return nil, fmt.Errorf("wait for Alertmanager: %w", err)
-		}
-		time.Sleep(50 * time.Millisecond)
-	}
-	return process, nil
+// Stop kills the process.
+func (p *Process) Stop() {
+	p.process.Kill()
 }
 
 // PostAlerts sends alerts as Prometheus would.
@@ -98,19 +94,4 @@ func (p *Process) PostAlerts(ctx context.Context, alerts ...Alert) error {
 		return fmt.Errorf("POST /api/v2/alerts answered %s", response.Status)
 	}
 	return nil
-}
-
-// Stop kills the process.
-func (p *Process) Stop() {
-	_ = p.command.Process.Kill()
-	_ = p.command.Wait()
-}
-
-func findFreeAddress() (string, error) {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	if err != nil {
-		return "", err
-	}
-	defer listener.Close()
-	return listener.Addr().String(), nil
 }

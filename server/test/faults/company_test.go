@@ -69,7 +69,7 @@ func (d *deployment) linkZabbix(t *testing.T, mode api.ServerMode, site *zabbixS
 			"ZABBIX_URL=" + site.url, "ZABBIX_API_TOKEN=" + zabbixsim.Token,
 		}
 		d.startConnector(t)
-		t.Cleanup(func() { killProcess(d.connector) })
+		t.Cleanup(func() { d.connector.Kill() })
 	}
 	testserver.WaitUntil(t, "the first poll ends", func() bool { return d.admin.GetServer(t, serverID).LastPollAt != nil })
 }

@@ -17,6 +17,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"nocturn/server/dev/process"
 	"nocturn/server/test/testserver"
 )
 
@@ -35,12 +36,12 @@ type deployment struct {
 	directZabbix        *zabbixSite
 	connectorZabbix     *zabbixSite
 	connectorSettings   []string
-	connector           *exec.Cmd
+	connector           *process.Process
 	log                 testserver.LogBuffer
 }
 
 type replica struct {
-	command *exec.Cmd
+	process *process.Process
 	// address is nil while the replica is down.
 	address atomic.Pointer[url.URL]
 }
@@ -98,10 +99,9 @@ func (d *deployment) startReplica(t *testing.T, index int) {
 	var output testserver.LogBuffer
 	command := d.newServerCommand("serve")
 	command.Stderr = io.MultiWriter(&output, &d.log)
-	require.NoError(t, command.Start())
-	d.replicas[index].command = command
-
-	testserver.WaitUntil(t, "the replica listens", func() bool { return listenAddressPattern.MatchString(output.String()) })
+	started, err := process.StartServer(t.Context(), command, func() bool { return listenAddressPattern.MatchString(output.String()) })
+	require.NoError(t, err)
+	d.replicas[index].process = started
 	d.replicas[index].address.Store(&url.URL{Scheme: "http", Host: listenAddressPattern.FindStringSubmatch(output.String())[1]})
 }
 
@@ -113,11 +113,13 @@ func (d *deployment) killReplicas() {
 
 func (d *deployment) killReplica(index int) {
 	d.replicas[index].address.Store(nil)
-	killProcess(d.replicas[index].command)
+	d.replicas[index].process.Kill()
 }
 
 func (d *deployment) startConnector(t *testing.T) {
-	d.connector = exec.Command(filepath.Join(binaryDirectory, "nocturn-connector"))
-	d.connector.Env, d.connector.Stderr = d.connectorSettings, &d.log
-	require.NoError(t, d.connector.Start())
+	command := exec.Command(filepath.Join(binaryDirectory, "nocturn-connector"))
+	command.Env, command.Stderr = d.connectorSettings, &d.log
+	var err error
+	d.connector, err = process.Start(command)
+	require.NoError(t, err)
 }

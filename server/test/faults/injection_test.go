@@ -113,7 +113,7 @@ func truncateZabbixResponses(_ *testing.T, d *deployment) func() {
 }
 
 func killConnector(t *testing.T, d *deployment) func() {
-	killProcess(d.connector)
+	d.connector.Kill()
 	return func() { d.startConnector(t) }
 }
 

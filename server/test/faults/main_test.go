@@ -7,8 +7,9 @@ import (
 	"flag"
 	"fmt"
 	"os"
-	"os/exec"
 	"testing"
+
+	"nocturn/server/dev/process"
 )
 
 var (
@@ -30,8 +31,8 @@ func runTests(m *testing.M) (err error) {
 		return err
 	}
 	defer os.RemoveAll(binaryDirectory)
-	if output, err := exec.Command("go", "build", "-o", binaryDirectory, "nocturn/server/cmd/...").CombinedOutput(); err != nil {
-		return fmt.Errorf("build the binaries: %w: %s", err, output)
+	if err := process.BuildBinaries(binaryDirectory); err != nil {
+		return err
 	}
 	m.Run()
 	return nil

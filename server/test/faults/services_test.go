@@ -3,17 +3,15 @@
 package faults_test
 
 import (
-	"net"
 	"os"
 	"os/exec"
 	"path/filepath"
-	"strings"
 	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
-	"nocturn/server/test/testserver"
+	"nocturn/server/dev/process"
 )
 
 // nobodyID is the user that runs PostgreSQL when the test runs as root, which PostgreSQL refuses.
@@ -27,9 +25,7 @@ type postgres struct {
 
 func startPostgres(t *testing.T) *postgres {
 	t.Helper()
-	binaryDirectory, err := exec.Command("pg_config", "--bindir").Output()
-	require.NoError(t, err)
-	server := &postgres{directory: createSocketDirectory(t), binaryDirectory: strings.TrimSpace(string(binaryDirectory))}
+	server := &postgres{directory: createSocketDirectory(t), binaryDirectory: requireCommand(t, exec.Command("pg_config", "--bindir"))}
 	if os.Geteuid() == 0 {
 		require.NoError(t, os.Chown(server.directory, nobodyID, nobodyID))
 	}
@@ -70,7 +66,7 @@ func (p *postgres) newCommand(program string, arguments ...string) *exec.Cmd {
 // redisServer is a private server without persistence.
 type redisServer struct {
 	socketPath string
-	command    *exec.Cmd
+	process    *process.Process
 }
 
 func startRedis(t *testing.T) *redisServer {
@@ -83,16 +79,14 @@ func startRedis(t *testing.T) *redisServer {
 
 func (r *redisServer) start(t *testing.T) {
 	t.Helper()
-	r.command = exec.Command("redis-server", "--port", "0", "--unixsocket", r.socketPath, "--save", "", "--dir", filepath.Dir(r.socketPath))
-	require.NoError(t, r.command.Start())
-	testserver.WaitUntil(t, "Redis listens", func() bool {
-		connection, err := net.Dial("unix", r.socketPath)
-		return err == nil && connection.Close() == nil
-	})
+	command := exec.Command("redis-server", "--port", "0", "--unixsocket", r.socketPath, "--save", "", "--dir", filepath.Dir(r.socketPath))
+	var err error
+	r.process, err = process.StartServer(t.Context(), command, func() bool { return process.IsListening("unix", r.socketPath) })
+	require.NoError(t, err)
 }
 
 func (r *redisServer) kill() {
-	killProcess(r.command)
+	r.process.Kill()
 }
 
 // createSocketDirectory returns a shorter path than t.TempDir, because a socket's path has at most 107 bytes.
@@ -106,13 +100,7 @@ func createSocketDirectory(t *testing.T) string {
 
 func requireCommand(t *testing.T, command *exec.Cmd) string {
 	t.Helper()
-	output, err := command.CombinedOutput()
-	require.NoError(t, err, "%s: %s", command, output)
-	return string(output)
-}
-
-// killProcess sends SIGKILL. Its errors report only the signal, or that the process had ended.
-func killProcess(command *exec.Cmd) {
-	_ = command.Process.Kill()
-	_ = command.Wait()
+	output, err := process.Run(command)
+	require.NoError(t, err)
+	return output
 }

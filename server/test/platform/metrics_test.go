@@ -1,26 +1,24 @@
 package platform_test
 
 import (
-	"fmt"
 	"io"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
-	"nocturn/server/dev/zabbixsandbox"
+	"nocturn/server/dev/process"
 	"nocturn/server/internal/change"
 	"nocturn/server/test/testserver"
 )
 
 func TestMetricsAreServedOnTheirOwnAddress(t *testing.T) {
-	port, err := zabbixsandbox.FindFreePort()
+	address, err := process.FindFreeAddress()
 	require.NoError(t, err)
-	address := fmt.Sprintf("127.0.0.1:%d", port)
-	server := testserver.Start(t, testserver.Options{Environment: map[string]string{"METRICS_ADDRESS": address}})
+	server := testserver.Start(t, testserver.Options{Environment: map[string]string{"METRICS_ADDRESS": address.String()}})
 	server.CreateIncidentSource(t).OpenIncident(t, change.Problem{})
 
-	response, err := http.Get("http://" + address + "/metrics")
+	response, err := http.Get("http://" + address.String() + "/metrics")
 
 	require.NoError(t, err)
 	defer response.Body.Close()

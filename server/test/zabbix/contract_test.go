@@ -55,7 +55,7 @@ func newSite(t *testing.T, simulatedVersion zabbix.Version) site {
 }
 
 // linkSite adds a server and waits for its first poll. connectorProcess is nil in direct mode.
-func linkSite(t testing.TB, admin *testserver.User, mode api.ServerMode, url, token string) (serverID uuid.UUID, connectorProcess *process) {
+func linkSite(t testing.TB, admin *testserver.User, mode api.ServerMode, url, token string) (serverID uuid.UUID, connectorProcess *binary) {
 	t.Helper()
 	serverID = admin.CreateServer(t, mode, url, token)
 	if mode == api.ServerModeConnector {

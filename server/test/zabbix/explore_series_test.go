@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"nocturn/server/api"
+	"nocturn/server/dev/wait"
 	"nocturn/server/dev/zabbixsandbox"
 	"nocturn/server/internal/zabbix"
 )
@@ -46,7 +47,7 @@ func (s exploreSite) backfillItem(t *testing.T, samples []zabbix.Sample) (itemID
 	}
 	s.sendValues(t, values...)
 	previousHour := samples[len(samples)-1].At.Truncate(time.Hour).Add(-time.Hour)
-	require.NoError(t, zabbixsandbox.WaitUntil(t.Context(), "the previous hour has its trend", func() (bool, error) {
+	require.NoError(t, wait.Until(t.Context(), zabbixsandbox.WaitTimeout, "the previous hour has its trend", func() (bool, error) {
 		trends, err := sandbox.Client.ListTrends(t.Context(), itemID, previousHour, previousHour)
 		return len(trends) == 1, err
 	}))

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"nocturn/server/api"
+	"nocturn/server/dev/wait"
 	"nocturn/server/dev/zabbixsandbox"
 	"nocturn/server/internal/zabbix"
 	"nocturn/server/test/testserver"
@@ -64,7 +65,7 @@ func (s exploreSite) sendValues(t *testing.T, values ...zabbixsandbox.Value) {
 func (s exploreSite) waitForItem(t *testing.T, value zabbixsandbox.Value) {
 	t.Helper()
 	params := zabbix.Params{"hostids": s.hostID, "filter": zabbix.Params{"key_": value.Key}, "output": []string{"lastclock", "state"}}
-	require.NoError(t, zabbixsandbox.WaitUntil(t.Context(), "item "+value.Key+" has its value", func() (bool, error) {
+	require.NoError(t, wait.Until(t.Context(), zabbixsandbox.WaitTimeout, "item "+value.Key+" has its value", func() (bool, error) {
 		var items []zabbix.ItemDetail
 		err := sandbox.Call(t.Context(), "item.get", params, &items)
 		return len(items) == 1 && (items[0].IsUnsupported() || items[0].LastClock >= max(value.Clock, 1)), err

@@ -36,9 +36,9 @@ func runTests(m *testing.M) (err error) {
 	}
 	defer func() { err = errors.Join(err, os.RemoveAll(binaryDirectory)) }()
 	if *usesRealZabbix {
-		// The build overlaps the start of Zabbix. startProcess reports its error.
+		// The build overlaps the start of Zabbix. startBinary reports its error.
 		var build sync.WaitGroup
-		build.Go(func() { _, _ = buildBinaries() })
+		build.Go(func() { _ = buildBinaries() })
 		defer build.Wait()
 		if sandbox, err = zabbixsandbox.Start(context.Background()); err != nil {
 			return err

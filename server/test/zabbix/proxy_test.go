@@ -21,7 +21,7 @@ func TestConnectorReachesTheServerThroughHTTPSProxy(t *testing.T) {
 	t.Cleanup(proxy.Close)
 
 	// Go sends no loopback address to a proxy, so the server has a reserved name that never resolves.
-	startProcess(t, &testserver.LogBuffer{}, map[string]string{
+	startBinary(t, &testserver.LogBuffer{}, map[string]string{
 		"NOCTURN_URL": "https://nocturn.invalid", "HTTPS_PROXY": proxy.URL, "STATE_DIRECTORY": t.TempDir(),
 		"ZABBIX_URL": proxy.URL, "ZABBIX_API_TOKEN": "token",
 	}, "nocturn-connector")

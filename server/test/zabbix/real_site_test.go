@@ -10,6 +10,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"nocturn/server/dev/wait"
 	"nocturn/server/dev/zabbixsandbox"
 	"nocturn/server/dev/zabbixsim"
 	"nocturn/server/internal/zabbix"
@@ -118,7 +119,7 @@ func (s *realSite) sendValue(t testing.TB, trigger zabbixsim.Trigger, value stri
 func (s *realSite) waitForProblems(t testing.TB, trigger zabbixsim.Trigger, expectedCount int, params zabbix.Params) (problems []zabbix.Event) {
 	t.Helper()
 	params["objectids"], params["output"] = s.triggerIDs[trigger.Name], []string{"eventid"}
-	require.NoError(t, zabbixsandbox.WaitUntil(t.Context(), fmt.Sprintf("%q has %d problems", trigger.Name, expectedCount), func() (bool, error) {
+	require.NoError(t, wait.Until(t.Context(), zabbixsandbox.WaitTimeout, fmt.Sprintf("%q has %d problems", trigger.Name, expectedCount), func() (bool, error) {
 		err := sandbox.Call(t.Context(), "problem.get", params, &problems)
 		return len(problems) == expectedCount, err
 	}))

@@ -61,7 +61,7 @@ type restartScenario struct {
 	proxy      *pausingProxy
 	serverPath string
 	// restartedProcess is the server or the connector.
-	restartedProcess *process
+	restartedProcess *binary
 }
 
 func runOnEveryRestart(t *testing.T, test func(*testing.T, restartScenario)) {
@@ -80,7 +80,7 @@ func runOnEveryRestart(t *testing.T, test func(*testing.T, restartScenario)) {
 			s := restartScenario{site: newSite(t, zabbixsim.Version70), server: startProductionServer(t)}
 			s.proxy = startPausingProxy(t, s)
 			serverID, connectorProcess := linkSite(t, s.server.admin, variant.mode, s.proxy.url, s.getToken())
-			s.serverPath, s.restartedProcess = "/servers/"+serverID.String(), s.server.process
+			s.serverPath, s.restartedProcess = "/servers/"+serverID.String(), s.server.binary
 			if variant.restartsConnector {
 				s.restartedProcess = connectorProcess
 			}
