@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
 # Runs a command of the Swift toolchain in the repository's root: from PATH, or inside the
-# Debian 13 chroot that SWIFT_CHROOT names, which needs root. The chroot's mounts end with the command.
+# Debian 13 chroot that SWIFT_CHROOT names. The chroot's mounts end with the command.
 set -euo pipefail
 cd "$(dirname "$0")/.."
 
@@ -12,7 +12,12 @@ if [[ -z "${SWIFT_CHROOT:-}" ]]; then
   exec "$@"
 fi
 
-exec unshare --mount bash -ec '
-  mount -t proc proc "$SWIFT_CHROOT/proc"
+# Any other user becomes root in a user namespace.
+unshare_flags=(--mount)
+((EUID == 0)) || unshare_flags+=(--map-root-user)
+
+HOME=/tmp/home-$EUID PATH=$PATH:/usr/sbin exec unshare "${unshare_flags[@]}" bash -ec '
+  mount --rbind /proc "$SWIFT_CHROOT/proc"
   mount --bind . "$SWIFT_CHROOT/mnt"
-  exec chroot "$SWIFT_CHROOT" env --chdir=/mnt --unset=TMPDIR "$@"' bash "$@"
+  mkdir -p "$SWIFT_CHROOT$HOME"
+  exec chroot "$SWIFT_CHROOT" env --chdir=/mnt TMPDIR="$HOME" "$@"' bash "$@"
