@@ -125,6 +125,21 @@ test('asks before discarding a typed invitation', async () => {
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
+test('asks before closing an invitation link, which is shown once', async () => {
+  const invitation = { id: 'zoe', email: 'zoe@acme.test', role: 'operator', expiresAt: '2030-01-01T00:00:00Z' };
+  const creation = http.post('/invitations', ({ response }) =>
+    response(201).json({ invitation, link: 'https://nocturn.test/links/invitation' } as Schemas['CreatedInvitation']),
+  );
+  await renderScreen('InviteMember', undefined, { ...options, handlers: [creation, ...options.handlers] });
+  await fillField('E-mail', 'zoe@acme.test');
+  await pressButton('Get link');
+  await screen.findByText('The link is ready');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Have you copied it?')).toBeOnTheScreen();
+});
+
 test('offers only a link when the server cannot send mail', async () => {
   const noMail = http.get('/instance', ({ response }) =>
     response(200).json({ product: 'nocturn', mailConfigured: false }),

@@ -28,10 +28,7 @@ export function MuteSheet({ incident, onClose }: { incident: Incident; onClose: 
   };
 
   const confirmMute = (endsAt: string) => {
-    const onSuccess = () => {
-      showToast(`Muted until ${formatTimestamp(endsAt)}`);
-      onClose();
-    };
+    const onSuccess = () => showToast(`Muted until ${formatTimestamp(endsAt)}`);
     createMute.mutate({ body: { incidentId: incident.id, kind, endsAt } }, { onSuccess });
   };
 
@@ -40,6 +37,7 @@ export function MuteSheet({ incident, onClose }: { incident: Incident; onClose: 
       title="Mute for me"
       verb="Mute"
       isBusy={createMute.isPending}
+      isCompleted={createMute.isSuccess}
       onConfirm={confirmMute}
       onClose={onClose}
     >

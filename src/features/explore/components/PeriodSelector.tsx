@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { DateRangeField, type DateRange } from '../../../components/DateRangeField';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { formatChartRange } from '../chart/describeSeries';
 import type { TimeRange } from '../types';
 
@@ -24,6 +25,8 @@ interface PeriodSelectorProps<Period> {
 export function PeriodSelector<Period>({ presets, value, shownRange, onChange }: PeriodSelectorProps<Period>) {
   const [draft, setDraft] = useState<DateRange>();
 
+  const { sheetProps, closeSheet } = useSheetCompletion(() => setDraft(undefined));
+
   const openSheet = () => {
     const to = shownRange ? new Date(shownRange.to) : new Date();
     const from = shownRange ? new Date(shownRange.from) : subDays(to, 1);
@@ -31,7 +34,7 @@ export function PeriodSelector<Period>({ presets, value, shownRange, onChange }:
     setDraft({ from: startOfMinute(from), to: startOfMinute(to) });
   };
   const applyRange = ({ from, to }: DateRange) => {
-    setDraft(undefined);
+    closeSheet();
     onChange({ from: from.toISOString(), to: to.toISOString() });
   };
   const error = draft && getRangeError(draft);
@@ -53,7 +56,7 @@ export function PeriodSelector<Period>({ presets, value, shownRange, onChange }:
       {draft && (
         <ModalSheet
           title="Custom range"
-          onClose={() => setDraft(undefined)}
+          {...sheetProps}
           footer={
             <ActionButton
               flex={1}

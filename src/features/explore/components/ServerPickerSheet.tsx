@@ -4,6 +4,7 @@ import type { Schemas } from '../../../api';
 import { ListCard } from '../../../components/ListCard';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { SelectableRow } from '../../../components/SelectableRow';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 
 interface ServerPickerSheetProps {
   servers: Schemas['Source'][];
@@ -13,8 +14,9 @@ interface ServerPickerSheetProps {
 }
 
 export function ServerPickerSheet({ servers, selectedId, onSelect, onClose }: ServerPickerSheetProps) {
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
   return (
-    <ModalSheet title="Server" onClose={onClose}>
+    <ModalSheet title="Server" {...sheetProps}>
       <ListCard>
         {servers.map(({ id, name, linkIssue }) => (
           <SelectableRow
@@ -26,8 +28,8 @@ export function ServerPickerSheet({ servers, selectedId, onSelect, onClose }: Se
             subtitle={linkIssue?.summary}
             isSelected={id === selectedId}
             onPress={() => {
-              onClose();
               onSelect(id);
+              closeSheet();
             }}
           />
         ))}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Globe from 'lucide-react-native/icons/globe';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +11,7 @@ import { FieldGroup } from '../../../components/FieldGroup';
 import { FilterChip } from '../../../components/FilterChip';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { Column, Row } from '../../../components/Stack';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { toggleItem } from '../../../utils/toggleItem';
 import { activeHoursSchema, formatMinuteOfDay, getDeviceTimeZone, WEEKDAYS } from '../activeHours';
 import type { ActiveHours } from '../types';
@@ -32,19 +34,23 @@ export function ActiveHoursSheet({ value, onChange, onClose }: ActiveHoursSheetP
     defaultValues: getFormValues(value ?? { ...OFFICE_HOURS, timeZone: getDeviceTimeZone() }),
   });
   const { value: weekdays, onChange: setWeekdays } = useController({ control, name: 'weekdays' }).field;
+  // The buttons stay as they are while the sheet slides out.
+  const [hadValue] = useState(value !== null);
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
+
   const applyAndClose = (hours: ActiveHours | null) => {
     onChange(hours);
-    onClose();
+    closeSheet();
   };
 
   return (
     <ModalSheet
       title="Active hours"
       hasUnsavedChanges={formState.isDirty}
-      onClose={onClose}
+      {...sheetProps}
       footer={
         <>
-          {value && <ActionButton variant="secondary" label="Always" onPress={() => applyAndClose(null)} />}
+          {hadValue && <ActionButton variant="secondary" label="Always" onPress={() => applyAndClose(null)} />}
           <ActionButton flex={1} label="Set hours" onPress={() => void handleSubmit(applyAndClose)()} />
         </>
       }

@@ -37,6 +37,7 @@ interface EndTimeSheetProps {
   /** Starts the button's label: "Mute until 04:12". */
   verb: string;
   isBusy: boolean;
+  isCompleted: boolean;
   onConfirm: (endsAt: string) => void;
   onClose: () => void;
   /** Shown above the time. */
@@ -44,7 +45,7 @@ interface EndTimeSheetProps {
 }
 
 /** Asks when a pause or a mute ends. */
-export function EndTimeSheet({ title, verb, isBusy, onConfirm, onClose, children }: EndTimeSheetProps) {
+export function EndTimeSheet({ title, verb, isBusy, isCompleted, onConfirm, onClose, children }: EndTimeSheetProps) {
   const { DateTimePicker } = useServices();
   const [now] = useState(() => new Date());
   const [endsAt, setEndsAt] = useState(() => addHours(now, 1));
@@ -53,6 +54,7 @@ export function EndTimeSheet({ title, verb, isBusy, onConfirm, onClose, children
   return (
     <ModalSheet
       title={title}
+      isCompleted={isCompleted}
       onClose={onClose}
       footer={
         <ActionButton

@@ -11,6 +11,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { SearchField } from '../../../components/SearchField';
 import { SelectableRow } from '../../../components/SelectableRow';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { formatCount } from '../../../utils/formatCount';
 import { matchesSearch } from '../../../utils/textSearch';
 import { listMinuteChoices } from '../followUps';
@@ -69,21 +70,25 @@ interface EscalationStepSheetProps {
 export function EscalationStepSheet({ stepIndex, value, onChange, onClose }: EscalationStepSheetProps) {
   const [draft, setDraft] = useState(value ?? { delayMinutes: DEFAULT_DELAY_MINUTES });
   const targets = useEscalationTargets();
+  // The buttons stay as they are while the sheet slides out.
+  const [hadValue] = useState(value !== undefined);
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
+
   const applyAndClose = (step: EscalationStep | undefined) => {
     onChange(step);
-    onClose();
+    closeSheet();
   };
 
   return (
     <ModalSheet
       title={`Escalation step ${stepIndex + 1}`}
-      onClose={onClose}
+      {...sheetProps}
       footer={
         <>
-          {value && <ActionButton variant="destructive" label="Remove" onPress={() => applyAndClose(undefined)} />}
+          {hadValue && <ActionButton variant="destructive" label="Remove" onPress={() => applyAndClose(undefined)} />}
           <ActionButton
             flex={1}
-            label={value ? 'Save step' : 'Add step'}
+            label={hadValue ? 'Save step' : 'Add step'}
             disabled={!draft.userId && !draft.teamId}
             onPress={() => applyAndClose(draft)}
           />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { ListRow } from '../../../components/ListRow';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { formatTimestamp } from '../../../utils/formatTime';
 import { useChangeSubscription } from '../hooks/useListeners';
 import type { Listener } from '../types';
@@ -25,7 +26,7 @@ export function ResumeButton({ listener }: { listener: Listener }) {
 export function PauseRow({ listener }: { listener: Listener }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const change = useChangeSubscription(listener);
-  const closeSheet = () => setIsSheetOpen(false);
+  const { sheetProps, closeSheet } = useSheetCompletion(() => setIsSheetOpen(false));
 
   return (
     <>
@@ -44,7 +45,7 @@ export function PauseRow({ listener }: { listener: Listener }) {
           verb="Pause"
           isBusy={change.isPending}
           onConfirm={(pausedUntil) => change.mutate({ pausedUntil }, { onSuccess: closeSheet })}
-          onClose={closeSheet}
+          {...sheetProps}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { ModalSheet } from '../../../components/ModalSheet';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { formatQuantity } from '../../../utils/formatCount';
 import { listMinuteChoices } from '../followUps';
 import type { Reminders } from '../types';
@@ -19,18 +20,22 @@ interface RemindersSheetProps {
 
 export function RemindersSheet({ value, onChange, onClose }: RemindersSheetProps) {
   const [draft, setDraft] = useState(value ?? DEFAULT_REMINDERS);
+  // The buttons stay as they are while the sheet slides out.
+  const [hadValue] = useState(value !== null);
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
+
   const applyAndClose = (reminders: Reminders | null) => {
     onChange(reminders);
-    onClose();
+    closeSheet();
   };
 
   return (
     <ModalSheet
       title="Reminders"
-      onClose={onClose}
+      {...sheetProps}
       footer={
         <>
-          {value && <ActionButton variant="secondary" label="Turn off" onPress={() => applyAndClose(null)} />}
+          {hadValue && <ActionButton variant="secondary" label="Turn off" onPress={() => applyAndClose(null)} />}
           <ActionButton flex={1} label="Set reminders" onPress={() => applyAndClose(draft)} />
         </>
       }

@@ -11,6 +11,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { getSeverityStyle } from '../../../components/severity';
 import { SeverityPicker } from '../../../components/SeverityPicker';
 import { Column, Row } from '../../../components/Stack';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { spacing } from '../../../theme';
 import { FilterObjectRows } from '../../incidents/components/FilterObjectRows';
 import { MAX_TAGS_LENGTH, type ListenerFieldProps } from '../listenerForm';
@@ -44,8 +45,10 @@ interface TagsSheetProps {
 }
 
 function TagsSheet({ value, onChange, onClose }: TagsSheetProps) {
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
+
   return (
-    <ModalSheet title="Tags" onClose={onClose} footer={<ActionButton flex={1} label="Done" onPress={onClose} />}>
+    <ModalSheet title="Tags" {...sheetProps} footer={<ActionButton flex={1} label="Done" onPress={closeSheet} />}>
       <FormField
         autoFocus
         autoCapitalize="none"
@@ -56,7 +59,7 @@ function TagsSheet({ value, onChange, onClose }: TagsSheetProps) {
         error={value.length > MAX_TAGS_LENGTH ? `Use at most ${MAX_TAGS_LENGTH} characters.` : undefined}
         value={value}
         onChangeText={onChange}
-        onSubmitEditing={onClose}
+        onSubmitEditing={closeSheet}
       />
     </ModalSheet>
   );

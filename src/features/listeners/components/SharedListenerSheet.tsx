@@ -5,6 +5,7 @@ import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { TONES } from '../../../services/tones';
 import { formatActiveHours } from '../activeHours';
 import { formatReminders } from '../followUps';
@@ -36,18 +37,19 @@ function ListenerDetails({ listener }: { listener: Listener }) {
 /** A colleague's listener, with the settings that apply to the current user only. */
 export function SharedListenerSheet({ listener, onClose }: { listener: Listener; onClose: () => void }) {
   const change = useChangeSubscription(listener);
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
   const urgency = (change.isPending ? change.variables.urgency : undefined) ?? listener.effectiveUrgency;
   const isOff = listener.state === 'off';
 
   return (
     <ModalSheet
       title={listener.name}
-      onClose={onClose}
+      {...sheetProps}
       footer={
         <ActionButton
           flex={1}
           label={isOff ? 'Turn on for me' : 'Done'}
-          onPress={isOff ? () => change.mutate({ active: true }, { onSuccess: onClose }) : onClose}
+          onPress={isOff ? () => change.mutate({ active: true }, { onSuccess: closeSheet }) : closeSheet}
         />
       }
     >

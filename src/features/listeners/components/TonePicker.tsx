@@ -4,6 +4,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { ListCard } from '../../../components/ListCard';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { SelectableRow } from '../../../components/SelectableRow';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import type { AlertTone } from '../../../services/alerts';
 import { useServices } from '../../../services/ServicesContext';
 import { TONE_NAMES, TONES } from '../../../services/tones';
@@ -17,10 +18,11 @@ interface TonePickerProps {
 /** Plays each tone as it is chosen. */
 export function TonePicker({ value, onChange, onClose }: TonePickerProps) {
   const { alerts } = useServices();
+  const { sheetProps, closeSheet } = useSheetCompletion(onClose);
   useEffect(() => () => alerts.stopTone(), [alerts]);
 
   return (
-    <ModalSheet title="Tone" onClose={onClose} footer={<ActionButton flex={1} label="Done" onPress={onClose} />}>
+    <ModalSheet title="Tone" {...sheetProps} footer={<ActionButton flex={1} label="Done" onPress={closeSheet} />}>
       <ListCard inset="text">
         {TONE_NAMES.map((tone) => (
           <SelectableRow

@@ -9,6 +9,7 @@ import { ModalSheet } from '../../../components/ModalSheet';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { SelectableRow } from '../../../components/SelectableRow';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
+import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { toggleItem } from '../../../utils/toggleItem';
 import { useSources } from '../../integrations/hooks/useSources';
 import { describeSources, type Permission, type PermissionOption } from '../permissions';
@@ -44,7 +45,7 @@ function SourceList({ permission, onChange }: SourceListProps) {
 
 export function SourcePermissionRow({ option, permission, onChange }: SourceListProps & { option: PermissionOption }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closeSheet = () => setIsSheetOpen(false);
+  const { sheetProps, closeSheet } = useSheetCompletion(() => setIsSheetOpen(false));
 
   return (
     <>
@@ -58,7 +59,7 @@ export function SourcePermissionRow({ option, permission, onChange }: SourceList
       {isSheetOpen && (
         <ModalSheet
           title={option.label}
-          onClose={closeSheet}
+          {...sheetProps}
           footer={<ActionButton flex={1} label="Done" onPress={closeSheet} />}
         >
           <ListCard>

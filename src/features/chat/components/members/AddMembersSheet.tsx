@@ -18,11 +18,17 @@ export function AddMembersSheet({ conversation, onClose }: { conversation: Conve
       flex={1}
       disabled={memberIds.length === 0}
       isBusy={addition.isPending}
-      onPress={() => addition.mutate(memberIds, { onSuccess: onClose })}
+      onPress={() => addition.mutate(memberIds)}
     />
   );
   return (
-    <ModalSheet title="Add members" isFullHeight footer={submitButton} onClose={onClose}>
+    <ModalSheet
+      title="Add members"
+      isFullHeight
+      footer={submitButton}
+      isCompleted={addition.isSuccess}
+      onClose={onClose}
+    >
       <AppText variant="label" color="textSecondary">
         New members can read all earlier messages.
       </AppText>

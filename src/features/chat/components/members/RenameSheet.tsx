@@ -13,7 +13,7 @@ export function RenameSheet({ conversation, onClose }: { conversation: Conversat
 
   function saveTitle() {
     setHasSubmitted(true);
-    if (title.trim() !== '') update.mutate({ title }, { onSuccess: onClose });
+    if (title.trim() !== '') update.mutate({ title });
   }
 
   return (
@@ -21,6 +21,7 @@ export function RenameSheet({ conversation, onClose }: { conversation: Conversat
       title="Rename"
       hasUnsavedChanges={title !== conversation.title}
       footer={<ActionButton label="Save" flex={1} isBusy={update.isPending} onPress={saveTitle} />}
+      isCompleted={update.isSuccess}
       onClose={onClose}
     >
       <TitleField label="Name" title={title} hasSubmitted={hasSubmitted} onChange={setTitle} />
