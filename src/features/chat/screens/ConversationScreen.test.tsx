@@ -27,11 +27,11 @@ describe('sending', () => {
     app.setOnline(false);
     await sendMessage('First');
     await sendMessage('Second');
-    await waitFor(() => expect(screen.getAllByText('Pending')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('Pending').length).toBe(2));
 
     app.setOnline(true);
 
-    await waitFor(() => expect(screen.getAllByText(/· Sent$/)).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText(/· Sent$/).length).toBe(2));
     expect(app.sentCommands.map(({ body }) => body)).toEqual(['First', 'Second']);
   });
 
