@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Button } from 'react-native-paper';
 
 import { radii, sizes, spacing, typography, useAppTheme, type ColorName } from '../theme';
+import { useIsNarrow } from './useScaledWidth';
 
 const VARIANTS = {
   primary: { background: 'accent', text: 'onAccent' },
@@ -40,6 +41,8 @@ export function ActionButton({
   const { background, text } = VARIANTS[variant];
   const textColor = disabled ? colors.textSecondary : colors[text];
   const contentColor = isBusy ? 'transparent' : textColor;
+  // Without its icon and padding, a pair of buttons stays on one line.
+  const isCondensed = useIsNarrow() && flex !== undefined;
   const hasShadow = variant === 'primary' && !disabled;
 
   return (
@@ -50,10 +53,14 @@ export function ActionButton({
         accessibilityLabel={label}
         disabled={disabled || isBusy}
         onPress={onPress}
-        icon={Icon && (() => <Icon size={isCompact ? sizes.iconSmall : sizes.icon} color={contentColor} />)}
+        icon={
+          Icon && !isCondensed
+            ? () => <Icon size={isCompact ? sizes.iconSmall : sizes.icon} color={contentColor} />
+            : undefined
+        }
         textColor={textColor}
         style={[styles.button, { backgroundColor: disabled ? colors.border : colors[background] }]}
-        contentStyle={[styles.content, { minHeight: isCompact ? sizes.touchTarget : sizes.button }]}
+        contentStyle={[!isCondensed && styles.content, { minHeight: isCompact ? sizes.touchTarget : sizes.button }]}
         labelStyle={[isCompact ? typography.labelStrong : typography.heading, styles.label, { color: contentColor }]}
         maxFontSizeMultiplier={1.4}
       >

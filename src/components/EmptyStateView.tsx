@@ -33,7 +33,7 @@ export function EmptyStateView({
   return (
     <Column gap={isCompact ? 'lg' : 'xl'} style={styles.container}>
       {isCompact ? <IconTile icon={icon} tone={tone} size={48} /> : <StateIllustration icon={icon} tone={tone} />}
-      <Column gap="sm">
+      <Column gap="sm" style={styles.text}>
         <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
           {title}
         </AppText>
@@ -41,7 +41,11 @@ export function EmptyStateView({
           {message}
         </AppText>
       </Column>
-      {action && <ActionButton variant="tinted" isCompact={isCompact} {...action} />}
+      {action && (
+        <Column style={!isCompact && styles.action}>
+          <ActionButton variant="tinted" isCompact={isCompact} {...action} />
+        </Column>
+      )}
       {children}
     </Column>
   );
@@ -49,4 +53,6 @@ export function EmptyStateView({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  text: { alignSelf: 'stretch' },
+  action: { minWidth: 220, maxWidth: '100%', marginTop: spacing.xs },
 });

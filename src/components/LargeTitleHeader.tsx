@@ -20,7 +20,7 @@ export function LargeTitleHeader({ title, subtitle, actions }: LargeTitleHeaderP
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="label" color="textSecondary" numberOfLines={2}>
+          <AppText variant="label" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.15}>
             {subtitle}
           </AppText>
         )}

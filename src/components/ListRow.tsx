@@ -8,7 +8,8 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
+import { useIsNarrow, useNameLineCount } from './useScaledWidth';
 
 interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: ReactNode;
@@ -19,6 +20,8 @@ interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'a
   leading?: ReactNode;
   value?: string;
   isValueHighlighted?: boolean;
+  /** Follows the text, and moves under it in a narrow row. */
+  badge?: ReactNode;
   trailing?: ReactNode;
   titleColor?: ColorName;
   onPress?: () => void;
@@ -34,26 +37,30 @@ export function ListRow({
   leading,
   value,
   isValueHighlighted,
+  badge,
   trailing,
   titleColor,
   onPress,
   hasChevron = onPress !== undefined,
   ...accessibilityProps
 }: ListRowProps) {
+  const isNarrow = useIsNarrow();
+  const lineCount = useNameLineCount();
   const hasBareIcon = icon !== undefined && tone === undefined;
   const content = (
     <>
       {leading}
       {icon && (tone ? <IconTile icon={icon} tone={tone} /> : <AppIcon icon={icon} color={titleColor} />)}
       <Column fill style={subtitle !== undefined && styles.twoLines}>
-        <AppText variant={hasBareIcon ? 'body' : 'bodyStrong'} color={titleColor} numberOfLines={2}>
+        <AppText variant={hasBareIcon ? 'body' : 'bodyStrong'} color={titleColor} numberOfLines={lineCount}>
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="label" color="textSecondary" numberOfLines={2}>
+          <AppText variant="label" color="textSecondary" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         )}
+        {isNarrow && Boolean(badge) && <Row style={styles.badgeLine}>{badge}</Row>}
       </Column>
       {value !== undefined && (
         <AppText
@@ -65,6 +72,7 @@ export function ListRow({
           {value}
         </AppText>
       )}
+      {!isNarrow && badge}
       {trailing}
       {hasChevron && <AppIcon icon={ChevronRight} size={18} />}
     </>
@@ -88,5 +96,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   twoLines: { paddingVertical: spacing.xxs },
+  badgeLine: { marginTop: spacing.xs },
   value: { maxWidth: '50%' },
 });

@@ -37,9 +37,13 @@ export function OtpInput({ label, value, onChangeText, error, autoFocus }: OtpIn
                 Boolean(error) && styles.invalid,
               ]}
             >
-              <AppText variant="titleLarge" maxFontSizeMultiplier={1.3}>
-                {value[index]}
-              </AppText>
+              {index === activeIndex && value[index] === undefined ? (
+                <View style={styles.caret} />
+              ) : (
+                <AppText variant="titleLarge" maxFontSizeMultiplier={1.3}>
+                  {value[index]}
+                </AppText>
+              )}
             </View>
           ))}
         </View>
@@ -74,6 +78,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   secondGroup: { marginLeft: spacing.md },
   active: { borderColor: colors.accentText },
+  caret: { width: 2, height: 24, borderRadius: radii.full, backgroundColor: colors.accentText },
   invalid: { borderColor: colors.dangerText },
   // iOS delivers no touches to a view with an opacity of 0.01 or less.
   input: { opacity: 0.02, color: 'transparent' },

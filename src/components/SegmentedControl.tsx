@@ -73,7 +73,7 @@ export function SegmentedControl<Value>({
               variant="labelStrong"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
               style={styles.label}
             >
               {option.label}
@@ -96,6 +96,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.chip,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.tile,

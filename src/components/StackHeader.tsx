@@ -48,7 +48,13 @@ export function StackHeader({
           </AppText>
         )}
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textSecondary" isCentered={isTitleCentered} numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered={isTitleCentered}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+          >
             {subtitle}
           </AppText>
         )}

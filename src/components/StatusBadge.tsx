@@ -13,9 +13,11 @@ interface StatusBadgeProps {
 }
 
 export function StatusBadge({ label, tone = 'neutral', icon }: StatusBadgeProps) {
-  const { tones } = useAppTheme();
+  const { colors, tones } = useAppTheme();
+  // The neutral tint is too close to the screen background to show without an outline.
+  const outline = tone === 'neutral' && { boxShadow: `inset 0 0 0 1px ${colors.border}` };
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <Row gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }, outline]}>
       {icon && <AppIcon icon={icon} size={12} tone={tone} />}
       <AppText variant="badge" tone={tone} numberOfLines={1} style={styles.label}>
         {label}

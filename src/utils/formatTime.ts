@@ -28,6 +28,11 @@ export function formatDateTime(time: TimeValue, now: TimeValue = Date.now()): st
   return `${formatDay(time, now)}, ${formatClockTime(time)}`;
 }
 
+/** "Today, 02:58:04" */
+export function formatExactTime(time: TimeValue): string {
+  return `${formatDay(time)}, ${format(time, 'HH:mm:ss')}`;
+}
+
 /** "02:58" for a time on the day of `now`, otherwise "Yesterday, 02:58". */
 export function formatTimestamp(time: TimeValue, now: TimeValue = Date.now()): string {
   return differenceInCalendarDays(now, time) === 0 ? formatClockTime(time) : formatDateTime(time, now);

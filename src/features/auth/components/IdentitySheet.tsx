@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Building2 from 'lucide-react-native/icons/building-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -52,20 +52,25 @@ function PasswordForm({ submitLabel, onConfirmed }: Pick<IdentitySheetProps, 'su
 }
 
 /** Has the server verify the user by password or by a new corporate sign-in. */
-export function IdentitySheet({ message, submitLabel, onConfirmed, ...sheetProps }: IdentitySheetProps) {
+export function IdentitySheet({ message, submitLabel, onConfirmed, onClose, ...sheetProps }: IdentitySheetProps) {
   const { hasPassword, corporateLinked, company } = useCurrentUser();
   const client = useApiClient();
   const { browserSignIn } = useServices();
+  const [confirmedToken, setConfirmedToken] = useState<string | null>(null);
   const corporateStepUp = useMutation({
     mutationFn: () => requestCorporateStepUp(client, browserSignIn),
-    onSuccess: (stepUpToken) => stepUpToken !== null && onConfirmed(stepUpToken),
+    onSuccess: (stepUpToken) => setConfirmedToken(stepUpToken),
   });
   const hasCorporateAccount = !hasPassword || (corporateLinked && company.allowedSignIn !== 'local');
 
   return (
-    <ModalSheet {...sheetProps}>
+    <ModalSheet
+      {...sheetProps}
+      isCompleted={confirmedToken !== null}
+      onClose={confirmedToken === null ? onClose : () => onConfirmed(confirmedToken)}
+    >
       <AppText color="textSecondary">{message}</AppText>
-      {hasPassword && <PasswordForm submitLabel={submitLabel} onConfirmed={onConfirmed} />}
+      {hasPassword && <PasswordForm submitLabel={submitLabel} onConfirmed={setConfirmedToken} />}
       {hasCorporateAccount && (
         <ActionButton
           label="Use corporate account"

@@ -57,9 +57,8 @@ export function SessionRow({ session }: { session: Schemas['Session'] }) {
       tone={session.isCurrent ? 'accent' : 'neutral'}
       title={session.deviceName}
       subtitle={`${label} · ${activity}`}
-      trailing={
-        session.isCurrent ? <StatusBadge label="This device" tone="accent" /> : <RevokeButton session={session} />
-      }
+      badge={session.isCurrent && <StatusBadge label="This device" tone="accent" />}
+      trailing={!session.isCurrent && <RevokeButton session={session} />}
     />
   );
 }

@@ -5,13 +5,11 @@ import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/sev
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Row } from '../../../components/Stack';
 import { SurfaceCard } from '../../../components/SurfaceCard';
-import { useScaledWidth } from '../../../components/useScaledWidth';
+import { useIsNarrow } from '../../../components/useScaledWidth';
 import { spacing, type TextVariant } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { ACTIVE_FILTER } from '../../incidents/filter';
 import { useOpenIncidents } from '../../incidents/hooks/useOpenIncidents';
-
-const MIN_THREE_COLUMN_WIDTH = 330;
 
 function getCountVariant(count: number): TextVariant {
   if (count < 100) return 'titleLarge';
@@ -20,7 +18,7 @@ function getCountVariant(count: number): TextVariant {
 
 function SeverityCounter({ severity, count }: { severity: number; count: number }) {
   const openIncidents = useOpenIncidents();
-  const flexBasis = useScaledWidth() < MIN_THREE_COLUMN_WIDTH ? '45%' : '30%';
+  const flexBasis = useIsNarrow() ? '45%' : '30%';
   const { label } = getSeverityStyle(severity);
   return (
     <SurfaceCard
@@ -61,10 +59,11 @@ export function SeverityCounters({ severityCounts }: { severityCounts: number[] 
 const styles = StyleSheet.create({
   counter: {
     flexGrow: 1,
+    alignSelf: 'stretch',
     gap: spacing.xxs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  countRow: { minHeight: 36 },
+  countRow: { flexGrow: 1, minHeight: 36 },
   count: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { PressableScale } from '../../../components/PressableScale';
 import { getSeverityStyle } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Column, Row } from '../../../components/Stack';
+import { useIsNarrow, useNameLineCount } from '../../../components/useScaledWidth';
 import { createStyles, radii, spacing } from '../../../theme';
 import { formatCount, formatQuantity } from '../../../utils/formatCount';
 import { IncidentAge } from '../../incidents/components/IncidentAge';
@@ -20,6 +21,8 @@ import type { Incident } from '../../incidents/types';
 function WorstIncidentRow({ incident }: { incident: Incident }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const lineCount = useNameLineCount();
   const labels = [getSeverityStyle(incident.severity).label, incident.hostName].filter(Boolean);
   return (
     <PressableScale
@@ -28,12 +31,18 @@ function WorstIncidentRow({ incident }: { incident: Incident }) {
     >
       <SeverityIcon severity={incident.severity} />
       <Column fill gap="xxs">
-        <AppText variant="bodyStrong" color="onAccent" numberOfLines={2}>
+        <AppText variant="bodyStrong" color="onAccent" numberOfLines={lineCount}>
           {incident.name}
         </AppText>
-        <AppText variant="caption" color="onAccent" numberOfLines={2}>
-          {labels.join(' · ')} · <IncidentAge incident={incident} />
-        </AppText>
+        <Row gap="xs" style={isNarrow && styles.stacked}>
+          <AppText variant="caption" color="onAccent" numberOfLines={1} style={styles.labels}>
+            {labels.join(' · ')}
+          </AppText>
+          <AppText variant="caption" color="onAccent">
+            {!isNarrow && '· '}
+            <IncidentAge incident={incident} />
+          </AppText>
+        </Row>
       </Column>
       <AppIcon icon={ChevronRight} size={18} color="onAccent" />
     </PressableScale>
@@ -47,8 +56,8 @@ export function UnacknowledgedSummaryCard({ dashboard }: { dashboard: Schemas['D
 
   return (
     <BrandGradient style={styles.card}>
-      <Row gap="lg" style={styles.summary}>
-        <Row fill wrap style={styles.count}>
+      <Row wrap gap="md" style={styles.summary}>
+        <Row wrap style={styles.count}>
           <AppText
             variant={unacknowledgedCount < 100 ? 'metric' : 'display'}
             color="onAccent"
@@ -68,6 +77,7 @@ export function UnacknowledgedSummaryCard({ dashboard }: { dashboard: Schemas['D
         {totalCount > 0 && (
           <ActionButton
             isCompact
+            flex={1}
             variant="onBrand"
             label="Review"
             onPress={() => openIncidents(unacknowledgedCount > 0 ? UNACKNOWLEDGED_FILTER : ACTIVE_FILTER)}
@@ -82,8 +92,10 @@ export function UnacknowledgedSummaryCard({ dashboard }: { dashboard: Schemas['D
 const useStyles = createStyles(({ colors }) => ({
   card: { padding: spacing.md, gap: spacing.xs, borderRadius: radii.summary },
   summary: { padding: spacing.md, paddingTop: spacing.sm },
-  count: { columnGap: spacing.lg, rowGap: 0 },
+  // The button takes free width only when it has wrapped to its own line.
+  count: { flexGrow: 1000, flexShrink: 1, columnGap: spacing.lg, rowGap: 0 },
   labels: { flexShrink: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   incident: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import { useApi, type Schemas } from '../../../api';
 import { LargeTitleHeader } from '../../../components/LargeTitleHeader';
 import { ListCard } from '../../../components/ListCard';
@@ -7,6 +5,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useRefetchActiveQueries } from '../../../components/useRefetchActiveQueries';
 import { formatTimeAgo } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
 import { AlertBell } from '../../alerts/components/AlertBell';
@@ -55,7 +54,7 @@ function DashboardSections({ dashboard }: { dashboard: Schemas['Dashboard'] }) {
 }
 
 export function DashboardScreen() {
-  const queryClient = useQueryClient();
+  const refetchQueries = useRefetchActiveQueries();
   const query = useApi().useQuery('get', '/dashboard');
   useListPrefetch(ACTIVE_FILTER, query.dataUpdatedAt);
   useListPrefetch(UNACKNOWLEDGED_FILTER, query.dataUpdatedAt);
@@ -63,7 +62,7 @@ export function DashboardScreen() {
   return (
     <ScreenLayout>
       <DashboardHeader updatedAt={query.dataUpdatedAt} />
-      <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ScreenScrollView onRefresh={refetchQueries}>
         <IncidentBanners query={query} />
         <GapBanner />
         <QueryStateView query={query} subject="the dashboard" skeleton={<DashboardSkeleton />}>

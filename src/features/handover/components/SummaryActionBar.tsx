@@ -22,13 +22,14 @@ export function SummaryActionBar({ query }: { query: ReturnType<typeof useHandov
   return (
     <BottomActionBar>
       <ActionButton
+        flex={1}
         variant="secondary"
         label="Copy"
         disabled={isOutdated}
         onPress={() => void copyText(text, 'Summary')}
       />
       <ActionButton
-        flex={1}
+        flex={4}
         icon={Send}
         label="Post to a chat"
         disabled={isOutdated}

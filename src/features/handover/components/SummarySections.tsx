@@ -47,7 +47,7 @@ export function NoisyTriggerSection({ triggers }: { triggers: Schemas['NoisyTrig
             leading={<SeverityIcon severity={severity} isTinted />}
             title={name}
             subtitle={[getSeverityStyle(severity).label, hostName].filter(Boolean).join(' · ')}
-            trailing={<StatusBadge label={`${formatCount(incidentCount)} times`} />}
+            badge={<StatusBadge label={`${formatCount(incidentCount)} times`} />}
             hasChevron={false}
             onPress={() => navigation.navigate('IncidentDetail', { incidentId: latestIncidentId })}
           />

@@ -4,10 +4,13 @@ import { useState } from 'react';
 
 import type { Schemas } from '../../../api';
 import { EmptyStateView } from '../../../components/EmptyStateView';
+import { ListSkeleton } from '../../../components/ListSkeleton';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { SkeletonBlock } from '../../../components/SkeletonBlock';
 import { StackHeader } from '../../../components/StackHeader';
+import { radii } from '../../../theme';
 import { formatChartRange } from '../../explore/chart/describeSeries';
 import { PeriodSelector } from '../../explore/components/PeriodSelector';
 import { StaleDataBanner } from '../../explore/components/StaleDataBanner';
@@ -25,6 +28,15 @@ const PERIODS = [
   { value: 24 * secondsInHour, label: '24 h' },
   { value: 7 * 24 * secondsInHour, label: '7 d' },
 ];
+
+function SummarySkeleton() {
+  return (
+    <>
+      <SkeletonBlock height={216} radius={radii.card} />
+      <ListSkeleton rowCount={4} />
+    </>
+  );
+}
 
 function SummaryContent({ summary, endsNow }: { summary: Schemas['HandoverSummary']; endsNow: boolean }) {
   const openIncidents = useOpenIncidents();
@@ -65,7 +77,7 @@ export function HandoverScreen() {
         <PeriodSelector presets={PERIODS} value={range} shownRange={summary} onChange={setRange} />
         <StaleDataBanner query={query} />
         <GapBanner />
-        <QueryStateView query={query} subject="the summary">
+        <QueryStateView query={query} subject="the summary" skeleton={<SummarySkeleton />}>
           {(data) => <SummaryContent summary={data} endsNow={'period' in range} />}
         </QueryStateView>
       </ScreenScrollView>

@@ -36,13 +36,14 @@ function ExportBar({ timeline, disabled }: { timeline: Schemas['Timeline']; disa
   return (
     <BottomActionBar>
       <ActionButton
+        flex={1}
         variant="secondary"
         label="Copy"
         disabled={disabled}
         onPress={() => void copyText(timeline.markdown, 'Timeline')}
       />
       <ActionButton
-        flex={1}
+        flex={4}
         icon={Share}
         label="Share as Markdown"
         disabled={disabled || sharing.isPending}

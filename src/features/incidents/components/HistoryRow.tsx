@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
+import { QuotedMessage } from '../../../components/QuotedMessage';
 import { Column, Row } from '../../../components/Stack';
-import { createStyles, radii, spacing, type Tone } from '../../../theme';
+import { createStyles, spacing, type Tone } from '../../../theme';
 import { formatTimestamp } from '../../../utils/formatTime';
 
 const MARKER_SIZE = 28;
@@ -37,13 +38,7 @@ export function HistoryRow({ item, isLast }: { item: HistoryItem; isLast: boolea
             {formatTimestamp(item.at)}
           </AppText>
         </Row>
-        {Boolean(item.message) && (
-          <View style={styles.message}>
-            <AppText selectable variant="label">
-              {item.message}
-            </AppText>
-          </View>
-        )}
+        <QuotedMessage text={item.message} />
         {item.status && <Row>{item.status}</Row>}
       </Column>
     </Row>
@@ -57,10 +52,4 @@ const useStyles = createStyles(({ colors }) => ({
   spaced: { paddingBottom: spacing.lg },
   heading: { minHeight: MARKER_SIZE },
   title: { flex: 1 },
-  message: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.tile,
-    backgroundColor: colors.surfaceMuted,
-  },
 }));

@@ -1,14 +1,17 @@
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import { StyleSheet } from 'react-native';
 
 import { useConnection } from '../../../api';
 import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useServices } from '../../../services/ServicesContext';
 import { useThemePreference } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatServerUrl } from '../../auth/serverAddress';
 
 const THEME_OPTIONS = [
@@ -25,7 +28,9 @@ export function AppSection() {
   return (
     <>
       <SectionHeader title="Appearance" />
-      <SegmentedControl label="Theme" options={THEME_OPTIONS} value={preference} onChange={setPreference} />
+      <SurfaceCard style={styles.themeCard}>
+        <SegmentedControl label="Theme" options={THEME_OPTIONS} value={preference} onChange={setPreference} />
+      </SurfaceCard>
       <SectionHeader title="About" />
       <ListCard inset="text">
         <KeyValueRow label="Server" value={formatServerUrl(serverUrl)} />
@@ -34,3 +39,5 @@ export function AppSection() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ themeCard: { padding: spacing.xs } });

@@ -20,7 +20,7 @@ function CorporateAccountRow() {
       tone="neutral"
       title="Corporate account"
       subtitle={corporateLinked ? email : link.isPending ? 'Linking…' : 'Tap to link it'}
-      trailing={<AccountLinkBadge status={corporateLinked ? 'linked' : 'not_linked'} />}
+      badge={<AccountLinkBadge status={corporateLinked ? 'linked' : 'not_linked'} />}
       hasChevron={false}
       onPress={corporateLinked || link.isPending ? undefined : () => link.mutate()}
     />

@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import { getErrorMessage, invalidatePaths, useApiClient, type Schemas } from '../../../api';
 import { ActionButton } from '../../../components/ActionButton';
-import { AppText } from '../../../components/AppText';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { ControlledField } from '../../../components/ControlledField';
 import { FormScreen } from '../../../components/FormScreen';
@@ -16,6 +15,7 @@ import { StackHeader } from '../../../components/StackHeader';
 import { showToast } from '../../../components/toast';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { formatDateTime } from '../../../utils/formatTime';
+import { StepIntro } from '../../auth/components/StepIntro';
 import { AccountLinkBadge } from '../../integrations/components/AccountLinkBadge';
 import { LinkedTokenActions } from './LinkedTokenActions';
 
@@ -43,7 +43,7 @@ export function PersonalTokenForm({ token }: { token: Schemas['PersonalToken'] }
 
   return (
     <FormScreen
-      header={<StackHeader title={token.serverName} subtitle="Your Zabbix account" />}
+      header={<StackHeader title={token.serverName} />}
       footer={
         <ActionButton
           flex={1}
@@ -54,10 +54,10 @@ export function PersonalTokenForm({ token }: { token: Schemas['PersonalToken'] }
       }
     >
       <ConnectionBanner />
-      <AppText color="textSecondary">
+      <StepIntro icon={KeyRound} title="Your Zabbix account">
         With your own API token, Zabbix records your acknowledgments under your name. Without it, they go through the
         company’s token.
-      </AppText>
+      </StepIntro>
       <ListCard inset="text">
         <KeyValueRow label="Status" value={<AccountLinkBadge status={token.status} />} />
         {token.username !== '' && <KeyValueRow label="Zabbix user" value={token.username} />}

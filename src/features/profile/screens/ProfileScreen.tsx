@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
@@ -9,6 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useRefetchActiveQueries } from '../../../components/useRefetchActiveQueries';
 import type { TabProps } from '../../../navigation/types';
 import { MutesProfileRow, ReadinessProfileRow } from '../../alerts/components/ProfileRows';
 import { useCurrentUser, useHasPermission } from '../../auth/hooks/useCurrentUser';
@@ -21,10 +21,10 @@ import { SavedViewsProfileRow } from '../../views/components/SavedViewsProfileRo
 import { WatchProfileRow } from '../../watch/components/WatchProfileRow';
 import { AppSection } from '../components/AppSection';
 import { ConnectedAccounts } from '../components/ConnectedAccounts';
-import { ProfileCard } from '../components/ProfileCard';
+import { CurrentUserCard } from '../components/CurrentUserCard';
 
 export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
-  const queryClient = useQueryClient();
+  const refetchQueries = useRefetchActiveQueries();
   const { totpEnabled } = useCurrentUser();
   const canManageIntegrations = useHasPermission('admin_integrations');
   const canManageMembers = useHasPermission('admin_members');
@@ -32,9 +32,9 @@ export function ProfileScreen({ navigation }: TabProps<'Profile'>) {
 
   return (
     <ScreenLayout>
-      <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ScreenScrollView onRefresh={refetchQueries}>
         <ConnectionBanner />
-        <ProfileCard />
+        <CurrentUserCard />
         <ConnectedAccounts />
         <SectionHeader title="Personal" />
         <ListCard>

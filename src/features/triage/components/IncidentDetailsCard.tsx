@@ -1,15 +1,9 @@
-import { format } from 'date-fns';
-
 import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ListCard } from '../../../components/ListCard';
 import { StatusBadge } from '../../../components/StatusBadge';
-import { formatDay } from '../../../utils/formatTime';
+import { formatExactTime } from '../../../utils/formatTime';
 import { TriggerExpressionRow } from '../../explore/components/TriggerExpressionRow';
 import type { Incident } from '../../incidents/types';
-
-function formatExactTime(time: string): string {
-  return `${formatDay(time)}, ${format(time, 'HH:mm:ss')}`;
-}
 
 export function IncidentDetailsCard({ incident }: { incident: Incident }) {
   const tagBadges = incident.tags.map(({ key, value }, index) => (

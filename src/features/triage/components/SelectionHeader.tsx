@@ -9,15 +9,24 @@ import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import type { ListState } from '../hooks/useListState';
 
-export function SelectionHeader({ list: { selectedRows, selectableRows, setSelectedIds } }: { list: ListState }) {
+interface SelectionHeaderProps {
+  list: ListState;
+  /** The height of the header that this one replaces, so that a long press does not move the rows. */
+  minHeight: number;
+}
+
+export function SelectionHeader({
+  list: { selectedRows, selectableRows, setSelectedIds },
+  minHeight,
+}: SelectionHeaderProps) {
   const selectedCount = selectedRows.length;
   const selectableIds = selectableRows.map(({ id }) => id);
   const isAllSelected = selectedCount === selectableIds.length;
   return (
-    <Row gap="lg" style={styles.header}>
+    <Row gap="lg" style={[styles.header, { minHeight }]}>
       <HeaderIconButton icon={X} label="Cancel selection" onPress={() => setSelectedIds(null)} />
       <Column fill>
-        <AppText role="heading" aria-live="polite" variant="title" numberOfLines={1}>
+        <AppText role="heading" aria-live="polite" variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {formatCount(selectedCount)} selected
         </AppText>
       </Column>
@@ -33,6 +42,5 @@ export function SelectionHeader({ list: { selectedRows, selectableRows, setSelec
 }
 
 const styles = StyleSheet.create({
-  // As high as LargeTitleHeader, so that a long press does not move the rows.
-  header: { minHeight: 66, paddingHorizontal: spacing.xl },
+  header: { paddingHorizontal: spacing.xl },
 });

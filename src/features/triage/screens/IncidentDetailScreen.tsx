@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -12,6 +11,7 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { getSeverityStyle } from '../../../components/severity';
 import { StackHeader } from '../../../components/StackHeader';
+import { useRefetchActiveQueries } from '../../../components/useRefetchActiveQueries';
 import type { ScreenProps } from '../../../navigation/types';
 import { IncidentAlertsSection } from '../../alerts/components/IncidentAlertsSection';
 import { IncidentContextSections } from '../../explore/components/IncidentContextSections';
@@ -77,7 +77,7 @@ function UnavailableIncident() {
 }
 
 export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
-  const queryClient = useQueryClient();
+  const refetchQueries = useRefetchActiveQueries();
   const query = useIncident(route.params.incidentId);
   const [isHeadingHidden, setIsHeadingHidden] = useState(false);
   if (query.error?.status === 404 || query.error?.status === 403) return <UnavailableIncident />;
@@ -85,14 +85,18 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
   const incident = query.data;
   const titleProps =
     incident && isHeadingHidden
-      ? { title: incident.hostName || incident.name, subtitle: getSeverityStyle(incident.severity).label }
+      ? {
+          title: incident.hostName || incident.name,
+          subtitle: getSeverityStyle(incident.severity).label,
+          isTitleCentered: false,
+        }
       : { title: 'Incident' };
 
   return (
     <ScreenLayout>
       <StackHeader {...titleProps} actions={incident && <HeaderActions incident={incident} />} />
       <ScreenScrollView
-        onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+        onRefresh={refetchQueries}
         onScroll={(event) => setIsHeadingHidden(event.nativeEvent.contentOffset.y > HEADING_HEIGHT)}
       >
         <IncidentBanners query={query} />

@@ -1,4 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
@@ -23,14 +25,17 @@ export function IncidentsScreen({ route }: TabProps<'Incidents'>) {
   const query = useIncidentList(queryFilter);
   const list = useListState(query, listKey);
   usePageTrimming(queryFilter, query, !list.isFrozen);
+  const [headerHeight, setHeaderHeight] = useState(0);
   const refreshIncidents = () => queryClient.invalidateQueries(INCIDENT_QUERIES);
 
   return (
     <ScreenLayout>
       {list.isSelecting ? (
-        <SelectionHeader list={list} />
+        <SelectionHeader list={list} minHeight={headerHeight} />
       ) : (
-        <IncidentsHeader listFilter={listFilter} onStartSelection={() => list.setSelectedIds([])} />
+        <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <IncidentsHeader listFilter={listFilter} onStartSelection={() => list.setSelectedIds([])} />
+        </View>
       )}
       <FilterBar {...listFilter} />
       <ListBanners query={query} />

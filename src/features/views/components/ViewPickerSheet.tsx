@@ -77,6 +77,8 @@ export function ViewPickerSheet({ filter, selectedViewId, onSelect, onSaveView, 
                 <SavedViewRow
                   key={view.id}
                   view={view}
+                  role="radio"
+                  aria-checked={view.id === selectedViewId}
                   trailing={<SelectionCheckbox isChecked={view.id === selectedViewId} />}
                   onPress={() => selectView(getActiveFilter(view), view.id)}
                 />
