@@ -40,6 +40,12 @@ test('treats a connection lost in mid-response as a network error', async () => 
   });
 });
 
+test.each(['{"items":[{"id"', ''])('treats the truncated JSON body %j as a network error', async (bodyText) => {
+  const fetch = () => Promise.resolve(new Response(bodyText, { headers: { 'Content-Type': 'application/json' } }));
+
+  await expect(sendRequest(fetch, createRequest())).rejects.toMatchObject({ code: 'network_error' });
+});
+
 test('treats the HTML page of a captive portal as transient', async () => {
   const fetch = () => Promise.resolve(new Response('<html>', { headers: { 'Content-Type': 'text/html' } }));
 

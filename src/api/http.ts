@@ -1,13 +1,25 @@
 import createClient from 'openapi-fetch';
 
 import type { Services } from '../services/types';
+import { parseJson } from '../utils/parseJson';
 import { createNetworkError, createResponseError, createTimeoutError } from './ApiError';
 import type { paths } from './schema.gen';
 import type { ApiClient } from './types';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const NO_CONTENT_STATUS = 204;
 
 type Fetch = Services['fetch'];
+
+/** On Android, Expo's fetch resolves `text()` with the bytes so far when the connection is lost or aborted. */
+async function readCompleteBody(response: Response): Promise<string> {
+  const bodyText = await response.text();
+  const hasJsonBody = response.status !== NO_CONTENT_STATUS && response.headers.get('Content-Type')?.includes('json');
+  if (hasJsonBody && parseJson(bodyText) === undefined) {
+    throw new Error(`JSON response body is truncated after ${bodyText.length} characters`);
+  }
+  return bodyText;
+}
 
 /** Reads the body too, so that a connection lost in mid-response is a network error and the timeout covers it. */
 async function fetchWithTimeout(fetch: Fetch, request: Request): Promise<{ response: Response; bodyText: string }> {
@@ -17,7 +29,7 @@ async function fetchWithTimeout(fetch: Fetch, request: Request): Promise<{ respo
   request.signal.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(new Request(request.clone(), { signal: controller.signal }));
-    return { response, bodyText: await response.text() };
+    return { response, bodyText: await readCompleteBody(response) };
   } catch (error) {
     if (request.signal.aborted) throw error;
     throw controller.signal.aborted ? createTimeoutError() : createNetworkError();
