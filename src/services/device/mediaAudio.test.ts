@@ -3,6 +3,7 @@ import { setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { deviceMediaAudio } from './mediaAudio';
+import { createTonePlayer } from './tonePlayer';
 
 const mockPlayer = {
   id: 'player-1',
@@ -13,7 +14,7 @@ const mockPlayer = {
   remove: jest.fn(),
   release: jest.fn(),
 };
-const mockRecorder = { getStatus: jest.fn() };
+const mockRecorder = { getStatus: jest.fn(), prepareToRecordAsync: jest.fn(), record: jest.fn() };
 
 jest.mock('expo-audio', () => ({
   RecordingPresets: {},
@@ -70,4 +71,12 @@ test('leaves the recording mode when the recorder unmounts', () => {
   renderHook(deviceMediaAudio.useRecorder).unmount();
 
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+});
+
+test('an alert tone keeps the recording mode', async () => {
+  await renderHook(deviceMediaAudio.useRecorder).result.current.start();
+
+  await createTonePlayer().playTone('siren');
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: true, playsInSilentMode: true });
 });

@@ -1,8 +1,9 @@
-import { createAudioPlayer, RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { createAudioPlayer, RecordingPresets, useAudioRecorder } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake, useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useMemo } from 'react';
 
 import type { MediaAudio, PlaybackStatus, VoicePlayer, VoiceRecorder } from '../media';
+import { applyAudioMode, setAllowsRecording } from './audioMode';
 import { importOutgoingFile } from './mediaFiles';
 
 const SILENCE_DECIBELS = -50;
@@ -21,20 +22,15 @@ const playerOptions = {
   keepAudioSessionActive: true,
 };
 
-/** While `allowsRecording` is on, iOS plays to Bluetooth headphones in call quality. */
-function setRecordingMode(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
-}
-
 function useRecorder(): VoiceRecorder {
   const recorder = useAudioRecorder(recordingOptions);
   useKeepAwake();
-  useEffect(() => () => void setRecordingMode(false), []);
+  useEffect(() => () => void setAllowsRecording(false), []);
 
   return useMemo(
     () => ({
       start: async () => {
-        await setRecordingMode(true);
+        await setAllowsRecording(true);
         await recorder.prepareToRecordAsync();
         recorder.record();
       },
@@ -68,7 +64,7 @@ function createPlayer(uri: string, onStatus: (status: PlaybackStatus) => void): 
 
   return {
     playFrom: async (positionMs) => {
-      await setRecordingMode(false);
+      await applyAudioMode();
       // The default tolerance on iOS is infinite.
       if (!isReleased) await player.seekTo(positionMs / 1000, 0, 0);
       if (!isReleased) player.play();

@@ -1,7 +1,8 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 
 import type { AlertsService } from '../alerts';
 import { TONES } from '../tones';
+import { applyAudioMode } from './audioMode';
 
 export function createTonePlayer(): Pick<AlertsService, 'playTone' | 'stopTone'> {
   let player: AudioPlayer | undefined;
@@ -16,7 +17,7 @@ export function createTonePlayer(): Pick<AlertsService, 'playTone' | 'stopTone'>
   return {
     stopTone,
     async playTone(tone) {
-      await setAudioModeAsync({ playsInSilentMode: true });
+      await applyAudioMode();
       stopTone();
       // Otherwise iOS deactivates the audio session 100 ms after a pause, which stops a tone that is still loading.
       player = createAudioPlayer(TONES[tone].asset, { keepAudioSessionActive: true });
