@@ -37,7 +37,7 @@ function uploadFile({ file, url, headers, signal, onProgress }: UploadRequest) {
 
 export const previewMediaFiles: MediaFiles = {
   findUri: (file) => storedFiles.get(getKey(file))?.uri ?? null,
-  writeFile: (file, content) => Promise.resolve(storeBlob(file, new Blob([content]))),
+  writeFile: async (file, content) => storeBlob(file, await new Response(content).blob()),
   copyFile: (source, destination) => Promise.resolve(storeBlob(destination, getStoredFile(source).blob)),
   deleteFile: (file) => void storedFiles.delete(getKey(file)),
   eraseFiles: () => storedFiles.clear(),

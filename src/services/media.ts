@@ -16,6 +16,8 @@ export interface OutgoingPhoto {
   height: number;
 }
 
+export type ByteStream = ReadableStream<Uint8Array<ArrayBuffer>>;
+
 export type MediaPermission = 'camera' | 'microphone';
 
 export interface UploadRequest {
@@ -29,7 +31,7 @@ export interface UploadRequest {
 
 export interface VoiceRecorder {
   start(): Promise<void>;
-  /** `level` runs from 0 (silence) to 1. A call or an alert tone can end the recording and reset `durationMs`. */
+  /** `level` runs from 0 (silence) to 1. A phone call can end the recording and reset `durationMs`. */
   getStatus(): { isRecording: boolean; durationMs: number; level: number };
   stop(): Promise<OutgoingFile>;
 }
@@ -49,7 +51,8 @@ export interface VoicePlayer {
 export interface MediaFiles {
   /** Returns null when the file does not exist. */
   findUri(file: FileRef): string | null;
-  writeFile(file: FileRef, content: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** The file appears once it is complete. Rejects with the error of a stream that fails. */
+  writeFile(file: FileRef, content: Uint8Array<ArrayBuffer> | ByteStream): Promise<void>;
   copyFile(source: FileRef, destination: FileRef): Promise<void>;
   deleteFile(file: FileRef): void;
   eraseFiles(): void;

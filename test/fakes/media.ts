@@ -29,7 +29,10 @@ export function createFakeMedia() {
 
   const service = {
     findUri: (file) => (uris.has(getUri(file)) ? getUri(file) : null),
-    writeFile: (file) => Promise.resolve(void uris.add(getUri(file))),
+    writeFile: async (file, content) => {
+      if (content instanceof ReadableStream) await content.pipeTo(new WritableStream());
+      uris.add(getUri(file));
+    },
     copyFile: (_source, destination) => Promise.resolve(void uris.add(getUri(destination))),
     deleteFile: (file) => void uris.delete(getUri(file)),
     eraseFiles: () => uris.clear(),

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileRef, MediaFiles, OutgoingFile } from '../media';
+import type { ByteStream, FileRef, MediaFiles, OutgoingFile } from '../media';
 
 /** A name has at most 255 bytes, and a code point takes up to 4. */
 const MAX_STORED_NAME_LENGTH = 63;
@@ -35,17 +35,26 @@ export async function importOutgoingFile(temporaryUri: string, name: string): Pr
   return { ...fileRef, sizeBytes: destination.size };
 }
 
+async function writeFile(fileRef: FileRef, content: Uint8Array | ByteStream): Promise<void> {
+  // An interrupted or concurrent write must not leave a truncated file under the final name.
+  const partialFile = prepareDestination({ ...fileRef, name: `${randomUUID()}.partial` });
+  partialFile.create();
+  try {
+    if (content instanceof Uint8Array) partialFile.write(content);
+    else await content.pipeTo(partialFile.writableStream());
+  } catch (error) {
+    if (partialFile.exists) partialFile.delete();
+    throw error;
+  }
+  await partialFile.move(resolveFile(fileRef), { overwrite: true });
+}
+
 export const deviceMediaFiles: MediaFiles = {
   findUri: (fileRef) => {
     const file = resolveFile(fileRef);
     return file.exists ? file.uri : null;
   },
-  writeFile: async (fileRef, content) => {
-    // A write that is interrupted must not leave a truncated file under the final name.
-    const partialFile = prepareDestination({ ...fileRef, name: `${fileRef.name}.partial` });
-    partialFile.write(content);
-    await partialFile.move(resolveFile(fileRef), { overwrite: true });
-  },
+  writeFile,
   copyFile: (source, destination) => resolveFile(source).copy(prepareDestination(destination), { overwrite: true }),
   deleteFile: (fileRef) => deleteDirectory(resolveFile(fileRef).parentDirectory),
   eraseFiles: () => {

@@ -1,14 +1,12 @@
 import { ApiError, createNetworkError, createResponseError, getData } from '../../../api';
 import type { Connection } from '../../../api/Connection';
-import type { FileRef, MediaService, UploadRequest } from '../../../services/media';
+import type { ByteStream, FileRef, MediaService, UploadRequest } from '../../../services/media';
 import type { Services } from '../../../services/types';
 import { parseJson } from '../../../utils/parseJson';
 import type { Attachment } from '../types';
+import { runWithStallTimeout } from './stallTimeout';
 
 export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
-
-/** An upload can take minutes, so only the time without progress is limited. */
-const UPLOAD_STALL_TIMEOUT_MS = 30_000;
 
 /** Returns a final error, which moves the message to the outbox's failure list. */
 export function createSendError(code: string, detail: string): ApiError {
@@ -21,22 +19,16 @@ export function getCacheFile({ id, fileName }: Attachment): FileRef {
 
 /** Rejects with a transient error when the connection fails or stalls, and with a final one when `signal` aborts. */
 async function sendFile(media: MediaService, request: UploadRequest) {
-  const controller = new AbortController();
-  const abortUpload = () => controller.abort();
-  let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
-  if (request.signal.aborted) abortUpload();
-  request.signal.addEventListener('abort', abortUpload);
-  const onProgress = (fraction: number) => {
-    clearTimeout(stallTimer);
-    stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
-    request.onProgress(fraction);
-  };
   try {
-    return await media.uploadFile({ ...request, signal: controller.signal, onProgress });
+    return await runWithStallTimeout(request.signal, (signal, reportProgress) => {
+      const onProgress = (fraction: number) => {
+        reportProgress();
+        request.onProgress(fraction);
+      };
+      return media.uploadFile({ ...request, signal, onProgress });
+    });
   } catch {
     throw request.signal.aborted ? createSendError('upload_cancelled', 'Upload cancelled.') : createNetworkError();
-  } finally {
-    clearTimeout(stallTimer);
   }
 }
 
@@ -68,20 +60,37 @@ function throwNetworkError(): never {
   throw createNetworkError();
 }
 
-/** Downloads an attachment into the cache. */
-export async function downloadAttachment(
-  { serverUrl, authorizer }: Connection,
-  { fetch, media }: Services,
-  attachment: Attachment,
-  signal?: AbortSignal,
-): Promise<void> {
-  const content = await authorizer.runAuthorized(async (accessToken) => {
-    const headers = { Authorization: `Bearer ${accessToken}` };
-    const request = new Request(`${serverUrl}/attachments/${attachment.id}`, { headers, signal });
-    const response = await fetch(request).catch(throwNetworkError);
-    if (!response.ok) throw createResponseError(response.status, await response.text());
-    return new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
+/** Passes `body` on, and fails with a network error unless it delivers exactly `sizeBytes`. */
+function verifyBody(body: ByteStream, sizeBytes: number, onChunk: () => void): ByteStream {
+  const reader = body.getReader();
+  let receivedBytes = 0;
+  return new ReadableStream({
+    async pull(controller) {
+      const { done, value } = await reader.read().catch(throwNetworkError);
+      if (done) return receivedBytes === sizeBytes ? controller.close() : throwNetworkError();
+      onChunk();
+      receivedBytes += value.length;
+      controller.enqueue(value);
+    },
+    cancel: (reason) => reader.cancel(reason),
   });
-  if (content.length !== attachment.sizeBytes) throwNetworkError();
-  await media.writeFile(getCacheFile(attachment), content);
+}
+
+/** Streams an attachment into the cache. */
+export function downloadAttachment(
+  { serverUrl, authorizer }: Pick<Connection, 'serverUrl' | 'authorizer'>,
+  { fetch, media }: Pick<Services, 'fetch' | 'media'>,
+  attachment: Attachment,
+  cancelSignal?: AbortSignal,
+): Promise<void> {
+  return authorizer.runAuthorized((accessToken) =>
+    runWithStallTimeout(cancelSignal, async (signal, reportProgress) => {
+      const headers = { Authorization: `Bearer ${accessToken}` };
+      const request = new Request(`${serverUrl}/attachments/${attachment.id}`, { headers, signal });
+      const response = await fetch(request).catch(throwNetworkError);
+      if (!response.ok) throw createResponseError(response.status, await response.text().catch(throwNetworkError));
+      const body = verifyBody(response.body ?? throwNetworkError(), attachment.sizeBytes, reportProgress);
+      await media.writeFile(getCacheFile(attachment), body);
+    }),
+  );
 }
