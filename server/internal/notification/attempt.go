@@ -68,6 +68,9 @@ func (s *Service) sendPush(ctx context.Context, row *Notification, payload push.
 		return "", err
 	}
 	devices = slices.DeleteFunc(devices, func(device push.Device) bool { return slices.Contains(row.PushedDeviceIDs, device.ID) })
+	if err := s.assignSlots(ctx, devices, payload.CollapseID); err != nil {
+		return "", err
+	}
 	result, sendErr := s.sendToDevices(ctx, push.Recipient{UserID: row.UserID, Devices: devices}, payload)
 	if err := s.deleteTokens(ctx, result.UnregisteredTokens); err != nil {
 		return "", err

@@ -37,6 +37,8 @@ type Device struct {
 	Token    string
 	// AllowsCriticalAlerts is false on an iPhone without the entitlement or the user's permission.
 	AllowsCriticalAlerts bool
+	// Slot is used instead of Payload.CollapseID on Android: a notification replaces the one in the same slot.
+	Slot int
 }
 
 // Recipient is a user with at least one device.

@@ -93,7 +93,7 @@ func (r *Relay) buildNotification(device Device, payload Payload) relayNotificat
 	}
 	notification.Platform = relayPlatformAndroid
 	notification.Android = &androidConfig{Priority: notification.Priority}
-	notification.Data.androidFields = buildAndroidFields(payload)
+	notification.Data.androidFields = buildAndroidFields(device, payload)
 	return notification
 }
 
@@ -115,12 +115,12 @@ func (r *Relay) buildAPNSFields(device Device, payload Payload) *apnsFields {
 	}
 }
 
-func buildAndroidFields(payload Payload) *androidFields {
+func buildAndroidFields(device Device, payload Payload) *androidFields {
 	return &androidFields{
 		Title:      payload.Title,
 		Message:    payload.Body,
 		ChannelID:  getChannelID(payload),
-		Tag:        payload.CollapseID,
+		Tag:        fmt.Sprintf("slot-%d", device.Slot),
 		CategoryID: getCategory(payload),
 	}
 }

@@ -17,7 +17,7 @@ import (
 
 var (
 	iPhone        = push.Device{ID: uuid.MustParse("00000000-0000-0000-0000-00000000000a"), Platform: push.PlatformIOS, Token: "ab12", AllowsCriticalAlerts: true}
-	androidPhone  = push.Device{ID: uuid.MustParse("00000000-0000-0000-0000-00000000000b"), Platform: push.PlatformAndroid, Token: "fcm:token"}
+	androidPhone  = push.Device{ID: uuid.MustParse("00000000-0000-0000-0000-00000000000b"), Platform: push.PlatformAndroid, Token: "fcm:token", Slot: 7}
 	criticalAlert = push.Payload{
 		NotificationID: uuid.Nil, Kind: "incident", Title: "Disk full", Body: "db-01", Urgency: push.UrgencyCritical,
 		Tone: "siren", CanAcknowledge: true, CollapseID: "incident-1", BadgeCount: 3,
@@ -80,7 +80,7 @@ func TestRelaySendsDataOnlyMessageToAndroid(t *testing.T) {
 		"notif_id": "00000000-0000-0000-0000-00000000000b", "platform": 2, "tokens": ["fcm:token"], "priority": "high",
 		"android": {"priority": "high"},
 		"data": {"title": "Disk full", "message": "db-01", "channelId": "critical_siren", "categoryId": "incident",
-			"tag": "incident-1", "body": `+criticalAlertData+`}}]}`, string(sent.requestBody))
+			"tag": "slot-7", "body": `+criticalAlertData+`}}]}`, string(sent.requestBody))
 }
 
 func TestRelayMapsUrgencyToSoundAndInterruptionLevel(t *testing.T) {
