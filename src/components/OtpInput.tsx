@@ -51,7 +51,6 @@ export function OtpInput({ label, value, onChangeText, error, autoFocus }: OtpIn
           aria-label={label}
           autoComplete="one-time-code"
           autoFocus={autoFocus}
-          caretHidden
           inputMode="numeric"
           value={value}
           onChangeText={(text) => onChangeText(text.replace(/\D/g, '').slice(0, OTP_LENGTH))}
@@ -80,6 +79,6 @@ const useStyles = createStyles(({ colors }) => ({
   active: { borderColor: colors.accentText },
   caret: { width: 2, height: 24, borderRadius: radii.full, backgroundColor: colors.accentText },
   invalid: { borderColor: colors.dangerText },
-  // iOS delivers no touches to a view with an opacity of 0.01 or less.
+  // iOS delivers no touches to a view with an opacity of 0.01 or less. `caretHidden` would disable Paste on Android.
   input: { opacity: 0.02, color: 'transparent' },
 }));
