@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../theme';
 import { AppText } from './AppText';
 import { HeaderIconButton } from './HeaderIconButton';
 import { Row } from './Stack';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TOP_CLEARANCE = 48;
 
@@ -28,7 +28,7 @@ export function SheetBody({ title, onClose, children, footer, headerAction, isFu
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = windowHeight - insets.top - TOP_CLEARANCE - keyboardHeight;
   const paddingBottom = (keyboardHeight > 0 ? 0 : insets.bottom) + spacing.lg;
   const [viewportHeight, setViewportHeight] = useState(0);
