@@ -30,7 +30,8 @@ function LockableContent({ children }: PropsWithChildren) {
 
   return (
     <>
-      <View aria-hidden={isHidden} style={[styles.content, isHidden && styles.hidden]}>
+      {/* A view that is flattened only while visible would detach the native screens on each lock and unlock. */}
+      <View aria-hidden={isHidden} collapsable={false} style={[styles.content, isHidden && styles.hidden]}>
         {children}
       </View>
       {isHidden && (
