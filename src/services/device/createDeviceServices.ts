@@ -7,10 +7,10 @@ import { deviceAppState } from './appState';
 import { deviceAppSwitcher } from './appSwitcher';
 import { deviceBiometrics } from './biometrics';
 import { deviceBrowserSignIn } from './browserSignIn';
-import { createDeviceFileSharing } from './fileSharing';
 import { startCrashReporter } from './crashReporter';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
 import { getDeviceInfo } from './deviceInfo';
+import { createDeviceFileSharing } from './fileSharing';
 import { deviceLinks } from './links';
 import { createDeviceMedia } from './media';
 import { createDeviceNetwork } from './network';
@@ -18,6 +18,8 @@ import { deviceSecureStore } from './secureStore';
 import { createDeviceWatchLink } from './watchLink';
 
 export function createDeviceServices(): Services {
+  // Bugsnag uses NetInfo, so NetInfo must be configured first.
+  const network = createDeviceNetwork();
   return {
     crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     settings: { defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '', allowsHttpServer: __DEV__ },
@@ -26,7 +28,7 @@ export function createDeviceServices(): Services {
     createSocket: (url, protocols) => new WebSocket(url, protocols),
     secureStore: deviceSecureStore,
     storage: AsyncStorage,
-    network: createDeviceNetwork(),
+    network,
     appState: deviceAppState,
     appSwitcher: deviceAppSwitcher,
     links: deviceLinks,
