@@ -31,6 +31,21 @@ async function acknowledgeRows(...names: string[]): Promise<void> {
 
 afterEach(() => jest.restoreAllMocks());
 
+test('a launch shows the cached incidents while no request has an answer', async () => {
+  const app = await renderIncidents();
+  await waitFor(() => expect([...app.services.storage.values.values()].join()).toContain('Replication lag'));
+  let failRequests!: (error: Error) => void;
+  const pendingResponse = new Promise<Response>((_resolve, reject) => (failRequests = reject));
+  app.services.fetch = () => pendingResponse;
+
+  app.restartApp();
+
+  expect(await screen.findByText('Replication lag')).toBeOnTheScreen();
+  // Clears the timers of the requests.
+  screen.unmount();
+  failRequests(new TypeError('Network request failed'));
+});
+
 describe('live updates', () => {
   test('an update renders only the row of its incident', async () => {
     const renderSummary = jest.spyOn(summaryModule, 'IncidentSummary');
