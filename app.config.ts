@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_IDENTIFIER = process.env.APP_IDENTIFIER || 'app.nocturn.mobile';
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const BRAND_COLOR = '#101B4D';
 const TONE_NAMES = ['drop', 'chime', 'ripple', 'pulse', 'beacon', 'siren'];
 
@@ -19,6 +20,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: BUILD_NUMBER,
     appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -36,6 +38,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_IDENTIFIER,
+    versionCode: Number(BUILD_NUMBER),
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     // A backup would hold cached incidents and messages.
     allowBackup: false,
@@ -49,6 +52,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
