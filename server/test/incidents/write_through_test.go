@@ -135,6 +135,27 @@ func TestWriteWhoseAnswerWasLostIsNotRepeated(t *testing.T) {
 	require.Len(t, f.zabbix.GetProblem(problem.eventID).History, 1)
 }
 
+func TestWriteThatARestoredBackupHoldsAsUnsentIsNotRepeated(t *testing.T) {
+	f := startZabbixFixture(t)
+	problem := f.raiseProblem(t, diskTrigger)
+	f.operator.Acknowledge(t, "On it", problem.incidentID)
+	f.waitUntilSent(t, problem)
+	// A poll would confirm the entry, and so race with the sender.
+	f.zabbix.SetInterceptor(func(method string, respond func()) {
+		if method != "problem.get" {
+			respond()
+		}
+	})
+	replica := f.StartReplica(t)
+	f.Stop()
+	f.Server, f.operator.Client = replica, f.operator.WithReplica(replica)
+
+	require.NoError(t, f.DB.Exec("UPDATE history_entries SET sync_status = 'pending', attempt_count = 0, next_attempt_at = at").Error)
+
+	require.Equal(t, api.HistorySyncStatusSynced, f.waitUntilSent(t, problem).SyncStatus)
+	require.Len(t, f.zabbix.GetProblem(problem.eventID).History, 1)
+}
+
 func TestRefusedWriteIsRevertedAndReportedToItsAuthor(t *testing.T) {
 	f := startZabbixFixture(t)
 	problem := f.raiseProblem(t, diskTrigger)

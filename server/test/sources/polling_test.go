@@ -184,3 +184,14 @@ func TestNewURLReplacesProblemsThatShareAnEventID(t *testing.T) {
 	require.Len(t, incidents, 1)
 	require.Equal(t, "Site down", incidents[0].Name)
 }
+
+func TestNULInZabbixTextDoesNotFailThePoll(t *testing.T) {
+	f := startFixture(t)
+	f.simulator.Raise(zabbixsim.Trigger{Host: "db-01", Name: "Disk\x00 full", Comments: "\x00", Tags: map[string]string{"en\x00v": "pr\x00od"}})
+
+	f.link(t, api.ServerModeDirect)
+
+	incidents := f.admin.ListIncidents(t, "tags=env%3Dprod")
+	require.Len(t, incidents, 1)
+	require.Equal(t, "Disk full", incidents[0].Name)
+}
