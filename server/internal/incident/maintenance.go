@@ -7,8 +7,6 @@ import (
 	"gorm.io/gorm"
 )
 
-const deleteBatchSize = 1000
-
 const mergeCountDeltasSQL = `
 	WITH deltas AS (
 		DELETE FROM incident_count_deltas
@@ -26,12 +24,6 @@ const mergeActivityDeltasSQL = `
 	INSERT INTO incident_activity_deltas
 	SELECT company_id, source_id, starts_at, sum(opened_count), sum(opened_high_count), sum(resolved_count), true
 	FROM deltas WHERE starts_at >= ? GROUP BY 1, 2, 3 HAVING sum(opened_count) <> 0 OR sum(resolved_count) <> 0`
-
-const deleteExpiredSQL = `
-	DELETE FROM incidents WHERE id IN (
-		SELECT id FROM incidents
-		WHERE resolved_at < ? OR (hidden_reason = 'removed' AND last_event_at < ?)
-		LIMIT ? FOR UPDATE SKIP LOCKED)`
 
 // MergeCounters replaces the counter deltas of each changed source by their sums. No count changes.
 func (s *Service) MergeCounters(ctx context.Context) error {
@@ -51,19 +43,4 @@ func (s *Service) MergeCounters(ctx context.Context) error {
 		return fmt.Errorf("merge incident counters: %w", err)
 	}
 	return nil
-}
-
-// DeleteExpired deletes the incidents that resolved, or were removed in Zabbix, more than
-// retentionMonths ago, with their history.
-func (s *Service) DeleteExpired(ctx context.Context, retentionMonths int) error {
-	cutoff := s.now().AddDate(0, -retentionMonths, 0)
-	for {
-		result := s.db.WithContext(ctx).Exec(deleteExpiredSQL, cutoff, cutoff, deleteBatchSize)
-		if result.Error != nil {
-			return fmt.Errorf("delete incidents that ended before %s: %w", cutoff, result.Error)
-		}
-		if result.RowsAffected < deleteBatchSize {
-			return nil
-		}
-	}
 }
