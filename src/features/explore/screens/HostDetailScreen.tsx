@@ -11,6 +11,7 @@ import { HostSummaryCard } from '../components/HostSummaryCard';
 import { HostTabs } from '../components/HostTabs';
 import { getLookupData, LookupStateView } from '../components/LookupStateView';
 import { StaleDataBanner } from '../components/StaleDataBanner';
+import { StoredHostProblems } from '../components/StoredHostProblems';
 import { useRecordHostVisit } from '../hooks/useHostFollow';
 import { useHost } from '../hooks/useInventory';
 import { useLinkActions } from '../hooks/useLinkActions';
@@ -21,8 +22,15 @@ export function HostDetailScreen({ navigation, route }: ScreenProps<'HostDetail'
   const host = getLookupData(query);
   const linkActions = useLinkActions(`servers/${serverId}/hosts/${hostId}`);
   const [isShareOpen, setIsShareOpen] = useState(false);
+  // A refetch of a query without data clears its error, which would bring the skeleton back at every poll.
+  const [lastError, setLastError] = useState(query.error);
+  if (query.error && query.error !== lastError) setLastError(query.error);
   useRecordHostVisit(serverId, hostId);
 
+  if (!host && lastError?.code === 'zabbix_unavailable') {
+    const retry = () => void query.refetch();
+    return <StoredHostProblems serverId={serverId} hostId={hostId} reason={lastError.detail} onRetry={retry} />;
+  }
   if (!host) {
     return (
       <ScreenLayout>
