@@ -740,6 +740,8 @@ paths:
       parameters:
         - $ref: "#/components/parameters/Id"
         - $ref: "#/components/parameters/HostId"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Followers who may view the server, the caller first.
@@ -977,6 +979,9 @@ paths:
       operationId: listInvitations
       summary: List the invitations that have not been accepted
       x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Every open invitation, expired ones included, newest first.
@@ -1211,6 +1216,9 @@ paths:
       operationId: listListeners
       summary: List the caller's own listeners and those shared with them
       x-watch: true
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Every listener, oldest first.
@@ -1403,6 +1411,9 @@ paths:
     get:
       operationId: listColleagues
       summary: List the company's members, as every member sees them
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Every active member by name, the caller included.
@@ -1501,6 +1512,9 @@ paths:
       operationId: listRolePresets
       summary: List the permissions that each role starts with
       x-permission: admin_members
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: The three presets.
@@ -1593,6 +1607,9 @@ paths:
     get:
       operationId: listReceipts
       summary: List the furthest receipt state of each recipient that has one
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: The receipts, oldest first.
@@ -1602,11 +1619,15 @@ paths:
                 type: object
                 required:
                   - items
+                  - nextCursor
                 properties:
                   items:
                     type: array
                     items:
                       $ref: "#/components/schemas/Receipt"
+                  nextCursor:
+                    type: string
+                    nullable: true
         default:
           $ref: "#/components/responses/Problem"
   /mutes:
@@ -1620,6 +1641,8 @@ paths:
           schema:
             type: string
             format: uuid
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Every mute, the one that ends first at the top.
@@ -1751,9 +1774,12 @@ paths:
     get:
       operationId: listPersonalTokens
       summary: List each monitoring server that the user may view, with the state of their own Zabbix token
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
-          description: One item per server, by name, on one page
+          description: One item per server, by name.
           content:
             application/json:
               schema:
@@ -1862,6 +1888,9 @@ paths:
       summary: List whether the members of the caller's teams can be reached
       description: A caller with `admin_members` gets the whole company.
       x-permission: call_team
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Every member except the caller, by name.
@@ -1938,9 +1967,12 @@ paths:
       operationId: listServers
       summary: List the company's monitoring servers with their settings
       x-permission: admin_integrations
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
-          description: The servers, by name, on one page
+          description: The servers, by name.
           content:
             application/json:
               schema:
@@ -2055,6 +2087,9 @@ paths:
     get:
       operationId: listSessions
       summary: List the member's signed-in devices
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Every active session, the current one first.
@@ -2093,9 +2128,12 @@ paths:
       operationId: listSources
       summary: List every source that the user may view or administer, with its link status and collection gap
       x-watch: true
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
-          description: The sources, by name, on one page
+          description: The sources, by name.
           content:
             application/json:
               schema:
@@ -2106,6 +2144,9 @@ paths:
     get:
       operationId: listTeams
       summary: List the company's teams
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Every team, by name.
@@ -2224,6 +2265,9 @@ paths:
     get:
       operationId: listViews
       summary: List the caller's own and shared views with their active counts
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
           description: Every view, by name.
@@ -2359,9 +2403,12 @@ paths:
       operationId: listWebhookSources
       summary: List the company's webhook sources
       x-permission: admin_integrations
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
-          description: The sources, by name, on one page
+          description: The sources, by name.
           content:
             application/json:
               schema:
@@ -3385,6 +3432,7 @@ components:
       required:
         - hostCount
         - followedHosts
+        - missingFollowedHostIds
         - recentHosts
       properties:
         hostCount:
@@ -3393,6 +3441,11 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Host"
+        missingFollowedHostIds:
+          type: array
+          description: Followed hosts that Zabbix no longer returns. They do not count toward the follow limit.
+          items:
+            type: string
         recentHosts:
           type: array
           description: Newest first, without the followed hosts.
@@ -3413,12 +3466,16 @@ components:
       type: object
       required:
         - items
+        - nextCursor
         - isFollowing
       properties:
         items:
           type: array
           items:
             $ref: "#/components/schemas/HostFollower"
+        nextCursor:
+          type: string
+          nullable: true
         isFollowing:
           type: boolean
     IncidentContext:
@@ -5207,7 +5264,7 @@ components:
         pushFailure:
           $ref: "#/components/schemas/PushFailure"
     PushFailure:
-      description: Why the last attempt to push did not succeed.
+      description: Why the last attempt to push did not reach every device.
       type: string
       enum:
         - no_relay

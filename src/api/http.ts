@@ -5,6 +5,7 @@ import { parseJson } from '../utils/parseJson';
 import { createNetworkError, createResponseError, createTimeoutError } from './ApiError';
 import type { paths } from './schema.gen';
 import type { ApiClient } from './types';
+import { createWholeListMiddleware } from './wholeLists';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const NO_CONTENT_STATUS = 204;
@@ -49,7 +50,9 @@ export async function sendRequest(fetch: Fetch, request: Request): Promise<Respo
 }
 
 export function createApiClient(serverUrl: string, send: Fetch): ApiClient {
-  return createClient<paths>({ baseUrl: serverUrl, fetch: send });
+  const client = createClient<paths>({ baseUrl: serverUrl, fetch: send });
+  client.use(createWholeListMiddleware(send));
+  return client;
 }
 
 /** Creates a client that sends no token. */

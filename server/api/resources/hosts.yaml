@@ -49,6 +49,8 @@ paths:
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/HostId'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Followers who may view the server, the caller first.
@@ -132,12 +134,16 @@ components:
         isTruncated: { type: boolean, description: More matched than totalCount; narrow the query. }
     ServerOverview:
       type: object
-      required: [hostCount, followedHosts, recentHosts]
+      required: [hostCount, followedHosts, missingFollowedHostIds, recentHosts]
       properties:
         hostCount: { type: integer }
         followedHosts:
           type: array
           items: { $ref: '#/components/schemas/Host' }
+        missingFollowedHostIds:
+          type: array
+          description: Followed hosts that Zabbix no longer returns. They do not count toward the follow limit.
+          items: { type: string }
         recentHosts:
           type: array
           description: Newest first, without the followed hosts.
@@ -150,9 +156,10 @@ components:
         displayName: { type: string }
     HostFollowers:
       type: object
-      required: [items, isFollowing]
+      required: [items, nextCursor, isFollowing]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/HostFollower' }
+        nextCursor: { type: string, nullable: true }
         isFollowing: { type: boolean }

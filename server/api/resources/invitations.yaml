@@ -4,6 +4,9 @@ paths:
       operationId: listInvitations
       summary: List the invitations that have not been accepted
       x-permission: admin_members
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Every open invitation, expired ones included, newest first.

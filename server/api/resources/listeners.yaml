@@ -4,6 +4,9 @@ paths:
       operationId: listListeners
       summary: List the caller's own listeners and those shared with them
       x-watch: true
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Every listener, oldest first.

@@ -3,6 +3,9 @@ paths:
     get:
       operationId: listColleagues
       summary: List the company's members, as every member sees them
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Every active member by name, the caller included.
@@ -88,6 +91,9 @@ paths:
       operationId: listRolePresets
       summary: List the permissions that each role starts with
       x-permission: admin_members
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: The three presets.

@@ -56,6 +56,9 @@ paths:
     get:
       operationId: listReceipts
       summary: List the furthest receipt state of each recipient that has one
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: The receipts, oldest first.
@@ -63,11 +66,12 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [items]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
                     items: { $ref: '#/components/schemas/Receipt' }
+                  nextCursor: { type: string, nullable: true }
         default: { $ref: '#/components/responses/Problem' }
 components:
   schemas:

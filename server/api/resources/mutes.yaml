@@ -8,6 +8,8 @@ paths:
           in: query
           description: Keeps only the mutes that cover this incident.
           schema: { type: string, format: uuid }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Every mute, the one that ends first at the top.

@@ -156,7 +156,7 @@ components:
         mailedAt: { type: string, format: date-time }
         pushFailure: { $ref: '#/components/schemas/PushFailure' }
     PushFailure:
-      description: Why the last attempt to push did not succeed.
+      description: Why the last attempt to push did not reach every device.
       type: string
       enum: [no_relay, no_device, relay_error]
     NotAlertedCause:

@@ -3,9 +3,12 @@ paths:
     get:
       operationId: listPersonalTokens
       summary: List each monitoring server that the user may view, with the state of their own Zabbix token
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: One item per server, by name, on one page
+          description: One item per server, by name.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/PersonalTokenList' }

@@ -16,6 +16,9 @@ paths:
       summary: List whether the members of the caller's teams can be reached
       description: A caller with `admin_members` gets the whole company.
       x-permission: call_team
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Every member except the caller, by name.

@@ -4,9 +4,12 @@ paths:
       operationId: listServers
       summary: List the company's monitoring servers with their settings
       x-permission: admin_integrations
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: The servers, by name, on one page
+          description: The servers, by name.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/MonitoringServerList' }

@@ -3,6 +3,9 @@ paths:
     get:
       operationId: listSessions
       summary: List the member's signed-in devices
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Every active session, the current one first.

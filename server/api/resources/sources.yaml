@@ -4,9 +4,12 @@ paths:
       operationId: listSources
       summary: List every source that the user may view or administer, with its link status and collection gap
       x-watch: true
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: The sources, by name, on one page
+          description: The sources, by name.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SourceList' }

@@ -3,6 +3,9 @@ paths:
     get:
       operationId: listTeams
       summary: List the company's teams
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Every team, by name.

@@ -3,6 +3,9 @@ paths:
     get:
       operationId: listViews
       summary: List the caller's own and shared views with their active counts
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
           description: Every view, by name.

@@ -4,9 +4,12 @@ paths:
       operationId: listWebhookSources
       summary: List the company's webhook sources
       x-permission: admin_integrations
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
-          description: The sources, by name, on one page
+          description: The sources, by name.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/WebhookSourceList' }

@@ -18,14 +18,16 @@ const followLimit = 200
 var errFollowLimit = apierror.New(http.StatusConflict, "follow_limit",
 	fmt.Sprintf("You follow %d hosts on this server already. Unfollow one first.", followLimit))
 
-// FollowHost does not call Zabbix, so it works from an incident while Zabbix is unreachable.
+// FollowHost calls Zabbix only at followLimit, so it works from an incident while Zabbix is unreachable.
 func (s Server) FollowHost(ctx context.Context, hostID string) error {
 	followedIDs, err := s.listFollowedHostIDs(ctx)
 	if err != nil {
 		return err
 	}
 	if len(followedIDs) >= followLimit && !slices.Contains(followedIDs, hostID) {
-		return errFollowLimit
+		if err := s.unfollowOldestMissingHost(ctx, followedIDs); err != nil {
+			return err
+		}
 	}
 	err = s.service.db.WithContext(ctx).Exec(
 		"INSERT INTO host_follows (server_id, host_id, user_id, created_at) VALUES (?, ?, ?, ?) ON CONFLICT DO NOTHING",
@@ -34,6 +36,26 @@ func (s Server) FollowHost(ctx context.Context, hostID string) error {
 		return fmt.Errorf("follow host %s on server %s: %w", hostID, s.id, err)
 	}
 	return nil
+}
+
+// unfollowOldestMissingHost returns errFollowLimit when Zabbix returns all of followedIDs. It removes
+// one follow only, because a host is also missing while the company's token lacks its permission.
+func (s Server) unfollowOldestMissingHost(ctx context.Context, followedIDs []string) error {
+	hosts, err := s.listHosts(ctx, followedIDs)
+	if err != nil {
+		return err
+	}
+	missingIDs := listMissingIDs(followedIDs, hosts)
+	if len(missingIDs) == 0 {
+		return errFollowLimit
+	}
+	return s.UnfollowHost(ctx, missingIDs[0])
+}
+
+func listMissingIDs(hostIDs []string, hosts []Host) []string {
+	return slices.DeleteFunc(slices.Clone(hostIDs), func(hostID string) bool {
+		return slices.ContainsFunc(hosts, func(host Host) bool { return host.ID == hostID })
+	})
 }
 
 // UnfollowHost succeeds also when the principal does not follow hostID.

@@ -15,11 +15,13 @@ type Overview struct {
 	HostCount int
 	// FollowedHosts has the hosts with the worst problems first.
 	FollowedHosts []Host
+	// MissingFollowedHostIDs names the followed hosts that Zabbix no longer returns.
+	MissingFollowedHostIDs []string
 	// RecentHosts is newest first and excludes FollowedHosts.
 	RecentHosts []Host
 }
 
-// GetOverview omits followed and recent hosts that Zabbix no longer returns.
+// GetOverview omits recent hosts that Zabbix no longer returns.
 func (s Server) GetOverview(ctx context.Context) (Overview, error) {
 	hostCount, err := loadCached(ctx, s, "host count", func(ctx context.Context, client *zabbix.Client) (int, error) {
 		return client.CountHosts(ctx)
@@ -36,7 +38,7 @@ func (s Server) GetOverview(ctx context.Context) (Overview, error) {
 		return Overview{}, err
 	}
 	hosts, err := s.listHosts(ctx, slices.Concat(followedIDs, recentIDs))
-	overview := Overview{HostCount: hostCount}
+	overview := Overview{HostCount: hostCount, MissingFollowedHostIDs: listMissingIDs(followedIDs, hosts)}
 	for _, host := range hosts {
 		if slices.Contains(followedIDs, host.ID) {
 			overview.FollowedHosts = append(overview.FollowedHosts, host)

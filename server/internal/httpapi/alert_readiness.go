@@ -26,12 +26,14 @@ func (h *AlertHandler) GetAlertReadiness(ctx context.Context, _ api.GetAlertRead
 }
 
 // ListTeamReadiness implements GET /alert-readiness/team.
-func (h *AlertHandler) ListTeamReadiness(ctx context.Context, _ api.ListTeamReadinessRequestObject) (api.ListTeamReadinessResponseObject, error) {
+func (h *AlertHandler) ListTeamReadiness(ctx context.Context, request api.ListTeamReadinessRequestObject) (api.ListTeamReadinessResponseObject, error) {
 	members, err := h.Notifications.ListTeamReadiness(ctx, account.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.ListTeamReadiness200JSONResponse{Items: convertEach(members, toAPIMemberReadiness)}, nil
+	items, nextCursor, err := selectPage(convertEach(members, toAPIMemberReadiness), request.Params.Limit, request.Params.Cursor,
+		func(item api.MemberReadiness) api.ID { return item.UserID })
+	return api.ListTeamReadiness200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func toAPIMemberReadiness(readiness notification.MemberReadiness) api.MemberReadiness {

@@ -21,9 +21,10 @@ func (h *ExploreHandler) GetServerOverview(ctx context.Context, request api.GetS
 		return nil, err
 	}
 	return api.GetServerOverview200JSONResponse{
-		HostCount:     overview.HostCount,
-		FollowedHosts: convertEach(overview.FollowedHosts, toAPIHost),
-		RecentHosts:   convertEach(overview.RecentHosts, toAPIHost),
+		HostCount:              overview.HostCount,
+		FollowedHosts:          convertEach(overview.FollowedHosts, toAPIHost),
+		MissingFollowedHostIds: append([]string{}, overview.MissingFollowedHostIDs...),
+		RecentHosts:            convertEach(overview.RecentHosts, toAPIHost),
 	}, nil
 }
 
@@ -63,10 +64,13 @@ func (h *ExploreHandler) ListHostFollowers(ctx context.Context, request api.List
 	if err != nil {
 		return nil, err
 	}
+	items, nextCursor, err := selectPage(convertEach(followers, toAPIHostFollower), request.Params.Limit, request.Params.Cursor,
+		func(item api.HostFollower) api.ID { return item.UserID })
 	return api.ListHostFollowers200JSONResponse{
-		Items:       convertEach(followers, toAPIHostFollower),
+		Items:       items,
+		NextCursor:  nextCursor,
 		IsFollowing: len(followers) > 0 && followers[0].UserID == account.GetPrincipal(ctx).UserID,
-	}, nil
+	}, err
 }
 
 // FollowHost serves PUT /servers/{id}/hosts/{hostId}/follow.

@@ -8,12 +8,14 @@ import (
 	"nocturn/server/internal/membership"
 )
 
-func (h *AccountHandler) ListInvitations(ctx context.Context, _ api.ListInvitationsRequestObject) (api.ListInvitationsResponseObject, error) {
+func (h *AccountHandler) ListInvitations(ctx context.Context, request api.ListInvitationsRequestObject) (api.ListInvitationsResponseObject, error) {
 	invitations, err := h.Membership.ListInvitations(ctx, account.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.ListInvitations200JSONResponse{Items: convertEach(invitations, toAPIInvitation)}, nil
+	items, nextCursor, err := selectPage(convertEach(invitations, toAPIInvitation), request.Params.Limit, request.Params.Cursor,
+		func(item api.Invitation) api.ID { return item.ID })
+	return api.ListInvitations200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *AccountHandler) CreateInvitation(ctx context.Context, request api.CreateInvitationRequestObject) (api.CreateInvitationResponseObject, error) {

@@ -10,12 +10,14 @@ import (
 )
 
 // ListListeners implements GET /listeners.
-func (h *AlertHandler) ListListeners(ctx context.Context, _ api.ListListenersRequestObject) (api.ListListenersResponseObject, error) {
+func (h *AlertHandler) ListListeners(ctx context.Context, request api.ListListenersRequestObject) (api.ListListenersResponseObject, error) {
 	entries, err := h.Listeners.ListListeners(ctx, account.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.ListListeners200JSONResponse{Items: convertEach(entries, h.toAPIListener)}, nil
+	items, nextCursor, err := selectPage(convertEach(entries, h.toAPIListener), request.Params.Limit, request.Params.Cursor,
+		func(item api.Listener) api.ID { return item.ID })
+	return api.ListListeners200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 // CreateListener implements POST /listeners.

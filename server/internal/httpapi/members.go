@@ -9,12 +9,14 @@ import (
 	"nocturn/server/internal/membership"
 )
 
-func (h *AccountHandler) ListColleagues(ctx context.Context, _ api.ListColleaguesRequestObject) (api.ListColleaguesResponseObject, error) {
+func (h *AccountHandler) ListColleagues(ctx context.Context, request api.ListColleaguesRequestObject) (api.ListColleaguesResponseObject, error) {
 	colleagues, err := account.ListPrincipals(ctx, h.Membership.DB, account.GetPrincipal(ctx).CompanyID)
 	if err != nil {
 		return nil, err
 	}
-	return api.ListColleagues200JSONResponse{Items: convertEach(colleagues, toAPIColleague)}, nil
+	items, nextCursor, err := selectPage(convertEach(colleagues, toAPIColleague), request.Params.Limit, request.Params.Cursor,
+		func(item api.Colleague) api.ID { return item.ID })
+	return api.ListColleagues200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *AccountHandler) ListMembers(ctx context.Context, request api.ListMembersRequestObject) (api.ListMembersResponseObject, error) {
@@ -60,11 +62,12 @@ func (h *AccountHandler) ResetMemberTotp(ctx context.Context, request api.ResetM
 	return api.ResetMemberTotp204Response{}, nil
 }
 
-func (h *AccountHandler) ListRolePresets(_ context.Context, _ api.ListRolePresetsRequestObject) (api.ListRolePresetsResponseObject, error) {
-	roles := []account.Role{account.RoleOperator, account.RoleLead, account.RoleAdmin}
+func (h *AccountHandler) ListRolePresets(_ context.Context, request api.ListRolePresetsRequestObject) (api.ListRolePresetsResponseObject, error) {
+	roles, nextCursor, err := selectPage([]account.Role{account.RoleOperator, account.RoleLead, account.RoleAdmin},
+		request.Params.Limit, request.Params.Cursor, func(role account.Role) account.Role { return role })
 	return api.ListRolePresets200JSONResponse{Items: convertEach(roles, func(role account.Role) api.RolePreset {
 		return api.RolePreset{Role: api.Role(role), Permissions: convertEach(role.GetPresetPermissions(), toAPIPermission)}
-	})}, nil
+	}), NextCursor: nextCursor}, err
 }
 
 func (h *AccountHandler) ListAuditEntries(ctx context.Context, request api.ListAuditEntriesRequestObject) (api.ListAuditEntriesResponseObject, error) {

@@ -31,5 +31,10 @@ func (h *ChatHandler) DeleteMessage(ctx context.Context, request api.DeleteMessa
 // ListReceipts lists a message's receipts.
 func (h *ChatHandler) ListReceipts(ctx context.Context, request api.ListReceiptsRequestObject) (api.ListReceiptsResponseObject, error) {
 	receipts, err := h.Chat.ListReceipts(ctx, account.GetPrincipal(ctx), request.ID)
-	return api.ListReceipts200JSONResponse{Items: receipts}, err
+	if err != nil {
+		return nil, err
+	}
+	items, nextCursor, err := selectPage(receipts, request.Params.Limit, request.Params.Cursor,
+		func(item api.Receipt) api.ID { return item.UserID })
+	return api.ListReceipts200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }

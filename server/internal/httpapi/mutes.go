@@ -14,7 +14,9 @@ func (h *AlertHandler) ListMutes(ctx context.Context, request api.ListMutesReque
 	if err != nil {
 		return nil, err
 	}
-	return api.ListMutes200JSONResponse{Items: convertEach(mutes, toAPIMute)}, nil
+	items, nextCursor, err := selectPage(convertEach(mutes, toAPIMute), request.Params.Limit, request.Params.Cursor,
+		func(item api.Mute) api.ID { return item.ID })
+	return api.ListMutes200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 // CreateMute implements POST /mutes.

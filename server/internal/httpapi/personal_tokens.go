@@ -8,12 +8,14 @@ import (
 	"nocturn/server/internal/source"
 )
 
-func (h *SourceHandler) ListPersonalTokens(ctx context.Context, _ api.ListPersonalTokensRequestObject) (api.ListPersonalTokensResponseObject, error) {
+func (h *SourceHandler) ListPersonalTokens(ctx context.Context, request api.ListPersonalTokensRequestObject) (api.ListPersonalTokensResponseObject, error) {
 	accounts, err := h.Sources.ListServerAccounts(ctx, account.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.ListPersonalTokens200JSONResponse{Items: convertEach(accounts, toAPIPersonalToken)}, nil
+	items, nextCursor, err := selectPage(convertEach(accounts, toAPIPersonalToken), request.Params.Limit, request.Params.Cursor,
+		func(item api.PersonalToken) api.ID { return item.ServerID })
+	return api.ListPersonalTokens200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *SourceHandler) LinkPersonalToken(ctx context.Context, request api.LinkPersonalTokenRequestObject) (api.LinkPersonalTokenResponseObject, error) {

@@ -8,12 +8,14 @@ import (
 	"nocturn/server/internal/source"
 )
 
-func (h *SourceHandler) ListServers(ctx context.Context, _ api.ListServersRequestObject) (api.ListServersResponseObject, error) {
+func (h *SourceHandler) ListServers(ctx context.Context, request api.ListServersRequestObject) (api.ListServersResponseObject, error) {
 	servers, err := h.Sources.ListServers(ctx, account.GetPrincipal(ctx).CompanyID)
 	if err != nil {
 		return nil, err
 	}
-	return api.ListServers200JSONResponse{Items: convertEach(servers, h.toAPIServer)}, nil
+	items, nextCursor, err := selectPage(convertEach(servers, h.toAPIServer), request.Params.Limit, request.Params.Cursor,
+		func(item api.MonitoringServer) api.ID { return item.ID })
+	return api.ListServers200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *SourceHandler) GetServer(ctx context.Context, request api.GetServerRequestObject) (api.GetServerResponseObject, error) {

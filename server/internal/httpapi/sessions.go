@@ -8,15 +8,16 @@ import (
 	"nocturn/server/internal/auth"
 )
 
-func (h *AccountHandler) ListSessions(ctx context.Context, _ api.ListSessionsRequestObject) (api.ListSessionsResponseObject, error) {
+func (h *AccountHandler) ListSessions(ctx context.Context, request api.ListSessionsRequestObject) (api.ListSessionsResponseObject, error) {
 	principal := account.GetPrincipal(ctx)
 	sessions, err := h.Auth.ListSessions(ctx, principal)
 	if err != nil {
 		return nil, err
 	}
-	return api.ListSessions200JSONResponse{Items: convertEach(sessions, func(session auth.Session) api.Session {
-		return toAPISession(principal, session)
-	})}, nil
+	converted := convertEach(sessions, func(session auth.Session) api.Session { return toAPISession(principal, session) })
+	items, nextCursor, err := selectPage(converted, request.Params.Limit, request.Params.Cursor,
+		func(item api.Session) api.ID { return item.ID })
+	return api.ListSessions200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *AccountHandler) RevokeSession(ctx context.Context, request api.RevokeSessionRequestObject) (api.RevokeSessionResponseObject, error) {

@@ -9,12 +9,14 @@ import (
 	"nocturn/server/internal/source"
 )
 
-func (h *SourceHandler) ListSources(ctx context.Context, _ api.ListSourcesRequestObject) (api.ListSourcesResponseObject, error) {
+func (h *SourceHandler) ListSources(ctx context.Context, request api.ListSourcesRequestObject) (api.ListSourcesResponseObject, error) {
 	sources, err := h.Sources.ListSources(ctx, account.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.ListSources200JSONResponse{Items: convertEach(sources, h.toAPISource)}, nil
+	items, nextCursor, err := selectPage(convertEach(sources, h.toAPISource), request.Params.Limit, request.Params.Cursor,
+		func(item api.Source) api.ID { return item.ID })
+	return api.ListSources200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *SourceHandler) toAPISource(stored source.Source) api.Source {

@@ -8,12 +8,14 @@ import (
 	"nocturn/server/internal/membership"
 )
 
-func (h *AccountHandler) ListTeams(ctx context.Context, _ api.ListTeamsRequestObject) (api.ListTeamsResponseObject, error) {
+func (h *AccountHandler) ListTeams(ctx context.Context, request api.ListTeamsRequestObject) (api.ListTeamsResponseObject, error) {
 	teams, err := h.Membership.ListTeams(ctx, account.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.ListTeams200JSONResponse{Items: convertEach(teams, toAPITeam)}, nil
+	items, nextCursor, err := selectPage(convertEach(teams, toAPITeam), request.Params.Limit, request.Params.Cursor,
+		func(item api.Team) api.ID { return item.ID })
+	return api.ListTeams200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *AccountHandler) CreateTeam(ctx context.Context, request api.CreateTeamRequestObject) (api.CreateTeamResponseObject, error) {

@@ -9,12 +9,14 @@ import (
 )
 
 // ListViews implements GET /views.
-func (h *IncidentHandler) ListViews(ctx context.Context, _ api.ListViewsRequestObject) (api.ListViewsResponseObject, error) {
+func (h *IncidentHandler) ListViews(ctx context.Context, request api.ListViewsRequestObject) (api.ListViewsResponseObject, error) {
 	views, err := h.listAPIViews(ctx, account.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.ListViews200JSONResponse{Items: views}, nil
+	items, nextCursor, err := selectPage(views, request.Params.Limit, request.Params.Cursor,
+		func(item api.SavedView) api.ID { return item.ID })
+	return api.ListViews200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 // CreateView implements POST /views.

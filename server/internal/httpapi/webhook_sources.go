@@ -11,12 +11,14 @@ import (
 	"nocturn/server/internal/webhooksource"
 )
 
-func (h *WebhookHandler) ListWebhookSources(ctx context.Context, _ api.ListWebhookSourcesRequestObject) (api.ListWebhookSourcesResponseObject, error) {
+func (h *WebhookHandler) ListWebhookSources(ctx context.Context, request api.ListWebhookSourcesRequestObject) (api.ListWebhookSourcesResponseObject, error) {
 	sources, err := h.WebhookSources.ListSources(ctx, account.GetPrincipal(ctx))
 	if err != nil {
 		return nil, err
 	}
-	return api.ListWebhookSources200JSONResponse{Items: convertEach(sources, h.convertWebhookSource)}, nil
+	items, nextCursor, err := selectPage(convertEach(sources, h.convertWebhookSource), request.Params.Limit, request.Params.Cursor,
+		func(item api.WebhookSource) api.ID { return item.ID })
+	return api.ListWebhookSources200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *WebhookHandler) GetWebhookSource(ctx context.Context, request api.GetWebhookSourceRequestObject) (api.GetWebhookSourceResponseObject, error) {

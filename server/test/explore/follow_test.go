@@ -73,11 +73,37 @@ func TestFollowWorksWhileZabbixIsUnreachable(t *testing.T) {
 	require.True(t, f.getFollowers(t).IsFollowing)
 }
 
+// followUpToLimit follows the new hosts h0 to h199.
+func (f *fixture) followUpToLimit(t *testing.T) {
+	t.Helper()
+	for index := range 200 {
+		f.followHost(t, f.operator, f.zabbix.AddHost(zabbixsim.Host{Name: fmt.Sprint("h", index)}))
+	}
+}
+
+func TestDeletedHostDoesNotCountTowardLimit(t *testing.T) {
+	f := startFixture(t)
+	f.followUpToLimit(t)
+	f.zabbix.DeleteHost("h7")
+
+	f.followHost(t, f.operator, f.hostID)
+
+	require.Len(t, getResource[api.ServerOverview](t, f, "/overview").FollowedHosts, 200)
+}
+
+func TestOverviewNamesFollowedHostThatZabbixDeleted(t *testing.T) {
+	f := startFixture(t)
+	f.followHost(t, f.operator, f.hostID)
+	f.followHost(t, f.operator, f.zabbix.AddHost(zabbixsim.Host{Name: "web-01"}))
+
+	f.zabbix.DeleteHost("db-01")
+
+	require.Equal(t, []string{f.hostID}, getResource[api.ServerOverview](t, f, "/overview").MissingFollowedHostIds)
+}
+
 func TestFollowIsRefusedBeyondLimit(t *testing.T) {
 	f := startFixture(t)
-	for index := range 200 {
-		f.followHost(t, f.operator, fmt.Sprint(index+1))
-	}
+	f.followUpToLimit(t)
 
 	problem := f.operator.Put(t, f.buildPath("/hosts/%s/follow", f.hostID), nil).RequireProblem(t, http.StatusConflict)
 

@@ -93,7 +93,7 @@ test('names the followers of the host', async () => {
   const items = ['Maya Okafor', 'Priya Nair'].map((displayName) => ({ userId: displayName, displayName }));
   await renderContext(
     http.get('/servers/{id}/hosts/{hostId}/followers', ({ response }) =>
-      response(200).json({ items, isFollowing: true }),
+      response(200).json({ items, nextCursor: null, isFollowing: true }),
     ),
   );
 

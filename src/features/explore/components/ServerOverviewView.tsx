@@ -11,6 +11,7 @@ import { TextLink } from '../../../components/TextLink';
 import { useServerOverview } from '../hooks/useInventory';
 import type { Host } from '../types';
 import { HostRow } from './HostRow';
+import { MissingHostsBanner } from './MissingHostsBanner';
 import { StaleDataBanner } from './StaleDataBanner';
 
 function HostSection({ title, serverId, hosts }: { title: string; serverId: string; hosts: Host[] }) {
@@ -55,6 +56,7 @@ export function ServerOverviewView({ serverId, onBrowseHosts, onChooseServer }: 
   return (
     <ScreenScrollView onRefresh={overview.refetch}>
       <StaleDataBanner query={overview} />
+      <MissingHostsBanner serverId={serverId} hostIds={overview.data?.missingFollowedHostIds ?? []} />
       <QueryStateView query={overview} subject="hosts">
         {({ followedHosts, recentHosts }) =>
           followedHosts.length + recentHosts.length === 0 ? (

@@ -24,6 +24,7 @@ function renderExplore(handlers: RequestHandler[] = [], options: RenderOptions =
   const overview = {
     hostCount: 412,
     followedHosts: [buildHost({ name: 'pay-01' })],
+    missingFollowedHostIds: [],
     recentHosts: [buildHost({ id: '102', name: 'web-01' })],
   };
   return renderApp({
@@ -104,7 +105,7 @@ test('offers another server when one does not answer', async () => {
     http.get('/servers/{id}/overview', ({ params, response }) =>
       params.id === SERVER_ID
         ? response.untyped(createProblemResponse(502, 'zabbix_unavailable', 'Zabbix Frankfurt can’t be reached.'))
-        : response(200).json({ hostCount: 7, followedHosts: [], recentHosts: [] }),
+        : response(200).json({ hostCount: 7, followedHosts: [], missingFollowedHostIds: [], recentHosts: [] }),
     ),
   ]);
 
@@ -142,4 +143,22 @@ test('does not show the previous results for text typed offline', async () => {
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
   expect(screen.queryByText('Hosts · 1')).toBeNull();
+});
+
+test('unfollows the hosts that Zabbix no longer has', async () => {
+  const missingIds = new Set(['7', '8']);
+  await renderExplore([
+    http.get('/servers/{id}/overview', ({ response }) =>
+      response(200).json({ hostCount: 1, followedHosts: [], missingFollowedHostIds: [...missingIds], recentHosts: [] }),
+    ),
+    http.delete('/servers/{id}/hosts/{hostId}/follow', ({ params, response }) => {
+      missingIds.delete(params.hostId);
+      return response(204).empty();
+    }),
+  ]);
+  await screen.findByText('2 hosts you follow are gone');
+
+  fireEvent.press(screen.getByText('Unfollow'));
+
+  await waitFor(() => expect(screen.queryByText(/you follow/)).not.toBeOnTheScreen());
 });

@@ -34,7 +34,7 @@ function renderHost(...handlers: RequestHandler[]) {
           response(200).json(buildSearchPage([buildTrigger()])),
         ),
         http.get('/servers/{id}/hosts/{hostId}/followers', ({ response }) =>
-          response(200).json({ items: [], isFollowing: false }),
+          response(200).json({ items: [], nextCursor: null, isFollowing: false }),
         ),
         serveItems(),
       ],
@@ -56,6 +56,20 @@ test('opens on the problems of a host that has some', async () => {
     }),
   );
 
+  expect(await screen.findByText('Replication lag')).toBeOnTheScreen();
+});
+
+test('lists the problems of a host while Zabbix is unreachable', async () => {
+  await renderHost(
+    http.get('/servers/{id}/hosts/{hostId}', ({ response }) =>
+      response.untyped(createProblemResponse(502, 'zabbix_unavailable', 'Zabbix Frankfurt can’t be reached.')),
+    ),
+    http.get('/incidents', ({ response }) =>
+      response(200).json({ items: [buildIncident({ name: 'Replication lag' })], nextCursor: null }),
+    ),
+  );
+
+  expect(await screen.findByText('Zabbix Frankfurt can’t be reached.')).toBeOnTheScreen();
   expect(await screen.findByText('Replication lag')).toBeOnTheScreen();
 });
 
@@ -128,7 +142,11 @@ test('counts the user among the followers after Follow', async () => {
     http.put('/servers/{id}/hosts/{hostId}/follow', ({ response }) => response(204).empty()),
   );
   await screen.findByText('0 followers');
-  const followers = { items: [{ userId: user.id, displayName: user.displayName }], isFollowing: true };
+  const followers = {
+    items: [{ userId: user.id, displayName: user.displayName }],
+    nextCursor: null,
+    isFollowing: true,
+  };
   server.addHandlers(
     http.get('/servers/{id}/hosts/{hostId}/followers', ({ response }) => response(200).json(followers)),
   );
