@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { typography, useAppTheme, type ColorName, type TextVariant, type Tone } from '../theme';
+import { getTextStyle, useAppTheme, type ColorName, type TextVariant, type Tone } from '../theme';
 
 interface AppTextProps extends TextProps {
   children: ReactNode;
@@ -30,8 +30,9 @@ export function AppText({
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[
-        typography[variant],
-        { color: tone ? tones[tone].text : colors[color] },
+        getTextStyle(variant, typeof textProps.children === 'string' ? textProps.children : ''),
+        // Paper sets the app's direction, which truncates right-to-left text at its start.
+        { color: tone ? tones[tone].text : colors[color], writingDirection: 'auto' },
         isCentered && { textAlign: 'center' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,

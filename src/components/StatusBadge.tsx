@@ -10,16 +10,18 @@ interface StatusBadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
+  /** Wraps a long label instead of truncating it. */
+  isMultiline?: boolean;
 }
 
-export function StatusBadge({ label, tone = 'neutral', icon }: StatusBadgeProps) {
+export function StatusBadge({ label, tone = 'neutral', icon, isMultiline }: StatusBadgeProps) {
   const { colors, tones } = useAppTheme();
   // The neutral tint is too close to the screen background to show without an outline.
   const outline = tone === 'neutral' && { boxShadow: `inset 0 0 0 1px ${colors.border}` };
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: tones[tone].tint }, outline]}>
       {icon && <AppIcon icon={icon} size={12} tone={tone} />}
-      <AppText variant="badge" tone={tone} numberOfLines={1} style={styles.label}>
+      <AppText variant="badge" tone={tone} numberOfLines={isMultiline ? undefined : 1} style={styles.label}>
         {label}
       </AppText>
     </Row>

@@ -5,4 +5,4 @@ export { createFadeIn, durationsMs } from './motion';
 export { useThemePreference } from './themePreference';
 export { ThemeProvider, useAppTheme } from './ThemeProvider';
 export type { Tone } from './tones';
-export { fontAssets, typography, type TextVariant } from './typography';
+export { fontAssets, getTextStyle, typography, type TextVariant } from './typography';

@@ -33,7 +33,17 @@ export const typography = {
   caption: defineTextStyle('Inter_500Medium', 12, 16),
   overline: { ...defineTextStyle('Inter_600SemiBold', 12, 16, 0.5), textTransform: 'uppercase' },
   badge: defineTextStyle('Inter_600SemiBold', 11, 14),
-  code: defineTextStyle('JetBrainsMono_400Regular', 12, 18),
+  // The font's ligatures would draw "://" and ">=" as other glyphs.
+  code: { ...defineTextStyle('JetBrainsMono_400Regular', 12, 18), fontVariant: ['no-contextual'] },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const GREEK_OR_CYRILLIC = /[\u0370-\u04ff]/;
+
+/** Returns the style of `variant` for `text`. Inter replaces the title font, which lacks Greek and Cyrillic. */
+export function getTextStyle(variant: TextVariant, text: string): TextStyle {
+  const style = typography[variant];
+  const lacksGlyphs = style.fontFamily === 'PlusJakartaSans_700Bold' && GREEK_OR_CYRILLIC.test(text);
+  return lacksGlyphs ? { ...style, fontFamily: 'Inter_600SemiBold' } : style;
+}

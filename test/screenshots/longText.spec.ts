@@ -19,7 +19,7 @@ const INCIDENTS: IncidentFixture[] = [
   },
   { name: JAPANESE_NAME, severity: 4, hostName: '東京データベース一号機', hostGroups: ['本番データベース'] },
   { name: ARABIC_NAME, severity: 3, hostName: 'موجّه-دبي', hostGroups: ['شبكة دبي'], ageSeconds: 840 },
-  { name: 'KubePersistentVolumeFillingUpInFourDaysOnProductionCluster', severity: 0, isSuppressed: true },
+  { name: 'KubePersistentVolumeFillingUpInFourDaysOnProductionCluster', severity: 0 },
   { name: 'Ping', severity: 1 },
 ];
 

@@ -5,11 +5,15 @@ import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { PressableScale } from '../../../components/PressableScale';
 import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/severity';
+import { Row } from '../../../components/Stack';
 import { SurfaceCard } from '../../../components/SurfaceCard';
+import { useIsNarrow } from '../../../components/useScaledWidth';
 import { radii, sizes, spacing, useAppTheme } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { ACTIVE_FILTER } from '../../incidents/filter';
 import { useOpenIncidents } from '../../incidents/hooks/useOpenIncidents';
+
+const MAX_INLINE_NAME_LENGTH = 20;
 
 type HostGroup = Schemas['HostGroupCounts'];
 
@@ -24,36 +28,46 @@ function BarSegment({ severity, count }: { severity: number; count: number }) {
   );
 }
 
-function HostGroupRow({ group, maxCount }: { group: HostGroup; maxCount: number }) {
+interface HostGroupRowProps {
+  group: HostGroup;
+  maxCount: number;
+  /** Puts the name above the bar. */
+  isStacked: boolean;
+}
+
+function HostGroupRow({ group, maxCount, isStacked }: HostGroupRowProps) {
   const openIncidents = useOpenIncidents();
   return (
     <PressableScale
       aria-label={`${group.name}: ${formatCount(group.totalCount)}`}
       onPress={() => openIncidents({ ...ACTIVE_FILTER, hostGroups: [group.name] })}
-      style={styles.row}
+      style={isStacked ? styles.stackedRow : styles.row}
     >
-      <AppText variant="labelStrong" numberOfLines={2} style={styles.name}>
+      <AppText variant="labelStrong" numberOfLines={2} style={!isStacked && styles.name}>
         {group.name}
       </AppText>
-      <View style={styles.bar}>
-        {SEVERITIES_DESCENDING.map((severity) => (
-          <BarSegment key={severity} severity={severity} count={group.severityCounts[severity] ?? 0} />
-        ))}
-        <View style={{ flexGrow: maxCount - group.totalCount }} />
-      </View>
-      <AppText variant="bodyStrong" isTabular style={[styles.count, { minWidth: formatCount(maxCount).length * 10 }]}>
-        {formatCount(group.totalCount)}
-      </AppText>
+      <Row fill={!isStacked}>
+        <View style={styles.bar}>
+          {SEVERITIES_DESCENDING.map((severity) => (
+            <BarSegment key={severity} severity={severity} count={group.severityCounts[severity] ?? 0} />
+          ))}
+          <View style={{ flexGrow: maxCount - group.totalCount }} />
+        </View>
+        <AppText variant="bodyStrong" isTabular style={[styles.count, { minWidth: formatCount(maxCount).length * 10 }]}>
+          {formatCount(group.totalCount)}
+        </AppText>
+      </Row>
     </PressableScale>
   );
 }
 
 export function HostGroupBarChart({ hostGroups }: { hostGroups: HostGroup[] }) {
   const maxCount = Math.max(...hostGroups.map((group) => group.totalCount));
+  const isStacked = useIsNarrow() || hostGroups.some(({ name }) => name.length > MAX_INLINE_NAME_LENGTH);
   return (
     <SurfaceCard style={styles.card}>
       {hostGroups.map((group) => (
-        <HostGroupRow key={group.name} group={group} maxCount={maxCount} />
+        <HostGroupRow key={group.name} group={group} maxCount={maxCount} isStacked={isStacked} />
       ))}
     </SurfaceCard>
   );
@@ -62,6 +76,7 @@ export function HostGroupBarChart({ hostGroups }: { hostGroups: HostGroup[] }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  stackedRow: { gap: spacing.xxs, paddingVertical: spacing.sm },
   name: { width: '32%', paddingVertical: spacing.xs },
   bar: { flex: 1, flexDirection: 'row' },
   segment: {

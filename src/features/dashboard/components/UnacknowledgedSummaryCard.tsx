@@ -38,7 +38,7 @@ function WorstIncidentRow({ incident }: { incident: Incident }) {
           <AppText variant="caption" color="onAccent" numberOfLines={1} style={styles.labels}>
             {labels.join(' · ')}
           </AppText>
-          <AppText variant="caption" color="onAccent">
+          <AppText variant="caption" color="onAccent" style={styles.age}>
             {!isNarrow && '· '}
             <IncidentAge incident={incident} />
           </AppText>
@@ -95,6 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
   // The button takes free width only when it has wrapped to its own line.
   count: { flexGrow: 1000, flexShrink: 1, columnGap: spacing.lg, rowGap: 0 },
   labels: { flexShrink: 1 },
+  age: { flexShrink: 0 },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   incident: {
     flexDirection: 'row',

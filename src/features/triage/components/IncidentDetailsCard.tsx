@@ -7,7 +7,7 @@ import type { Incident } from '../../incidents/types';
 
 export function IncidentDetailsCard({ incident }: { incident: Incident }) {
   const tagBadges = incident.tags.map(({ key, value }, index) => (
-    <StatusBadge key={index} label={value ? `${key}: ${value}` : key} />
+    <StatusBadge key={index} isMultiline label={value ? `${key}: ${value}` : key} />
   ));
   return (
     <ListCard inset="text">
