@@ -1,4 +1,4 @@
-import { getSeverityStyle } from './severity';
+import { getSeverityAppearance } from './severity';
 import { StatusBadge } from './StatusBadge';
 
 interface SeverityBadgeProps {
@@ -9,6 +9,12 @@ interface SeverityBadgeProps {
 }
 
 export function SeverityBadge({ severity, label, isSolid }: SeverityBadgeProps) {
-  const style = getSeverityStyle(severity);
-  return <StatusBadge label={label ?? style.label} icon={style.icon} tone={isSolid ? style.solidTone : style.tone} />;
+  const appearance = getSeverityAppearance(severity);
+  return (
+    <StatusBadge
+      label={label ?? appearance.label}
+      icon={appearance.icon}
+      tone={isSolid ? appearance.solidTone : appearance.tone}
+    />
+  );
 }

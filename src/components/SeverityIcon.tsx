@@ -1,5 +1,5 @@
 import { IconTile } from './IconTile';
-import { getSeverityStyle } from './severity';
+import { getSeverityAppearance } from './severity';
 
 interface SeverityIconProps {
   severity: number;
@@ -10,6 +10,6 @@ interface SeverityIconProps {
 }
 
 export function SeverityIcon({ severity, isTinted, ...tileProps }: SeverityIconProps) {
-  const { icon, tone, solidTone } = getSeverityStyle(severity);
+  const { icon, tone, solidTone } = getSeverityAppearance(severity);
   return <IconTile {...tileProps} icon={icon} tone={isTinted ? tone : solidTone} />;
 }

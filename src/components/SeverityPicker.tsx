@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStyles, radii, spacing } from '../theme';
 import { playHaptic } from '../utils/haptics';
 import { PressableScale } from './PressableScale';
-import { getSeverityStyle, SEVERITIES_DESCENDING } from './severity';
+import { getSeverityAppearance, SEVERITIES_DESCENDING } from './severity';
 import { SeverityIcon } from './SeverityIcon';
 
 const SEVERITIES_ASCENDING = [...SEVERITIES_DESCENDING].reverse();
@@ -24,7 +24,7 @@ export function SeverityPicker({ label, value, onChange, isMinimum }: SeverityPi
         <PressableScale
           key={severity}
           role="radio"
-          aria-label={getSeverityStyle(severity).label}
+          aria-label={getSeverityAppearance(severity).label}
           aria-checked={severity === value}
           onPress={() => {
             playHaptic('selection');

@@ -8,14 +8,14 @@ import Zap from 'lucide-react-native/icons/zap';
 
 import type { Tone } from '../theme';
 
-interface SeverityStyle {
+interface SeverityAppearance {
   label: string;
   icon: LucideIcon;
   tone: Tone;
   solidTone: Tone;
 }
 
-const SEVERITY_STYLES = [
+const SEVERITY_APPEARANCES = [
   { label: 'Not classified', icon: CircleDashed, tone: 'notClassifiedSeverity', solidTone: 'notClassifiedSolid' },
   { label: 'Information', icon: Info, tone: 'informationSeverity', solidTone: 'informationSolid' },
   { label: 'Warning', icon: TriangleAlert, tone: 'warningSeverity', solidTone: 'warningSolid' },
@@ -27,6 +27,6 @@ const SEVERITY_STYLES = [
 export const SEVERITIES_DESCENDING = [5, 4, 3, 2, 1, 0];
 
 /** `severity` is the Zabbix level, 0 to 5. */
-export function getSeverityStyle(severity: number): SeverityStyle {
-  return SEVERITY_STYLES[severity] ?? SEVERITY_STYLES[0];
+export function getSeverityAppearance(severity: number): SeverityAppearance {
+  return SEVERITY_APPEARANCES[severity] ?? SEVERITY_APPEARANCES[0];
 }

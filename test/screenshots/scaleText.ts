@@ -16,7 +16,7 @@ interface Fiber {
 export function scaleText(fontScale: number): () => void {
   // react-native-web drops both props, so they are read from the components that rendered the element.
   const getSizeProps = (element: HTMLElement): TextSizeProps => {
-    const fiber: Fiber | undefined = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1];
+    const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))?.[1] as Fiber | undefined;
     for (let owner = fiber?.return; owner && !owner.stateNode; owner = owner.return) {
       if (owner.memoizedProps?.maxFontSizeMultiplier) return owner.memoizedProps;
     }

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../api';
-import { getSeverityStyle } from '../../components/severity';
+import { getSeverityAppearance } from '../../components/severity';
 import { formatCount } from '../../utils/formatCount';
 import { formatPreciseDuration } from '../../utils/formatPreciseDuration';
 import { formatZonedRange } from '../explore/chart/describeSeries';
@@ -28,7 +28,7 @@ function formatIncident(incident: Schemas['Incident'], now: number): string {
   const { startedAt, resolvedAt, acknowledged } = incident;
   const duration = formatPreciseDuration((resolvedAt ? Date.parse(resolvedAt) : now) - Date.parse(startedAt));
   const detail = resolvedAt ? `lasted ${duration}` : `${duration}, ${acknowledged ? 'acknowledged' : 'unacknowledged'}`;
-  return `${getSeverityStyle(incident.severity).label} · ${formatTitle(incident)} (${detail})`;
+  return `${getSeverityAppearance(incident.severity).label} · ${formatTitle(incident)} (${detail})`;
 }
 
 function formatSection(heading: string, lines: string[], totalCount = lines.length): string {

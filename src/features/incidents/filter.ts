@@ -1,6 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 
-import { getSeverityStyle } from '../../components/severity';
+import { getSeverityAppearance } from '../../components/severity';
 import { formatQuantity } from '../../utils/formatCount';
 import { formatDay } from '../../utils/formatTime';
 import type { IncidentFilter } from './types';
@@ -70,7 +70,7 @@ export function describeFilter(filter: IncidentFilter): string {
 
 function describeSeverities(severities: number[]): string {
   const lowestSeverity = Math.min(...severities);
-  const lowestLabel = getSeverityStyle(lowestSeverity).label;
+  const lowestLabel = getSeverityAppearance(lowestSeverity).label;
   if (severities.length === 1) return lowestLabel;
   return lowestSeverity + severities.length === 6 ? `${lowestLabel} and up` : `${severities.length} severities`;
 }

@@ -4,7 +4,7 @@ import type { Schemas } from '../../../api';
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { PressableScale } from '../../../components/PressableScale';
-import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/severity';
+import { getSeverityAppearance, SEVERITIES_DESCENDING } from '../../../components/severity';
 import { Row } from '../../../components/Stack';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useIsNarrow } from '../../../components/useScaledWidth';
@@ -18,7 +18,7 @@ const MAX_INLINE_NAME_LENGTH = 20;
 type HostGroup = Schemas['HostGroupCounts'];
 
 function BarSegment({ severity, count }: { severity: number; count: number }) {
-  const { icon, solidTone } = getSeverityStyle(severity);
+  const { icon, solidTone } = getSeverityAppearance(severity);
   const { tint } = useAppTheme().tones[solidTone];
   if (count === 0) return null;
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/severity';
+import { getSeverityAppearance, SEVERITIES_DESCENDING } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Row } from '../../../components/Stack';
 import { SurfaceCard } from '../../../components/SurfaceCard';
@@ -19,7 +19,7 @@ function getCountVariant(count: number): TextVariant {
 function SeverityCounter({ severity, count }: { severity: number; count: number }) {
   const openIncidents = useOpenIncidents();
   const flexBasis = useIsNarrow() ? '45%' : '30%';
-  const { label } = getSeverityStyle(severity);
+  const { label } = getSeverityAppearance(severity);
   return (
     <SurfaceCard
       accessibilityLabel={`${label}: ${formatCount(count)}`}

@@ -7,7 +7,7 @@ import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { BrandGradient } from '../../../components/BrandGradient';
 import { PressableScale } from '../../../components/PressableScale';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Column, Row } from '../../../components/Stack';
 import { useIsNarrow, useNameLineCount } from '../../../components/useScaledWidth';
@@ -23,7 +23,7 @@ function WorstIncidentRow({ incident }: { incident: Incident }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const lineCount = useNameLineCount();
-  const labels = [getSeverityStyle(incident.severity).label, incident.hostName].filter(Boolean);
+  const labels = [getSeverityAppearance(incident.severity).label, incident.hostName].filter(Boolean);
   return (
     <PressableScale
       onPress={() => navigation.navigate('IncidentDetail', { incidentId: incident.id })}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { formatQuantity } from '../../../utils/formatCount';
 import type { Host } from '../types';
@@ -9,7 +9,7 @@ import type { Host } from '../types';
 /** "OK" needs a host that Zabbix is watching, so other states take its position. */
 export function HostProblemBadge({ host }: { host: Host }) {
   if (host.highestSeverity !== null) {
-    const { icon, tone } = getSeverityStyle(host.highestSeverity);
+    const { icon, tone } = getSeverityAppearance(host.highestSeverity);
     return <StatusBadge icon={icon} tone={tone} label={formatQuantity(host.problemCount, 'problem')} />;
   }
   if (!host.isMonitored) return <StatusBadge label="Disabled" />;

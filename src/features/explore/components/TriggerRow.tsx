@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import type { SearchScope } from '../hooks/useSearch';
 import type { Trigger } from '../types';
@@ -13,7 +13,7 @@ import { TriggerStateBadge } from './TriggerStateBadge';
 export function TriggerRow({ scope, trigger }: { scope: SearchScope; trigger: Trigger }) {
   // A list recycles this row for other triggers, so the sheet keeps the one that was pressed.
   const [openTrigger, setOpenTrigger] = useState<Trigger>();
-  const severity = getSeverityStyle(trigger.severity);
+  const severity = getSeverityAppearance(trigger.severity);
   const isOnHostScreen = scope.hostId !== undefined;
 
   return (

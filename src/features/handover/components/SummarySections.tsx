@@ -5,7 +5,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SeverityIcon } from '../../../components/SeverityIcon';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { formatCount } from '../../../utils/formatCount';
 import { IncidentListItem } from '../../incidents/components/IncidentListItem';
@@ -46,7 +46,7 @@ export function NoisyTriggerSection({ triggers }: { triggers: Schemas['NoisyTrig
             key={latestIncidentId}
             leading={<SeverityIcon severity={severity} isTinted />}
             title={name}
-            subtitle={[getSeverityStyle(severity).label, hostName].filter(Boolean).join(' · ')}
+            subtitle={[getSeverityAppearance(severity).label, hostName].filter(Boolean).join(' · ')}
             badge={<StatusBadge label={`${formatCount(incidentCount)} times`} />}
             hasChevron={false}
             onPress={() => navigation.navigate('IncidentDetail', { incidentId: latestIncidentId })}

@@ -6,7 +6,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { FilterChip } from '../../../components/FilterChip';
 import { ModalSheet } from '../../../components/ModalSheet';
-import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/severity';
+import { getSeverityAppearance, SEVERITIES_DESCENDING } from '../../../components/severity';
 import { SeverityBadge } from '../../../components/SeverityBadge';
 import { Column, Row } from '../../../components/Stack';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
@@ -47,7 +47,7 @@ function SeverityTotals({ incidents }: { incidents: Incident[] }) {
     <Row wrap gap="sm">
       {SEVERITIES_DESCENDING.map((severity) => {
         const count = incidents.filter((incident) => incident.severity === severity).length;
-        const label = `${formatCount(count)} ${getSeverityStyle(severity).label}`;
+        const label = `${formatCount(count)} ${getSeverityAppearance(severity).label}`;
         return count > 0 && <SeverityBadge key={severity} severity={severity} label={label} />;
       })}
     </Row>

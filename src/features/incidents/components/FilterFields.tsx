@@ -5,7 +5,7 @@ import { DateRangeField } from '../../../components/DateRangeField';
 import { FieldGroup } from '../../../components/FieldGroup';
 import { FilterChip } from '../../../components/FilterChip';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/severity';
+import { getSeverityAppearance, SEVERITIES_DESCENDING } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { Row } from '../../../components/Stack';
 import { useScaledWidth } from '../../../components/useScaledWidth';
@@ -78,7 +78,7 @@ export function SeverityField({ filter, onChange }: FilterFieldProps) {
           <FilterChip
             key={severity}
             role="checkbox"
-            label={getSeverityStyle(severity).label}
+            label={getSeverityAppearance(severity).label}
             leading={<SeverityIcon isRound severity={severity} size={22} />}
             isSelected={severities.includes(severity)}
             onPress={() => onChange({ ...filter, severities: toggleItem(severities, severity) })}

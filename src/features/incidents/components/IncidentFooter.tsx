@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { FadeOnChange } from '../../../components/FadeOnChange';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { Row } from '../../../components/Stack';
 import { useIsNarrow } from '../../../components/useScaledWidth';
 import { spacing } from '../../../theme';
@@ -17,7 +17,7 @@ const LINE_HEIGHT = 22;
 /** One line, on which a badge displaces the age before it truncates the host name. A narrow row has two lines. */
 export function IncidentFooter({ incident }: { incident: Incident }) {
   const { id, severity, hostName, status, acknowledged, warRoomId } = incident;
-  const { label, tone } = getSeverityStyle(severity);
+  const { label, tone } = getSeverityAppearance(severity);
   const isPending = useIsAcknowledgmentPending(id);
   const hasBadge = isPending || acknowledged || status === 'resolved' || warRoomId !== undefined;
   const isNarrow = useIsNarrow();

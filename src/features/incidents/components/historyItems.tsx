@@ -9,7 +9,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import { AppText } from '../../../components/AppText';
 import { FieldError } from '../../../components/FieldError';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { Column } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
 import type { HistoryEntry, Incident } from '../types';
@@ -23,7 +23,7 @@ const ACTION_STYLES = {
 } as const;
 
 function SeverityName({ severity }: { severity: number }) {
-  const { label, tone } = getSeverityStyle(severity);
+  const { label, tone } = getSeverityAppearance(severity);
   return (
     <AppText variant="labelStrong" tone={tone}>
       {label}
@@ -36,7 +36,7 @@ function getActionStyle({ action, oldSeverity = 0, newSeverity = 0 }: HistoryEnt
   const isRaised = newSeverity > oldSeverity;
   return {
     icon: isRaised ? ArrowUp : ArrowDown,
-    tone: getSeverityStyle(newSeverity).tone,
+    tone: getSeverityAppearance(newSeverity).tone,
     verb: (
       <>
         {isRaised ? 'raised' : 'lowered'} it to <SeverityName severity={newSeverity} />
@@ -93,7 +93,7 @@ export function createPendingItem(
 }
 
 export function createStartItem({ startedAt, initialSeverity }: Incident): HistoryItem {
-  const { icon, tone } = getSeverityStyle(initialSeverity);
+  const { icon, tone } = getSeverityAppearance(initialSeverity);
   const title = (
     <>
       Problem started as <SeverityName severity={initialSeverity} />

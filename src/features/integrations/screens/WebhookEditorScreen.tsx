@@ -7,7 +7,7 @@ import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { ControlledField } from '../../../components/ControlledField';
 import { FieldGroup } from '../../../components/FieldGroup';
 import { FormScreen } from '../../../components/FormScreen';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { SeverityPicker } from '../../../components/SeverityPicker';
 import { StackHeader } from '../../../components/StackHeader';
 import { showErrorToast, showToast } from '../../../components/toast';
@@ -68,7 +68,7 @@ export function WebhookEditorScreen({ navigation, route }: ScreenProps<'WebhookE
         render={({ field }) => (
           <FieldGroup
             label="Default severity"
-            hint={`An alert without a known severity counts as ${getSeverityStyle(field.value).label}.`}
+            hint={`An alert without a known severity counts as ${getSeverityAppearance(field.value).label}.`}
           >
             <SeverityPicker label="Default severity" value={field.value} onChange={field.onChange} />
           </FieldGroup>

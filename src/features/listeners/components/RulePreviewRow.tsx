@@ -9,7 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { NextPageStatus } from '../../../components/NextPageStatus';
 import { QueryStateView } from '../../../components/QueryStateView';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import { spacing } from '../../../theme';
 import { formatQuantity } from '../../../utils/formatCount';
@@ -28,7 +28,7 @@ function renderMatch({ item }: { item: Incident }) {
     <ListRow
       leading={<SeverityIcon severity={item.severity} />}
       title={item.name}
-      subtitle={`${getSeverityStyle(item.severity).label} · ${item.hostName} · ${formatDateTime(item.startedAt)}`}
+      subtitle={`${getSeverityAppearance(item.severity).label} · ${item.hostName} · ${formatDateTime(item.startedAt)}`}
     />
   );
 }

@@ -8,7 +8,7 @@ import { FormField } from '../../../components/FormField';
 import { ListCard } from '../../../components/ListCard';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { SeverityPicker } from '../../../components/SeverityPicker';
 import { Column, Row } from '../../../components/Stack';
 import { useSheetCompletion } from '../../../components/useSheetCompletion';
@@ -21,7 +21,7 @@ import { SettingRow } from './SettingRow';
 const HIGHEST_SEVERITY = 5;
 
 function MinimumSeverityField({ value, onChange }: { value: number; onChange: (severity: number) => void }) {
-  const { label, tone } = getSeverityStyle(value);
+  const { label, tone } = getSeverityAppearance(value);
   return (
     <Column gap="md" style={styles.severity}>
       <Row wrap style={styles.severityHeading}>

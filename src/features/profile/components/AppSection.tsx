@@ -10,8 +10,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useServices } from '../../../services/ServicesContext';
-import { useThemePreference } from '../../../theme';
-import { spacing } from '../../../theme';
+import { spacing, useThemePreference } from '../../../theme';
 import { formatServerUrl } from '../../auth/serverAddress';
 
 const THEME_OPTIONS = [

@@ -14,6 +14,7 @@ import { ListCard } from '../../../components/ListCard';
 import { StackHeader } from '../../../components/StackHeader';
 import { showToast } from '../../../components/toast';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
+import { VERBATIM_INPUT_PROPS } from '../../../components/verbatimInput';
 import { formatDateTime } from '../../../utils/formatTime';
 import { StepIntro } from '../../auth/components/StepIntro';
 import { AccountLinkBadge } from '../../integrations/components/AccountLinkBadge';
@@ -71,9 +72,7 @@ export function PersonalTokenForm({ token }: { token: Schemas['PersonalToken'] }
         hint="Create one in Zabbix under User settings → API tokens."
         icon={KeyRound}
         secureTextEntry
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
+        {...VERBATIM_INPUT_PROPS}
       />
     </FormScreen>
   );

@@ -4,7 +4,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { ListCard } from '../../../components/ListCard';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { SelectableRow } from '../../../components/SelectableRow';
-import { getSeverityStyle, SEVERITIES_DESCENDING } from '../../../components/severity';
+import { getSeverityAppearance, SEVERITIES_DESCENDING } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
 import type { Incident } from '../../incidents/types';
 import { useIncidentAction } from '../hooks/useIncidentAction';
@@ -22,7 +22,7 @@ export function ChangeSeveritySheet({ incident, onClose }: { incident: Incident;
       footer={
         <ActionButton
           flex={1}
-          label={isChanged ? `Change to ${getSeverityStyle(selectedSeverity).label}` : 'Change severity'}
+          label={isChanged ? `Change to ${getSeverityAppearance(selectedSeverity).label}` : 'Change severity'}
           disabled={!isChanged}
           isBusy={incidentAction.isPending}
           onPress={() => incidentAction.mutate({ action: 'severity_change', severity: selectedSeverity })}
@@ -35,7 +35,7 @@ export function ChangeSeveritySheet({ incident, onClose }: { incident: Incident;
             key={severity}
             role="radio"
             leading={<SeverityIcon severity={severity} />}
-            title={getSeverityStyle(severity).label}
+            title={getSeverityAppearance(severity).label}
             value={severity === incident.severity ? 'Current' : undefined}
             isSelected={severity === selectedSeverity}
             onPress={() => setSelectedSeverity(severity)}

@@ -9,7 +9,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { getSeverityStyle } from '../../../components/severity';
+import { getSeverityAppearance } from '../../../components/severity';
 import { StackHeader } from '../../../components/StackHeader';
 import { useRefetchActiveQueries } from '../../../components/useRefetchActiveQueries';
 import type { ScreenProps } from '../../../navigation/types';
@@ -87,7 +87,7 @@ export function IncidentDetailScreen({ route }: ScreenProps<'IncidentDetail'>) {
     incident && isHeadingHidden
       ? {
           title: incident.hostName || incident.name,
-          subtitle: getSeverityStyle(incident.severity).label,
+          subtitle: getSeverityAppearance(incident.severity).label,
           isTitleCentered: false,
         }
       : { title: 'Incident' };

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../../../api';
 import { AppText } from '../../../../components/AppText';
 import { PressableScale } from '../../../../components/PressableScale';
-import { getSeverityStyle } from '../../../../components/severity';
+import { getSeverityAppearance } from '../../../../components/severity';
 import { Column, Row } from '../../../../components/Stack';
 import { StatusBadge } from '../../../../components/StatusBadge';
 import { spacing } from '../../../../theme';
@@ -57,7 +57,7 @@ export function EntitySummary(props: EntitySummaryProps) {
 
 /** "Disaster · db-prod-01" */
 export function SeverityAndHost({ severity, hostName }: { severity: number; hostName: string }) {
-  const { label, tone } = getSeverityStyle(severity);
+  const { label, tone } = getSeverityAppearance(severity);
   return (
     <>
       <AppText variant="labelStrong" tone={tone}>
