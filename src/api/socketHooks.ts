@@ -22,4 +22,5 @@ export function useInvalidateOnEvent(type: keyof SocketEvents, paths: readonly A
   const { queryClient } = useConnection();
   const invalidateThrottled = useThrottledCallback(() => invalidatePaths(queryClient, paths), INVALIDATION_INTERVAL_MS);
   useSocketEvent(type, () => void invalidateThrottled());
+  useEffect(() => () => invalidateThrottled.cancel(), [invalidateThrottled]);
 }

@@ -1,4 +1,4 @@
-import { focusManager, type QueryClient } from '@tanstack/react-query';
+import { focusManager, timeoutManager, type QueryClient } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '../../services/types';
 import { INCIDENT_QUERIES, patchCachedIncidents, type IncidentPatch } from './incidentCache';
@@ -64,7 +64,7 @@ export class IncidentSynchronizer {
       this.reapplyRecentPatches();
       this.recentPatches.clear();
       await this.queryClient.invalidateQueries(INCIDENT_QUERIES);
-      await new Promise((resolve) => setTimeout(resolve, REFRESH_INTERVAL_MS));
+      await new Promise((resolve) => timeoutManager.setTimeout(resolve, REFRESH_INTERVAL_MS));
     }
     this.isRefreshing = false;
   }
