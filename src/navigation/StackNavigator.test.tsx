@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { renderWithProviders } from '../../test/render';
@@ -25,7 +25,7 @@ test.each([
 ])('%s', async (_description, paths, expectedStack) => {
   const app = await renderWithProviders(<></>, { features: [feature] });
 
-  for (const path of paths) app.openLink(`nocturn://${path}`);
+  for (const path of paths) await act(() => Promise.resolve(app.services.links.emit(`nocturn://${path}`)));
 
   expect(await screen.findByTestId('stack')).toHaveTextContent(expectedStack);
 });

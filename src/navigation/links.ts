@@ -1,7 +1,8 @@
 import { createContext, useEffect, useState } from 'react';
 
-import type { LinkService } from '../services/types';
+import type { Services } from '../services/types';
 import { useRequiredContext } from '../utils/useRequiredContext';
+import { isLinkRedeemed } from './redeemedLink';
 
 // Android also reports the corporate sign-in callback as a link. It must not replace a link that waits for sign-in.
 const SIGN_IN_CALLBACK_PREFIX = 'nocturn://auth/';
@@ -14,9 +15,15 @@ export interface PendingLink {
 
 export const PendingLinkContext = createContext<PendingLink | null>(null);
 
-export function usePendingLinkState(links: LinkService): PendingLink {
+export function usePendingLinkState({ links, storage }: Services): PendingLink {
   const [url, setUrl] = useState<string | null>(null);
-  useEffect(() => links.subscribe((newUrl) => !newUrl.startsWith(SIGN_IN_CALLBACK_PREFIX) && setUrl(newUrl)), [links]);
+  useEffect(() => {
+    async function receiveLink(newUrl: string) {
+      if (newUrl.startsWith(SIGN_IN_CALLBACK_PREFIX) || (await isLinkRedeemed(storage, newUrl))) return;
+      setUrl(newUrl);
+    }
+    return links.subscribe((newUrl) => void receiveLink(newUrl));
+  }, [links, storage]);
   return { url, setUrl };
 }
 

@@ -21,7 +21,7 @@ interface AppRootProps {
 /** The whole app. The entry point supplies the services and the safe-area context. */
 export function AppRoot({ services, features }: AppRootProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const pendingLink = usePendingLinkState(services.links);
+  const pendingLink = usePendingLinkState(services);
 
   return (
     <GestureHandlerRootView style={styles.root}>

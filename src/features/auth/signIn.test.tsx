@@ -152,3 +152,51 @@ describe('invitation link', () => {
     expect(await screen.findByText('You’re already signed in')).toBeOnTheScreen();
   });
 });
+
+describe('a redeemed link that Android reports again at launch', () => {
+  type App = Awaited<ReturnType<typeof renderSignedOut>>;
+
+  /** An opened `url` would replace the link to Security, which waits for the sign-in. */
+  async function expectIgnoredAfterRestart(app: App, url: string) {
+    app.restartApp();
+    await screen.findByText('Sign in to your company');
+    app.openLink('nocturn://security');
+    app.openLink(url);
+    await submitCredentials();
+    expect(await screen.findByRole('heading', { name: 'Security' })).toBeOnTheScreen();
+  }
+
+  test('is ignored after a password reset', async () => {
+    const url = 'nocturn://password-reset/abc?server=https://nocturn.test';
+    const acceptReset = http.post('/auth/password-reset/confirm', ({ response }) => response(204).empty());
+    const app = await renderSignedOut(acceptReset, acceptSignIn);
+    app.openLink(url);
+    await fillField('New password', 'correct horse battery');
+    await fillField('Repeat password', 'correct horse battery');
+    await pressButton('Save password');
+    await screen.findByText(/^Password changed/);
+
+    await expectIgnoredAfterRestart(app, url);
+  });
+
+  test('is ignored after an invitation', async () => {
+    const url = 'nocturn://invitation/abc?server=https://nocturn.test';
+    const invitation = {
+      email: 'ada@acme.test',
+      companyName: 'Acme',
+      role: 'operator',
+      allowedSignIn: 'both',
+    } as const;
+    const app = await renderSignedOut(
+      http.post('/invitations/preview', ({ response }) => response(200).json(invitation)),
+      http.post('/invitations/accept', ({ response }) => response(200).json(invitation)),
+      acceptSignIn,
+    );
+    app.openLink(url);
+    await fillField('Your name', 'Ada Novak');
+    await pressButton('Accept invitation');
+    await screen.findByText(/^You’ve joined/);
+
+    await expectIgnoredAfterRestart(app, url);
+  });
+});

@@ -13,6 +13,8 @@ import { FormScreen } from '../../../components/FormScreen';
 import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ListCard } from '../../../components/ListCard';
 import { StackHeader } from '../../../components/StackHeader';
+import { markLinkRedeemed } from '../../../navigation/redeemedLink';
+import { useServices } from '../../../services/ServicesContext';
 import { displayNameSchema, MIN_PASSWORD_LENGTH, newPasswordSchema } from '../fieldSchemas';
 import { useSignIn } from '../hooks/useSignIn';
 import { ROLE_LABELS } from '../roles';
@@ -34,6 +36,7 @@ function createFormSchema(isPasswordRequired: boolean) {
 export function InvitationForm({ server: { client, serverUrl }, token, invitation }: InvitationFormProps) {
   const { email, companyName, role, allowedSignIn } = invitation;
   const navigation = useNavigation();
+  const { storage } = useServices();
   const { signInWithPassword } = useSignIn();
   const form = useForm({
     resolver: zodResolver(createFormSchema(allowedSignIn === 'local')),
@@ -50,6 +53,7 @@ export function InvitationForm({ server: { client, serverUrl }, token, invitatio
     } catch (error) {
       return setFormError(form, error);
     }
+    markLinkRedeemed(storage, token);
     if (password === '') return openSignIn('You’ve joined. Continue with your corporate account.');
     // The link is used up by now, so a failed sign-in continues on the sign-in screen.
     await signInWithPassword(serverUrl, email, password).catch(() => openSignIn('You’ve joined. Sign in to continue.'));
