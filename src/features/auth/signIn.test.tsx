@@ -101,7 +101,7 @@ test('returns to sign-in when the two-step challenge expires', async () => {
   await fillField('6-digit code', '123456');
 
   expect(await screen.findByText('Start again.')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('Enter your code')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Enter your code')).not.toBeOnTheScreen());
 });
 
 test('explains a refusal by the corporate provider', async () => {

@@ -111,7 +111,7 @@ test('searches the items on the server', async () => {
 
   fireEvent.changeText(screen.getByPlaceholderText('Search items'), 'Load');
 
-  await waitFor(() => expect(screen.queryByText('Space utilization')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Space utilization')).not.toBeOnTheScreen());
   expect(screen.getByText('Load average')).toBeOnTheScreen();
 });
 

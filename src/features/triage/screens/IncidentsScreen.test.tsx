@@ -104,7 +104,7 @@ describe('acknowledgment', () => {
     await acknowledgeRows('Disk full');
     await screen.findByText('Pending');
     await acknowledgeRows('Replication lag');
-    await waitFor(() => expect(screen.getAllByText('Pending')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('Pending').length).toBe(2));
     const refusal = createProblemResponse(403, 'forbidden', 'You no longer have this permission.');
     server.addHandlers(http.post('/incidents/ack', ({ response }) => response.untyped(refusal), { once: true }));
 
