@@ -9,6 +9,7 @@ const DIVIDER_INSETS = {
   text: spacing.xl,
   icon: spacing.xl + sizes.icon + spacing.lg,
   tile: spacing.xl + sizes.tile + spacing.lg,
+  avatar: spacing.xl + sizes.touchTarget + spacing.lg,
 };
 
 interface ListCardProps {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createProblemResponse, http } from '../../../test/InMemoryServer';
 import { fillField, pressButton, pressControl } from '../../../test/interactions';
@@ -165,6 +165,15 @@ describe('webhook editor', () => {
     await addWebhook('');
 
     expect(screen.getByText(/credentials: "new-secret"/)).toBeOnTheScreen();
+  });
+
+  test('asks before closing the secret', async () => {
+    await renderScreen('WebhookEditor', undefined, { features, handlers });
+    await addWebhook('');
+
+    fireEvent(screen.getByLabelText('Set up Alertmanager'), 'accessibilityEscape');
+
+    expect(await screen.findByText('Have you copied it?')).toBeOnTheScreen();
   });
 
   test('sends the expected interval in seconds', async () => {

@@ -11,6 +11,7 @@ import { IconTile } from '../../../components/IconTile';
 import { InputIconButton } from '../../../components/InputIconButton';
 import { PressableScale } from '../../../components/PressableScale';
 import { Column, Row } from '../../../components/Stack';
+import { useNameLineCount } from '../../../components/useScaledWidth';
 import { useOpenLink } from '../../../navigation/links';
 import type { Alert } from '../../../services/alerts';
 import { createStyles, durationsMs, radii, spacing, useAppTheme } from '../../../theme';
@@ -47,6 +48,7 @@ export function InAppAlert({ alert, otherCount, onHandled, onDismissAll }: InApp
   const styles = useStyles();
   const { tones } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const lineCount = useNameLineCount();
   const openLink = useOpenLink();
   const acknowledge = useQueueAction('incident.ack', onHandled);
   const { icon, colorTone } = URGENCY_STYLES[alert.urgency];
@@ -69,10 +71,10 @@ export function InAppAlert({ alert, otherCount, onHandled, onDismissAll }: InApp
           <PressableScale onPress={openAlert} style={styles.summary}>
             <IconTile icon={icon} tone={colorTone} />
             <Column fill gap="xxs">
-              <AppText variant="bodyStrong" numberOfLines={2}>
+              <AppText variant="bodyStrong" numberOfLines={lineCount}>
                 {alert.title}
               </AppText>
-              <AppText variant="label" color="textSecondary" numberOfLines={2}>
+              <AppText variant="label" color="textSecondary" numberOfLines={lineCount}>
                 {alert.body}
               </AppText>
               {otherCount > 0 && (

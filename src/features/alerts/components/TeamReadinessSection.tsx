@@ -31,7 +31,7 @@ function MemberRow({ member }: { member: Member }) {
       leading={<UserAvatar name={member.displayName} />}
       title={member.displayName}
       subtitle={isReachable ? undefined : failureReasons.join(' · ')}
-      trailing={
+      badge={
         isReachable ? <StatusBadge label="Ready" tone="success" /> : <StatusBadge label="Unreachable" tone="danger" />
       }
     />

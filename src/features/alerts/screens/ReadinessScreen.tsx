@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Play from 'lucide-react-native/icons/play';
@@ -18,6 +17,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Column, Row } from '../../../components/Stack';
 import { StackHeader } from '../../../components/StackHeader';
 import { SurfaceCard } from '../../../components/SurfaceCard';
+import { useRefetchActiveQueries } from '../../../components/useRefetchActiveQueries';
 import type { ScreenProps } from '../../../navigation/types';
 import { formatQuantity } from '../../../utils/formatCount';
 import { useHasPermission } from '../../auth/hooks/useCurrentUser';
@@ -91,7 +91,7 @@ function CheckSection({ title, checks, fixes }: CheckSectionProps) {
 }
 
 export function ReadinessScreen({ navigation }: ScreenProps<'Readiness'>) {
-  const queryClient = useQueryClient();
+  const refetchActiveQueries = useRefetchActiveQueries();
   const readiness = useReadiness();
   const fixes = useReadinessFixes();
   const canCallTeam = useHasPermission('call_team');
@@ -100,7 +100,7 @@ export function ReadinessScreen({ navigation }: ScreenProps<'Readiness'>) {
     <ScreenLayout>
       <StackHeader title="Will I be alerted?" />
       <ConnectionBanner hasMargins />
-      <ScreenScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+      <ScreenScrollView onRefresh={refetchActiveQueries}>
         <QueryStateView query={readiness} subject="the checks">
           {(checks) => (
             <>

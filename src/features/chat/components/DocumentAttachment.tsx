@@ -54,7 +54,13 @@ export function DocumentAttachment({ message, palette, onLongPress }: DocumentAt
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, minHeight: sizes.touchTarget },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,

@@ -35,6 +35,7 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>) {
   const [isCreating, setIsCreating] = useState(false);
   const list = useConversationSearch(searchText);
   const { query, conversations, isSearching } = list;
+  const hasSearch = !query.data || conversations.length > 0 || searchText !== '';
   const startConversation = () => setIsCreating(true);
 
   const emptyState = isSearching ? (
@@ -62,7 +63,9 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>) {
         }
       />
       <ScreenScrollView onRefresh={query.refetch}>
-        <SearchField placeholder="Search conversations" value={searchText} onChangeText={setSearchText} />
+        {hasSearch && (
+          <SearchField placeholder="Search conversations" value={searchText} onChangeText={setSearchText} />
+        )}
         <ConnectionBanner asOf={query.dataUpdatedAt} />
         {query.data && !isSearching && <UnsentMessages />}
         <QueryStateView query={query} subject="conversations">

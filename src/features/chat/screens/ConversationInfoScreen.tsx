@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
+import { getTitleVariant } from '../../../components/getTitleVariant';
 import { HeaderIconButton } from '../../../components/HeaderIconButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -54,7 +55,7 @@ function ConversationInfo({ conversation }: { conversation: Conversation }) {
           <Row gap="lg">
             <ConversationAvatar conversation={conversation} size={AVATAR_SIZE} />
             <Column gap="xxs" fill>
-              <AppText variant="title">{title}</AppText>
+              <AppText variant={getTitleVariant(title)}>{title}</AppText>
               <AppText variant="label" color="textSecondary">
                 {describeConversation(conversation)}
               </AppText>

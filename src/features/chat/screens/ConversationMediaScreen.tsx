@@ -10,11 +10,13 @@ import { EmptyStateView } from '../../../components/EmptyStateView';
 import { NextPageStatus } from '../../../components/NextPageStatus';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { SkeletonBlock } from '../../../components/SkeletonBlock';
+import { Row } from '../../../components/Stack';
 import { StackHeader } from '../../../components/StackHeader';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useContentPadding } from '../../../components/useContentPadding';
 import type { ScreenProps } from '../../../navigation/types';
-import { spacing } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/formatTime';
 import { loadNextPage } from '../../../utils/pages';
 import { ConversationLoader } from '../components/ConversationLoader';
@@ -26,6 +28,8 @@ import { useMessagesOfKind } from '../hooks/useMessagesOfKind';
 import type { Message } from '../types';
 
 const PHOTO_COLUMN_COUNT = 3;
+const SKELETON_PHOTO_COUNT = 9;
+const SKELETON_PHOTO_HEIGHT = 112;
 
 const TABS = [
   { value: 'photo', label: 'Photos', icon: Images },
@@ -77,7 +81,7 @@ function MediaList({ conversationId, tab }: { conversationId: string; tab: Media
         )
       }
       ListEmptyComponent={
-        <QueryStateView query={query} subject={subject}>
+        <QueryStateView query={query} subject={subject} skeleton={isGrid ? <PhotoGridSkeleton /> : undefined}>
           {() => (
             <EmptyStateView
               icon={tab.icon}
@@ -88,6 +92,18 @@ function MediaList({ conversationId, tab }: { conversationId: string; tab: Media
         </QueryStateView>
       }
     />
+  );
+}
+
+function PhotoGridSkeleton() {
+  return (
+    <Row accessible wrap role="progressbar" aria-label="Loading" style={styles.grid}>
+      {Array.from({ length: SKELETON_PHOTO_COUNT }, (_, index) => (
+        <View key={index} style={styles.cell}>
+          <SkeletonBlock height={SKELETON_PHOTO_HEIGHT} radius={radii.button} />
+        </View>
+      ))}
+    </Row>
   );
 }
 
@@ -109,6 +125,7 @@ function FileCard({ message }: { message: Message }) {
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.md },
   content: { flexGrow: 1 },
+  grid: { gap: 0 },
   cell: { width: `${100 / PHOTO_COLUMN_COUNT}%`, padding: spacing.xxs },
   photo: { aspectRatio: 1 },
   card: { gap: spacing.md, marginBottom: spacing.md, padding: spacing.lg },

@@ -47,7 +47,7 @@ export function ShareToConversationScreen({ route, navigation }: ScreenProps<'Sh
 
   const header = (
     <StackHeader
-      title="Share to a conversation"
+      title="Share"
       leadingButton="close"
       actions={<HeaderIconButton icon={SquarePen} label="New conversation" onPress={() => setIsCreating(true)} />}
     />

@@ -1,6 +1,7 @@
-import { format } from 'date-fns';
+import { format, isSameDay } from 'date-fns';
 
 import { formatQuantity } from '../../../utils/formatCount';
+import { formatClockTime } from '../../../utils/formatTime';
 import type { Series } from '../types';
 import { formatMeasurement } from '../values/formatValue';
 import { findBreachedThreshold } from './thresholds';
@@ -10,7 +11,7 @@ function formatChartTime(time: string): string {
 }
 
 export function formatChartRange({ from, to }: { from: string; to: string }): string {
-  return `${formatChartTime(from)} to ${formatChartTime(to)}`;
+  return `${formatChartTime(from)} to ${isSameDay(from, to) ? formatClockTime(to) : formatChartTime(to)}`;
 }
 
 /** Adds the UTC offset, for a range that leaves this device. A range across a clock change has two. */

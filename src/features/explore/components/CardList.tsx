@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
+import { ListDivider } from '../../../components/ListCard';
 import { Column } from '../../../components/Stack';
 import { useContentPadding } from '../../../components/useContentPadding';
 import { useRefreshControl } from '../../../components/useRefreshControl';
-import { createStyles, radii, spacing } from '../../../theme';
+import { createStyles, radii } from '../../../theme';
 
 interface CardListProps<Row> {
   rows: Row[];
+  inset?: ComponentProps<typeof ListDivider>['inset'];
   getKey: (row: Row, index: number) => string;
   renderRow: (row: Row) => ReactElement;
   header?: ReactElement;
@@ -33,6 +34,7 @@ export function ListHeader({ children }: { children: ReactNode }) {
 /** Looks like one ListCard, but mounts only the visible rows. */
 export function CardList<Row>({
   rows,
+  inset = 'text',
   getKey,
   renderRow,
   header,
@@ -48,7 +50,7 @@ export function CardList<Row>({
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
         <View style={[styles.row, index === 0 && styles.firstRow, index === rows.length - 1 && styles.lastRow]}>
-          {index > 0 && <Divider style={styles.divider} />}
+          {index > 0 && <ListDivider inset={inset} />}
           {renderRow(item)}
         </View>
       )}
@@ -72,5 +74,4 @@ const useStyles = createStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  divider: { marginLeft: spacing.xl },
 }));

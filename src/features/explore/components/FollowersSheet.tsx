@@ -16,7 +16,7 @@ export function FollowersSheet({ hostName, follow, onClose }: FollowersSheetProp
   const { followers = [], isFollowing } = follow;
   return (
     <ModalSheet
-      title={`Followers of ${hostName}`}
+      title="Followers"
       onClose={onClose}
       footer={
         <ActionButton
@@ -29,7 +29,7 @@ export function FollowersSheet({ hostName, follow, onClose }: FollowersSheetProp
       }
     >
       <AppText variant="label" color="textSecondary">
-        Followers are added to the war room of any incident on this host. To be alerted as well, set up a listener.
+        Followers are added to the war room of any incident on {hostName}. To be alerted as well, set up a listener.
       </AppText>
       {followers.length > 0 && (
         <ListCard>

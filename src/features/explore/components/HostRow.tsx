@@ -20,7 +20,7 @@ export function HostRow({ serverId, host, searchText = '' }: HostRowProps) {
       tone={host.problemCount > 0 ? 'accent' : 'neutral'}
       title={<HighlightedText text={host.name} searchText={searchText} />}
       subtitle={[host.address, host.groups[0]].filter(Boolean).join(' · ')}
-      trailing={<HostProblemBadge host={host} />}
+      badge={<HostProblemBadge host={host} />}
       hasChevron={false}
       onPress={() => navigation.navigate('HostDetail', { serverId, hostId: host.id })}
     />

@@ -11,11 +11,13 @@ import { Divider } from 'react-native-paper';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { AvatarGroup } from '../../../components/AvatarGroup';
+import { getTitleVariant } from '../../../components/getTitleVariant';
 import { IconTile } from '../../../components/IconTile';
 import { PressableScale } from '../../../components/PressableScale';
 import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { SurfaceCard } from '../../../components/SurfaceCard';
+import { useIsNarrow } from '../../../components/useScaledWidth';
 import { sizes, spacing } from '../../../theme';
 import { formatQuantity } from '../../../utils/formatCount';
 import { useHostFollow } from '../hooks/useHostFollow';
@@ -35,7 +37,7 @@ export function HostSummaryCard({ serverId, host }: HostSummaryCardProps) {
       <Row gap="lg">
         <IconTile icon={HardDrive} tone="accent" size={48} />
         <Column fill>
-          <AppText selectable role="heading" variant="title">
+          <AppText selectable role="heading" variant={getTitleVariant(host.name)}>
             {host.name}
           </AppText>
           <AppText selectable variant="label" color="textSecondary">
@@ -61,12 +63,15 @@ export function HostSummaryCard({ serverId, host }: HostSummaryCardProps) {
 function FollowerRow({ serverId, host }: HostSummaryCardProps) {
   const follow = useHostFollow(serverId, host.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useIsNarrow();
   const { followers, isFollowing } = follow;
 
   return (
     <Row>
       <PressableScale style={styles.followers} onPress={() => setIsSheetOpen(true)}>
-        {followers?.length ? <AvatarGroup names={followers.map(({ displayName }) => displayName)} /> : null}
+        {!isNarrow && followers?.length ? (
+          <AvatarGroup names={followers.map(({ displayName }) => displayName)} />
+        ) : null}
         <AppText variant="label" color="textSecondary" style={styles.followerCount}>
           {followers ? formatQuantity(followers.length, 'follower') : 'Followers'}
         </AppText>

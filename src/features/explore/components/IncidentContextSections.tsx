@@ -89,14 +89,14 @@ function OccurrenceRow({ occurrence }: { occurrence: Schemas['Occurrence'] }) {
       onPress={() => navigation.dispatch(StackActions.push('IncidentDetail', { incidentId }))}
     >
       <Row>
-        <Column fill>
+        <Row fill wrap gap="xxs" style={styles.times}>
           <AppText variant="bodyStrong">{formatDateTime(startedAt)}</AppText>
-        </Column>
-        <AppText variant="label" color="textSecondary">
-          {resolvedAt
-            ? `Lasted ${formatPreciseDuration(Date.parse(resolvedAt) - Date.parse(startedAt))}`
-            : 'Not resolved'}
-        </AppText>
+          <AppText variant="label" color="textSecondary">
+            {resolvedAt
+              ? `Lasted ${formatPreciseDuration(Date.parse(resolvedAt) - Date.parse(startedAt))}`
+              : 'Not resolved'}
+          </AppText>
+        </Row>
         <AppIcon icon={ChevronRight} size={18} />
       </Row>
       {notes.map(({ authorName, message }, index) => (
@@ -113,6 +113,7 @@ function OccurrenceRow({ occurrence }: { occurrence: Schemas['Occurrence'] }) {
 
 const useStyles = createStyles(({ colors }) => ({
   row: { gap: spacing.sm, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
+  times: { justifyContent: 'space-between', columnGap: spacing.md },
   note: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -61,7 +61,7 @@ function ItemMetric({ serverId, incident, itemId }: MetricProps & { itemId: stri
       <PressableScale onPress={() => navigation.navigate('ItemChart', { serverId, itemId, ...range })}>
         <Row>
           <Column fill>
-            <AppText variant="label" color="textSecondary" numberOfLines={1}>
+            <AppText variant="label" color="textSecondary" numberOfLines={2}>
               {item.name}
             </AppText>
           </Column>

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { PressableScale } from '../../../components/PressableScale';
 import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
+import { useIsNarrow, useNameLineCount } from '../../../components/useScaledWidth';
 import { spacing } from '../../../theme';
 import { formatTimeAgo } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
@@ -30,12 +31,13 @@ interface ItemValueRowProps {
 
 export function ItemValueRow({ scope, item, pageIds }: ItemValueRowProps) {
   const navigation = useNavigation();
+  const lineCount = useNameLineCount();
   const { serverId } = scope;
 
   return (
     <PressableScale style={styles.row} onPress={() => navigation.navigate('ItemChart', { serverId, itemId: item.id })}>
       <Column fill>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={lineCount}>
           <HighlightedText text={item.name} searchText={scope.text} />
         </AppText>
         <AppText variant={scope.hostId ? 'code' : 'label'} color="textSecondary" numberOfLines={1}>
@@ -49,6 +51,7 @@ export function ItemValueRow({ scope, item, pageIds }: ItemValueRowProps) {
 
 function LatestValue({ serverId, item, pageIds }: { serverId: string; item: Item; pageIds: string[] }) {
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const sparklineValues = useSparklineValues(serverId, item.id, pageIds);
   if (item.error !== null) return <StatusBadge tone="warning" icon={CircleAlert} label="Unsupported" />;
   if (item.lastValue === null || item.lastValueAt === null) return <StatusBadge label="No data" />;
@@ -57,15 +60,16 @@ function LatestValue({ serverId, item, pageIds }: { serverId: string; item: Item
   const isShort = amount.length + suffix.length <= MAX_SHORT_VALUE_LENGTH;
   return (
     <>
-      {isShort && sparklineValues && sparklineValues.length > 1 && (
+      {isShort && !isNarrow && sparklineValues && sparklineValues.length > 1 && (
         <Sparkline values={sparklineValues} color={item.hasProblem ? 'dangerText' : 'chartLine'} />
       )}
       <Column style={styles.value}>
         <AppText
           variant={isShort ? 'bodyStrong' : 'labelStrong'}
           color={item.hasProblem ? 'dangerText' : 'textPrimary'}
-          numberOfLines={1}
+          numberOfLines={isShort ? 1 : 2}
           isTabular
+          style={styles.amount}
         >
           {amount}
           <AppText variant="caption" color="textSecondary">
@@ -96,5 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },
+  amount: { textAlign: 'right' },
   value: { alignItems: 'flex-end', minWidth: 76, maxWidth: '52%' },
 });

@@ -7,7 +7,8 @@ import { AppText } from '../../../components/AppText';
 import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { StatusBanner } from '../../../components/StatusBanner';
-import type { TextVariant } from '../../../theme';
+import { useIsNarrow } from '../../../components/useScaledWidth';
+import { spacing, type TextVariant } from '../../../theme';
 import { formatTimeAgo } from '../../../utils/formatTime';
 import { useNow } from '../../../utils/useNow';
 import { findBreachedThreshold, isUpperThreshold } from '../chart/thresholds';
@@ -16,6 +17,8 @@ import { formatItemValue } from '../values/formatValue';
 
 const MAX_DISPLAY_LENGTH = 12;
 const MAX_TITLE_LENGTH = 28;
+/** The screen's header cuts a longer name, so the card repeats it in full. */
+const MAX_HEADER_NAME_LENGTHS = { regular: 26, narrow: 18 };
 
 function getValueVariant({ length }: string): TextVariant {
   if (length <= MAX_DISPLAY_LENGTH) return 'display';
@@ -24,28 +27,40 @@ function getValueVariant({ length }: string): TextVariant {
 
 export function LatestValueHeader({ item, thresholds = [] }: { item: Item; thresholds?: Threshold[] }) {
   const now = useNow();
+  const isNameCut = item.name.length > MAX_HEADER_NAME_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
   const { lastValue, lastValueAt } = item;
   const valueText = lastValue === null ? 'No data' : formatItemValue(lastValue, item);
   const breachedThreshold = lastValue === null ? undefined : findBreachedThreshold(thresholds, Number(lastValue));
 
   return (
     <Column gap="lg">
-      <Row wrap style={styles.valueRow}>
-        <Column style={styles.value}>
-          <AppText selectable variant={getValueVariant(valueText)} numberOfLines={3}>
+      <Column>
+        {isNameCut && (
+          <AppText selectable variant="labelStrong" style={styles.name}>
+            {item.name}
+          </AppText>
+        )}
+        <Row wrap gap="xs" style={styles.valueRow}>
+          <AppText
+            selectable
+            variant={getValueVariant(valueText)}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.3}
+            style={styles.value}
+          >
             {valueText}
           </AppText>
-          <AppText variant="label" color="textSecondary">
-            {lastValueAt ? `Latest value · ${formatTimeAgo(lastValueAt, now)}` : 'Zabbix has no recent value'}
-          </AppText>
-        </Column>
-        {breachedThreshold &&
-          (isUpperThreshold(breachedThreshold) ? (
-            <StatusBadge tone="danger" icon={TrendingUp} label="Over threshold" />
-          ) : (
-            <StatusBadge tone="danger" icon={TrendingDown} label="Under threshold" />
-          ))}
-      </Row>
+          {breachedThreshold &&
+            (isUpperThreshold(breachedThreshold) ? (
+              <StatusBadge tone="danger" icon={TrendingUp} label="Over threshold" />
+            ) : (
+              <StatusBadge tone="danger" icon={TrendingDown} label="Under threshold" />
+            ))}
+        </Row>
+        <AppText variant="label" color="textSecondary">
+          {lastValueAt ? `Latest value · ${formatTimeAgo(lastValueAt, now)}` : 'Zabbix has no recent value'}
+        </AppText>
+      </Column>
       {item.error !== null && (
         <StatusBanner tone="warning" icon={CircleAlert} title="Unsupported" detail={item.error} />
       )}
@@ -54,6 +69,7 @@ export function LatestValueHeader({ item, thresholds = [] }: { item: Item; thres
 }
 
 const styles = StyleSheet.create({
-  valueRow: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  name: { marginBottom: spacing.xs },
+  valueRow: { justifyContent: 'space-between' },
   value: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { DateRangeField, type DateRange } from '../../../components/DateRangeField';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useIsNarrow } from '../../../components/useScaledWidth';
 import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { formatChartRange } from '../chart/describeSeries';
 import type { TimeRange } from '../types';
@@ -23,6 +24,7 @@ interface PeriodSelectorProps<Period> {
 }
 
 export function PeriodSelector<Period>({ presets, value, shownRange, onChange }: PeriodSelectorProps<Period>) {
+  const isNarrow = useIsNarrow();
   const [draft, setDraft] = useState<DateRange>();
 
   const { sheetProps, closeSheet } = useSheetCompletion(() => setDraft(undefined));
@@ -44,7 +46,7 @@ export function PeriodSelector<Period>({ presets, value, shownRange, onChange }:
       <SegmentedControl<Period | null>
         variant="tabs"
         label="Period"
-        options={[...presets, { value: null, label: 'Custom', icon: CalendarRange }]}
+        options={[...presets, { value: null, label: 'Custom', icon: isNarrow ? undefined : CalendarRange }]}
         value={'period' in value ? value.period : null}
         onChange={(period) => (period === null ? openSheet() : onChange({ period }))}
       />

@@ -66,6 +66,7 @@ function SearchResultList<Row extends { id: string }>({
   return (
     <CardList
       rows={search.data?.rows ?? []}
+      inset={subject === 'items' ? 'text' : 'tile'}
       getKey={({ row }) => row.id}
       renderRow={({ row, pageIds }) => renderRow(row, pageIds)}
       header={header ?? <StaleDataBanner query={search} />}

@@ -19,8 +19,15 @@ export function SeriesStatisticsRow({ series, units }: { series: Series | undefi
         const value = series?.statistics?.[key];
         const isBreached = value !== undefined && findBreachedThreshold(series?.thresholds ?? [], value) !== undefined;
         return (
-          <Column key={key} accessible fill style={index > 0 && styles.divided}>
-            <AppText variant="bodyStrong" color={isBreached ? 'dangerText' : 'textPrimary'} isCentered isTabular>
+          <Column key={key} accessible fill style={[styles.cell, index > 0 && styles.divided]}>
+            <AppText
+              variant="bodyStrong"
+              color={isBreached ? 'dangerText' : 'textPrimary'}
+              isCentered
+              isTabular
+              adjustsFontSizeToFit
+              numberOfLines={1}
+            >
               {value === undefined ? '–' : formatMeasurement(value, units)}
             </AppText>
             <AppText variant="caption" color="textSecondary" isCentered>
@@ -35,5 +42,6 @@ export function SeriesStatisticsRow({ series, units }: { series: Series | undefi
 
 const useStyles = createStyles(({ colors }) => ({
   row: { gap: 0, paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  cell: { paddingHorizontal: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -8,6 +8,7 @@ import { LargeTitleHeader } from '../../../components/LargeTitleHeader';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Column } from '../../../components/Stack';
+import { useIsNarrow } from '../../../components/useScaledWidth';
 import { spacing } from '../../../theme';
 import { formatQuantity } from '../../../utils/formatCount';
 import { useServerOverview } from '../hooks/useInventory';
@@ -42,6 +43,7 @@ export function ServerExplorer({ server, servers, onSelectServer }: ServerExplor
   const [segment, setSegment] = useState<ResultKind | 'all'>('all');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const text = useSearchText(typedText);
+  const isNarrow = useIsNarrow();
   const serverId = server.id;
   const openPicker = () => setIsPickerOpen(true);
 
@@ -68,15 +70,20 @@ export function ServerExplorer({ server, servers, onSelectServer }: ServerExplor
         actions={
           <FilterChip
             hasChevron
-            icon={Server}
+            icon={isNarrow ? undefined : Server}
             label={server.name}
             accessibilityLabel={`Server: ${server.name}`}
             onPress={openPicker}
+            style={styles.serverChip}
           />
         }
       />
       <Column gap="lg" style={styles.controls}>
-        <SearchField placeholder="Search hosts, triggers and data" value={typedText} onChangeText={setTypedText} />
+        <SearchField
+          placeholder={isNarrow ? 'Search' : 'Search hosts, triggers and data'}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
         <SegmentedControl variant="tabs" label="Results" options={SEGMENTS} value={segment} onChange={setSegment} />
       </Column>
       {/* The key keeps one server's results from showing while those of another load. */}
@@ -96,5 +103,6 @@ export function ServerExplorer({ server, servers, onSelectServer }: ServerExplor
 }
 
 const styles = StyleSheet.create({
+  serverChip: { maxWidth: '54%' },
   controls: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

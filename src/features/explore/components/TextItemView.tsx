@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +7,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { Column } from '../../../components/Stack';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { spacing } from '../../../theme';
-import { formatDay } from '../../../utils/formatTime';
+import { formatExactTime } from '../../../utils/formatTime';
 import { CHART_PERIODS } from '../chart/periods';
 import { useItemValues } from '../hooks/useItemHistory';
 import { formatItemValue } from '../values/formatValue';
@@ -28,11 +27,12 @@ export function TextItemView({ serverId, item, range, onChangeRange, refetchItem
     <>
       <CardList
         rows={values}
+
         getKey={(_, index) => String(index)}
         renderRow={({ at, value }) => (
           <Column gap="xxs" style={styles.row}>
             <AppText variant="caption" color="textSecondary" isTabular>
-              {formatDay(at)}, {format(at, 'HH:mm:ss')}
+              {formatExactTime(at)}
             </AppText>
             <AppText selectable variant="code">
               {formatItemValue(value, item)}

@@ -29,7 +29,7 @@ export function TriggerRow({ scope, trigger }: { scope: SearchScope; trigger: Tr
             {!isOnHostScreen && ` · ${trigger.hostName}`}
           </>
         }
-        trailing={<TriggerStateBadge trigger={trigger} />}
+        badge={<TriggerStateBadge trigger={trigger} />}
         hasChevron={false}
         onPress={() => setOpenTrigger(trigger)}
       />

@@ -40,7 +40,10 @@ export function TriggerSheet({ serverId, trigger, hasHostLink, onClose }: Trigge
   };
 
   return (
-    <ModalSheet title={name} onClose={onClose}>
+    <ModalSheet title="Trigger" onClose={onClose}>
+      <AppText selectable variant="heading">
+        {name}
+      </AppText>
       <Row gap="sm" wrap>
         <SeverityBadge severity={trigger.severity} />
         <TriggerStateBadge trigger={trigger} />

@@ -30,10 +30,8 @@ export function ConnectorRow({ connector, serverName, onPress }: ConnectorRowPro
         icon={Cable}
         tone={tone}
         title={connector.name}
-        subtitle={isSilent ? version : `${version}\nHeartbeat ${heartbeatAge}`}
-        trailing={
-          <StatusBadge label={isSilent ? 'Silent' : 'OK'} tone={tone} icon={isSilent ? TriangleAlert : Check} />
-        }
+        subtitle={isSilent ? version : `Heartbeat ${heartbeatAge}\n${version}`}
+        badge={<StatusBadge label={isSilent ? 'Silent' : 'OK'} tone={tone} icon={isSilent ? TriangleAlert : Check} />}
         hasChevron={false}
         onPress={onPress}
       />

@@ -14,7 +14,7 @@ export function PersonalTokenRow({ token }: { token: Schemas['PersonalToken'] })
       tone="neutral"
       title={serverName}
       subtitle={status === 'not_linked' ? 'Using the company’s token' : username || 'Your own token'}
-      trailing={<AccountLinkBadge status={status} />}
+      badge={<AccountLinkBadge status={status} />}
       hasChevron={false}
       onPress={() => navigation.navigate('PersonalToken', { serverId })}
     />

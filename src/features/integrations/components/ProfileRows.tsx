@@ -8,7 +8,7 @@ import { StatusBadge } from '../../../components/StatusBadge';
 import { useSources } from '../hooks/useSources';
 import { needsAttention } from '../linkStatus';
 
-function AttentionBadge() {
+function useAttentionBadge() {
   const sourceCount = useSources().data?.filter(needsAttention).length ?? 0;
   if (sourceCount === 0) return null;
   const label = `${sourceCount} ${sourceCount === 1 ? 'needs' : 'need'} attention`;
@@ -17,12 +17,13 @@ function AttentionBadge() {
 
 export function IntegrationsProfileRow() {
   const navigation = useNavigation();
+  const attentionBadge = useAttentionBadge();
   return (
     <ListRow
       icon={Plug}
       tone="accent"
       title="Integrations"
-      trailing={<AttentionBadge />}
+      badge={attentionBadge}
       onPress={() => navigation.navigate('Integrations')}
     />
   );
@@ -30,12 +31,13 @@ export function IntegrationsProfileRow() {
 
 export function ConnectionStatusProfileRow() {
   const navigation = useNavigation();
+  const attentionBadge = useAttentionBadge();
   return (
     <ListRow
       icon={Activity}
       tone="teal"
       title="Connections"
-      trailing={<AttentionBadge />}
+      badge={attentionBadge}
       onPress={() => navigation.navigate('ConnectionStatus')}
     />
   );

@@ -19,7 +19,7 @@ export function ServerStatusRow({ server, onPress }: ServerStatusRowProps) {
       tone={style.tone}
       title={server.name}
       subtitle={describeServer(server, now)}
-      trailing={<StatusBadge {...style} />}
+      badge={<StatusBadge {...style} />}
       hasChevron={false}
       onPress={onPress}
     />

@@ -14,7 +14,7 @@ export function WebhookRow({ source, onPress }: { source: Source; onPress?: () =
       tone="violet"
       title={source.name}
       subtitle={describeLastEvent(source.lastEventAt, now)}
-      trailing={needsAttention(source) && <StatusBadge {...getLinkStyle(source)} />}
+      badge={needsAttention(source) && <StatusBadge {...getLinkStyle(source)} />}
       onPress={onPress}
     />
   );

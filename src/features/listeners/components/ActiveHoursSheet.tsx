@@ -87,6 +87,6 @@ export function ActiveHoursSheet({ value, onChange, onClose }: ActiveHoursSheetP
 }
 
 const styles = StyleSheet.create({
-  weekday: { flexGrow: 1, flexBasis: '21%', justifyContent: 'center' },
+  weekday: { width: '23%', paddingHorizontal: 0, justifyContent: 'center' },
   times: { alignItems: 'flex-start' },
 });

@@ -14,8 +14,9 @@ import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
+import { useIsNarrow, useNameLineCount } from '../../../components/useScaledWidth';
 import { TONES } from '../../../services/tones';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { formatTimestamp } from '../../../utils/formatTime';
 import { formatActiveHours } from '../activeHours';
 import { useChangeSubscription } from '../hooks/useListeners';
@@ -28,7 +29,7 @@ function StateBadge({ listener }: { listener: Listener }) {
   if (listener.pausedUntil) {
     return <StatusBadge icon={Pause} label={`Paused until ${formatTimestamp(listener.pausedUntil)}`} />;
   }
-  if (!listener.active) return <StatusBadge icon={Pause} label="Off" />;
+  if (!listener.active) return <StatusBadge label="Off" />;
   const { label, colorTone } = URGENCY_STYLES[listener.effectiveUrgency];
   return <StatusBadge label={`${label} urgency`} tone={colorTone} />;
 }
@@ -59,6 +60,8 @@ function ListenerBadges({ listener }: { listener: Listener }) {
 
 export function ListenerCard({ listener, onPress }: { listener: Listener; onPress: () => void }) {
   const change = useChangeSubscription(listener);
+  const isNarrow = useIsNarrow();
+  const lineCount = useNameLineCount();
   const isActive = (change.isPending ? change.variables.active : undefined) ?? listener.active;
   const { icon, colorTone } = URGENCY_STYLES[listener.effectiveUrgency];
 
@@ -66,18 +69,18 @@ export function ListenerCard({ listener, onPress }: { listener: Listener; onPres
   return (
     <SurfaceCard>
       <PressableScale onPress={onPress} hitSlop={spacing.xl} style={styles.content}>
-        <Row gap="lg" style={styles.heading}>
-          <IconTile icon={isActive ? icon : BellOff} tone={isActive ? colorTone : 'neutral'} />
-          <Column fill>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+        {!isNarrow && <IconTile icon={isActive ? icon : BellOff} tone={isActive ? colorTone : 'neutral'} />}
+        <Column fill>
+          <Column style={styles.heading}>
+            <AppText variant="bodyStrong" numberOfLines={lineCount}>
               {listener.name}
             </AppText>
-            <AppText variant="label" color="textSecondary" numberOfLines={2}>
+            <AppText variant="label" color="textSecondary" numberOfLines={lineCount}>
               {listener.isOwner ? listener.ruleSummary : `${listener.ruleSummary} · by ${listener.ownerName}`}
             </AppText>
           </Column>
-        </Row>
-        <ListenerBadges listener={listener} />
+          <ListenerBadges listener={listener} />
+        </Column>
       </PressableScale>
       <View style={styles.toggle}>
         <ToggleSwitch label={listener.name} value={isActive} onChange={(active) => change.mutate({ active })} />
@@ -87,8 +90,8 @@ export function ListenerCard({ listener, onPress }: { listener: Listener; onPres
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
+  content: { flexDirection: 'row', gap: spacing.lg },
   heading: { paddingRight: SWITCH_CLEARANCE },
-  badges: { paddingLeft: sizes.tile + spacing.lg },
+  badges: { marginTop: spacing.lg },
   toggle: { position: 'absolute', top: spacing.xxl, right: spacing.xl },
 });

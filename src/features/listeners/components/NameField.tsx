@@ -1,15 +1,15 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { BaseTextInput } from '../../../components/BaseTextInput';
 import { FieldGroup } from '../../../components/FieldGroup';
 import { Row } from '../../../components/Stack';
 import { SurfaceCard } from '../../../components/SurfaceCard';
-import { sizes, typography } from '../../../theme';
+import { createStyles, sizes, typography } from '../../../theme';
 import type { ListenerFieldProps } from '../listenerForm';
 
 export function NameField({ control }: ListenerFieldProps) {
+  const styles = useStyles();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -17,7 +17,7 @@ export function NameField({ control }: ListenerFieldProps) {
 
   return (
     <FieldGroup error={error?.message}>
-      <SurfaceCard style={styles.card}>
+      <SurfaceCard style={[styles.card, error && styles.invalid]}>
         <Row gap="lg">
           <AppText variant="label" color="textSecondary">
             Name
@@ -30,7 +30,7 @@ export function NameField({ control }: ListenerFieldProps) {
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
-            style={styles.input}
+            style={[styles.input, value !== '' && styles.filledInput]}
           />
         </Row>
       </SurfaceCard>
@@ -38,7 +38,9 @@ export function NameField({ control }: ListenerFieldProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: { paddingVertical: 0 },
-  input: { minHeight: sizes.input, fontFamily: typography.bodyStrong.fontFamily },
-});
+  invalid: { boxShadow: `0 0 0 1.5px ${colors.dangerText}` },
+  input: { minHeight: sizes.input },
+  filledInput: { fontFamily: typography.bodyStrong.fontFamily },
+}));

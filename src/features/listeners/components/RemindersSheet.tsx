@@ -9,7 +9,7 @@ import { listMinuteChoices } from '../followUps';
 import type { Reminders } from '../types';
 import { ChoiceChips } from './ChoiceChips';
 
-const COUNT_CHOICES = [1, 2, 3, 5, 10];
+const COUNT_CHOICES = [1, 2, 3, 4, 5, 10];
 const DEFAULT_REMINDERS: Reminders = { intervalMinutes: 5, count: 3 };
 
 interface RemindersSheetProps {

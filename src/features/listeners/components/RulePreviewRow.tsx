@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { EmptyStateView } from '../../../components/EmptyStateView';
+import { ListDivider } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { NextPageStatus } from '../../../components/NextPageStatus';
@@ -26,11 +27,15 @@ const TYPING_DELAY_MS = 300;
 function renderMatch({ item }: { item: Incident }) {
   return (
     <ListRow
-      leading={<SeverityIcon severity={item.severity} />}
+      leading={<SeverityIcon severity={item.severity} isTinted={item.acknowledged || item.status === 'resolved'} />}
       title={item.name}
       subtitle={`${getSeverityAppearance(item.severity).label} · ${item.hostName} · ${formatDateTime(item.startedAt)}`}
     />
   );
+}
+
+function MatchDivider() {
+  return <ListDivider inset="tile" />;
 }
 
 function MatchesSheet({ filter, onClose }: { filter: IncidentFilter; onClose: () => void }) {
@@ -44,6 +49,7 @@ function MatchesSheet({ filter, onClose }: { filter: IncidentFilter; onClose: ()
               data={incidents}
               keyExtractor={(incident) => incident.id}
               renderItem={renderMatch}
+              ItemSeparatorComponent={MatchDivider}
               onEndReached={() => loadNextPage(query)}
               ListFooterComponent={<NextPageStatus query={query} />}
               ListEmptyComponent={

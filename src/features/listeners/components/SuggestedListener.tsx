@@ -1,4 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import { StyleSheet } from 'react-native';
 
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { SurfaceCard } from '../../../components/SurfaceCard';
@@ -21,5 +22,9 @@ export function SuggestedListener({ isCompact }: { isCompact: boolean }) {
       }}
     />
   );
-  return isCompact ? <SurfaceCard>{offer}</SurfaceCard> : offer;
+  return isCompact ? <SurfaceCard style={styles.card}>{offer}</SurfaceCard> : offer;
 }
+
+const styles = StyleSheet.create({
+  card: { padding: 0 },
+});

@@ -9,6 +9,7 @@ import { CodeBlock } from '../../../components/CodeBlock';
 import { copyText } from '../../../components/copyText';
 import { FormScreen } from '../../../components/FormScreen';
 import { StackHeader } from '../../../components/StackHeader';
+import { SurfaceCard } from '../../../components/SurfaceCard';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { StepIntro } from '../../auth/components/StepIntro';
 import { SECRET_CLOSE_CONFIRMATION } from '../../integrations/secretConfirmation';
@@ -44,7 +45,9 @@ export function InvitationResult({ invitation, link }: Schemas['CreatedInvitatio
           <StepIntro icon={Link} tone="success" title="The link is ready">
             Give it to {invitation.email} only. It works once, for 7 days, and won’t be shown again.
           </StepIntro>
-          <CodeBlock label="Invitation link" code={link} />
+          <SurfaceCard>
+            <CodeBlock label="Invitation link" code={link} />
+          </SurfaceCard>
         </>
       ) : (
         <StepIntro icon={MailCheck} tone="success" title="Invitation sent">

@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/Stack';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { UserAvatar } from '../../../components/UserAvatar';
+import { useNameLineCount } from '../../../components/useScaledWidth';
 import { spacing } from '../../../theme';
 import { ROLE_LABELS } from '../../auth/roles';
 
@@ -14,18 +15,21 @@ const ROLE_TONES = { operator: 'neutral', lead: 'teal', admin: 'accent' } as con
 
 export function MemberCard({ member: { id, displayName, email, role } }: { member: Schemas['Member'] }) {
   const navigation = useNavigation();
+  const lineCount = useNameLineCount();
   return (
     <SurfaceCard style={styles.card} onPress={() => navigation.navigate('Member', { memberId: id })}>
       <Row gap="lg">
         <UserAvatar name={displayName} />
         <Column fill>
           <Row>
-            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
-              {displayName}
-            </AppText>
+            <Column fill>
+              <AppText variant="bodyStrong" numberOfLines={lineCount}>
+                {displayName}
+              </AppText>
+            </Column>
             <StatusBadge label={ROLE_LABELS[role]} tone={ROLE_TONES[role]} />
           </Row>
-          <AppText variant="label" color="textSecondary" numberOfLines={1}>
+          <AppText variant="label" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </AppText>
         </Column>
@@ -34,4 +38,4 @@ export function MemberCard({ member: { id, displayName, email, role } }: { membe
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.lg }, name: { flex: 1 } });
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.lg } });

@@ -40,7 +40,7 @@ export function PagedCardList<Item extends { id: string }>(props: PagedCardListP
           </QueryStateView>
         }
         ListFooterComponent={<NextPageStatus query={query} />}
-        contentContainerStyle={padding}
+        contentContainerStyle={{ ...padding, flexGrow: 1 }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -44,7 +44,7 @@ export function ProviderFields({ control, settings }: ProviderFieldsProps) {
         control={control}
         name="clientSecret"
         label="Client secret"
-        placeholder={settings.hasClientSecret ? 'Saved. Leave empty to keep it' : undefined}
+        hint={settings.hasClientSecret ? 'Leave it empty to keep the saved secret.' : undefined}
         secureTextEntry
         {...VERBATIM_INPUT_PROPS}
       />

@@ -28,7 +28,7 @@ export function PairedWatch({ session }: { session: Schemas['Session'] }) {
           tone="teal"
           title={session.deviceName}
           subtitle={`Seen ${formatTimeAgo(session.lastSeenAt, now)}`}
-          trailing={<StatusBadge label="Paired" tone="success" icon={Check} />}
+          badge={<StatusBadge label="Paired" tone="success" icon={Check} />}
         />
       </ListCard>
     </WatchStep>

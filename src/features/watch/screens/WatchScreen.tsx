@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+import type { Schemas } from '../../../api';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SkeletonBlock } from '../../../components/SkeletonBlock';
 import { Column } from '../../../components/Stack';
 import { StackHeader } from '../../../components/StackHeader';
@@ -13,21 +15,27 @@ import { WatchSetup } from '../components/WatchSetup';
 import { useWatchAvailability, useWatchStatus } from '../hooks/useWatchStatus';
 
 export function WatchScreen() {
-  const availability = useWatchAvailability();
   const statusQuery = useWatchStatus();
 
   return (
     <ScreenLayout>
       <StackHeader title="Watch" />
       <ConnectionBanner hasMargins />
-      <QueryStateView query={statusQuery} subject="your watch" skeleton={<WatchSkeleton />}>
-        {({ session, pairing }) => {
-          if (session) return <PairedWatch session={session} />;
-          return pairing ? <PairingProgress pairing={pairing} /> : <WatchSetup availability={availability} />;
-        }}
-      </QueryStateView>
+      {statusQuery.data ? (
+        <WatchContent {...statusQuery.data} />
+      ) : (
+        <ScreenScrollView>
+          <QueryStateView query={statusQuery} subject="your watch" skeleton={<WatchSkeleton />} />
+        </ScreenScrollView>
+      )}
     </ScreenLayout>
   );
+}
+
+function WatchContent({ session, pairing }: Schemas['WatchStatus']) {
+  const availability = useWatchAvailability();
+  if (session) return <PairedWatch session={session} />;
+  return pairing ? <PairingProgress pairing={pairing} /> : <WatchSetup availability={availability} />;
 }
 
 function WatchSkeleton() {

@@ -43,7 +43,7 @@ function Section({
   return (
     <>
       <SectionHeader {...headerProps} />
-      <ListCard>
+      <ListCard inset="avatar">
         {conversations.map((conversation) => (
           <ConversationRow key={conversation.id} conversation={conversation} />
         ))}

@@ -25,7 +25,7 @@ export function MessageText({ message, members, palette }: MessageTextProps) {
   }
 
   return (
-    <AppText color={palette.text}>
+    <AppText color={palette.text} style={styles.text}>
       {splitText(message, members).map(({ text, href, isMention }, index) => {
         if (href) {
           return (
@@ -52,5 +52,7 @@ export function MessageText({ message, members, palette }: MessageTextProps) {
 }
 
 const styles = StyleSheet.create({
+  // Paper's Text forces the direction of the app, which misplaces the punctuation of Arabic and Hebrew.
+  text: { writingDirection: 'auto', textAlign: 'auto' },
   link: { textDecorationLine: 'underline' },
 });

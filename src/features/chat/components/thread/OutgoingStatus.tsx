@@ -11,19 +11,24 @@ import { copyText } from '../../../../components/copyText';
 import { Column, Row } from '../../../../components/Stack';
 import { TextLink } from '../../../../components/TextLink';
 import { useServices } from '../../../../services/ServicesContext';
-import { radii, spacing } from '../../../../theme';
+import { radii, spacing, useAppTheme } from '../../../../theme';
 import { useChatState } from '../../store/chatStore';
 import type { ThreadMessage } from '../../types';
 
 /** The progress of the message's upload, while it runs. */
 export function UploadProgress({ messageId }: { messageId: string }) {
+  const { colors } = useAppTheme();
   const upload = useChatState((state) => (state.upload?.messageId === messageId ? state.upload : undefined));
   if (!upload) return null;
   return (
     <Row gap="lg" style={styles.progress}>
       <Column fill>
         <View>
-          <ProgressBar aria-label="Upload progress" progress={upload.fraction} style={styles.bar} />
+          <ProgressBar
+            aria-label="Upload progress"
+            progress={upload.fraction}
+            style={[styles.bar, { backgroundColor: colors.surface }]}
+          />
         </View>
       </Column>
       <AppText variant="caption" color="textSecondary" isTabular>
@@ -54,7 +59,7 @@ export function SendFailure({ message }: { message: ThreadMessage }) {
       <AppText role="alert" variant="caption" color="dangerText" style={styles.reason}>
         {failureReason}
       </AppText>
-      <Row gap="xxxl">
+      <Row wrap gap="xxxl">
         <TextLink label="Delete" icon={Trash} color="dangerText" onPress={() => void deleteMessage()} />
         {message.body !== '' && (
           <TextLink label="Copy" icon={Copy} onPress={() => void copyText(message.body, 'Text')} />

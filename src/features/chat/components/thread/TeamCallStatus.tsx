@@ -9,14 +9,13 @@ import { AppText } from '../../../../components/AppText';
 import { PressableScale } from '../../../../components/PressableScale';
 import { Column, Row } from '../../../../components/Stack';
 import { StatusBadge } from '../../../../components/StatusBadge';
-import { useScaledWidth } from '../../../../components/useScaledWidth';
+import { useIsNarrow } from '../../../../components/useScaledWidth';
 import { createStyles, radii, spacing } from '../../../../theme';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { listRecipients, summarizeReceipts } from '../../model/receipts';
 import type { ConversationMember, Message } from '../../types';
 
 const MAX_SEGMENT_COUNT = 12;
-const MIN_FULL_LABEL_WIDTH = 320;
 
 interface TeamCallStatusProps {
   message: Message;
@@ -28,7 +27,7 @@ interface TeamCallStatusProps {
 export function TeamCallStatus({ message, members, onShowReceipts }: TeamCallStatusProps) {
   const styles = useStyles();
   const { canConfirm, isPending, isConfirmed, confirm } = useConfirmation(message);
-  const isNarrow = useScaledWidth() < MIN_FULL_LABEL_WIDTH;
+  const isNarrow = useIsNarrow();
   const confirmLabel = isNarrow ? 'Confirm' : 'Confirm “Acknowledged”';
   const recipients = listRecipients(message, members);
   const confirmedCount = recipients.filter(({ userId }) => message.acknowledgedBy.includes(userId)).length;
