@@ -4,8 +4,10 @@ import (
 	"context"
 	"fmt"
 	"strconv"
+	"strings"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"nocturn/server/internal/account"
 	"nocturn/server/internal/database"
@@ -63,12 +65,8 @@ func (s *Service) CountEach(ctx context.Context, principal account.Principal, fi
 	if len(filters) == 0 {
 		return counts, nil
 	}
-	queries := make([]any, len(filters))
-	for index, filter := range filters {
-		queries[index] = s.selectCountRows(principal, filter, strconv.Itoa(index)+" AS filter_index")
-	}
 	var rows []countRow
-	if err := selectUnion(database.WithCustomPlan(s.db.WithContext(ctx)), queries).Scan(&rows).Error; err != nil {
+	if err := selectUnion(database.WithCustomPlan(s.db.WithContext(ctx)), s.listCountQueries(principal, filters)).Scan(&rows).Error; err != nil {
 		return nil, fmt.Errorf("count incidents for %d filters: %w", len(filters), err)
 	}
 	for _, row := range rows {
@@ -77,14 +75,58 @@ func (s *Service) CountEach(ctx context.Context, principal account.Principal, fi
 	return counts, nil
 }
 
-// selectCountRows reads the counters where they cover filter, and the incidents otherwise.
-// keyColumn is a select expression that tells the rows of one Counts from another's.
-func (s *Service) selectCountRows(principal account.Principal, filter Filter, keyColumn string) *gorm.DB {
-	query := s.db.Scopes(WhereViewableBy(principal)).Group("1, 2, 3")
-	columns := keyColumn + ", incidents.severity, incidents.acknowledged, "
-	if filter.hasOnlyCounterFields() {
-		return filter.applyCounterFields(query.Table("incident_count_deltas AS incidents")).
-			Select(columns + "sum(incident_count) AS incident_count")
+// listCountQueries reads the counters where they cover a filter, and the incidents otherwise.
+func (s *Service) listCountQueries(principal account.Principal, filters []Filter) (queries []any) {
+	// No index has the text of open incidents, so the filters with text conditions share one scan.
+	var openSearches []openSearch
+	for index, filter := range filters {
+		keyColumn := strconv.Itoa(index) + " AS filter_index"
+		if filter.hasOnlyCounterFields() {
+			queries = append(queries, s.sumCounters(principal, filter, keyColumn))
+			continue
+		}
+		if !filter.hasTextConditions() {
+			queries = append(queries, filter.Apply(s.countIncidents(principal, keyColumn), s.now()))
+			continue
+		}
+		if filter.hasStatus(StatusProblem) {
+			openSearches = append(openSearches, openSearch{index, filter.withStatus(StatusProblem).buildCondition(s.now())})
+		}
+		if filter.hasStatus(StatusResolved) {
+			queries = append(queries, filter.withStatus(StatusResolved).Apply(s.countIncidents(principal, keyColumn), s.now()).
+				Where(textHashSQL+" IN (?)", selectMatchingTexts(s.db, principal, filter).Select("text_hash")))
+		}
 	}
-	return filter.Apply(query.Table("incidents"), s.now()).Select(columns + "count(*) AS incident_count")
+	if len(openSearches) > 0 {
+		queries = append(queries, s.countOpenSearches(principal, openSearches))
+	}
+	return queries
+}
+
+// openSearch is the condition of a filter that searches the text of open incidents.
+type openSearch struct {
+	filterIndex int
+	condition   clause.Expression
+}
+
+func (s *Service) countOpenSearches(principal account.Principal, searches []openSearch) *gorm.DB {
+	cases, conditions := make([]string, len(searches)), make([]any, len(searches))
+	for index, search := range searches {
+		cases[index], conditions[index] = fmt.Sprintf("CASE WHEN ? THEN %d END", search.filterIndex), search.condition
+	}
+	keyColumn := "unnest(array_remove(ARRAY[" + strings.Join(cases, ", ") + "], NULL)) AS filter_index"
+	return s.countIncidents(principal, keyColumn, conditions...).Where("(?"+strings.Repeat(" OR ?", len(searches)-1)+")", conditions...)
+}
+
+// countIncidents selects countRows. keyColumn, with its arguments, tells the rows of one Counts from another's.
+func (s *Service) countIncidents(principal account.Principal, keyColumn string, arguments ...any) *gorm.DB {
+	return s.db.Table("incidents").Scopes(WhereViewableBy(principal)).Group("1, 2, 3").
+		Select(keyColumn+", incidents.severity, incidents.acknowledged, count(*) AS incident_count", arguments...)
+}
+
+// sumCounters selects the countRows of a filter that has only counter fields.
+func (s *Service) sumCounters(principal account.Principal, filter Filter, keyColumn string) *gorm.DB {
+	return s.db.Table("incident_count_deltas AS incidents").Scopes(WhereViewableBy(principal)).Group("1, 2, 3").
+		Select(keyColumn + ", incidents.severity, incidents.acknowledged, sum(incident_count) AS incident_count").
+		Where(filter.buildSeverityCondition()).Clauses(filter.listCounterConditions()...)
 }

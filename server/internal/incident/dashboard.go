@@ -68,7 +68,7 @@ func (s *Service) findWorstIncident(ctx context.Context, principal account.Princ
 
 func (s *Service) countByHostGroup(ctx context.Context, principal account.Principal) ([]HostGroupCounts, error) {
 	var rows []countRow
-	err := s.selectCountRows(principal, Filter{Status: StatusProblem}, "unnest(incidents.host_groups) AS host_group").
+	err := s.sumCounters(principal, Filter{Status: StatusProblem}, "unnest(incidents.host_groups) AS host_group").
 		WithContext(ctx).Scan(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("count incidents by host group: %w", err)

@@ -89,6 +89,11 @@ func (f Filter) hasStatus(status Status) bool {
 	return f.Status == "" || f.Status == StatusAny || f.Status == status
 }
 
+func (f Filter) withStatus(status Status) Filter {
+	f.Status = status
+	return f
+}
+
 // sourceObjects holds the ids of hosts or triggers in one source.
 type sourceObjects struct {
 	sourceID  uuid.UUID

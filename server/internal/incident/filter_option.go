@@ -77,7 +77,7 @@ func (s *Service) selectOptions(principal account.Principal, search OptionQuery)
 		query = query.Where("source_id = ANY(?)", database.Array[uuid.UUID](search.SourceIDs))
 	}
 	query = whereViewable(query, principal, "sources.company_id", "source_id")
-	return whereContainsAll(query, "search_text", splitSearchWords(search.Text))
+	return query.Clauses(listLikeConditions("search_text", splitSearchWords(search.Text))...)
 }
 
 // OptionSet collects the host groups, hosts and triggers that a source reported.

@@ -6,49 +6,92 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"nocturn/server/internal/database"
 )
 
 // Apply adds the filter's conditions to a query on incidents. It does not check access.
 func (f Filter) Apply(query *gorm.DB, now time.Time) *gorm.DB {
-	query = f.applyCounterFields(query).Where("incidents.hidden_reason = ''")
-	if !f.IncludeSuppressed {
-		query = query.Where("NOT incidents.suppressed")
+	return query.Where(f.buildCondition(now))
+}
+
+func (f Filter) buildCondition(now time.Time) clause.Expression {
+	conditions := append(f.listStateConditions(now), f.buildSeverityCondition())
+	if len(f.Hosts) > 0 {
+		conditions = append(conditions, f.buildHostCondition())
 	}
-	query = whereAnyObject(query, f.Hosts, "incidents.host_ids && ?")
-	query = whereAnyObject(query, f.Triggers, "incidents.trigger_id <> '' AND incidents.trigger_id = ANY(?)")
-	query = whereContainsAll(query, "incidents.search_text", splitSearchWords(f.Text))
-	query = whereContainsAll(query, "incidents.tag_text", parseTagTerms(f.Tags))
+	// coalesce hides the selectivity. The planner treats words as independent, so it would expect
+	// no match for "disk space low" and read every row, where a scan in list order stops at once.
+	if substrings := f.listSubstringConditions(); len(substrings) > 0 {
+		conditions = append(conditions, gorm.Expr("coalesce(?, false)", clause.And(substrings...)))
+	}
+	return clause.And(conditions...)
+}
+
+// buildSeverityCondition names the severities even when all match, because the order indexes start with severity.
+func (f Filter) buildSeverityCondition() clause.Expression {
+	return gorm.Expr("incidents.severity IN ?", f.listSeverities())
+}
+
+// listStateConditions covers all but the severities and the text conditions.
+func (f Filter) listStateConditions(now time.Time) []clause.Expression {
+	conditions := append(f.listCounterConditions(), gorm.Expr("incidents.hidden_reason = ''"))
+	if !f.IncludeSuppressed {
+		conditions = append(conditions, gorm.Expr("NOT incidents.suppressed"))
+	}
+	if len(f.Triggers) > 0 {
+		conditions = append(conditions, buildObjectCondition(f.Triggers, "incidents.trigger_id <> '' AND incidents.trigger_id = ANY(?)"))
+	}
 	if earliestStart := f.getEarliestStart(now); earliestStart != nil {
-		query = query.Where("incidents.started_at >= ?", *earliestStart)
+		conditions = append(conditions, gorm.Expr("incidents.started_at >= ?", *earliestStart))
 	}
 	if f.To != nil {
-		query = query.Where("incidents.started_at < ?", *f.To)
+		conditions = append(conditions, gorm.Expr("incidents.started_at < ?", *f.To))
 	}
-	return query
+	return conditions
 }
 
-// applyCounterFields adds the conditions on the columns that incident_count_deltas has too.
-func (f Filter) applyCounterFields(query *gorm.DB) *gorm.DB {
-	// The order indexes start with severity, so the condition is present even when it matches all.
-	query = query.Where(f.getStatusCondition()).Where("incidents.severity IN ?", f.listSeverities())
+// listCounterConditions covers the columns, besides severity, that incident_count_deltas has too.
+func (f Filter) listCounterConditions() []clause.Expression {
+	conditions := []clause.Expression{gorm.Expr(f.getStatusCondition())}
 	if f.Acknowledged != nil {
-		query = query.Where("incidents.acknowledged = ?", *f.Acknowledged)
+		conditions = append(conditions, gorm.Expr("incidents.acknowledged = ?", *f.Acknowledged))
 	}
 	if len(f.SourceIDs) > 0 {
-		query = query.Where("incidents.source_id = ANY(?)", database.Array[uuid.UUID](f.SourceIDs))
+		conditions = append(conditions, gorm.Expr("incidents.source_id = ANY(?)", database.Array[uuid.UUID](f.SourceIDs)))
 	}
 	if len(f.HostGroups) > 0 {
-		query = query.Where("incidents.host_groups && ?", database.Array[string](f.HostGroups))
+		conditions = append(conditions, gorm.Expr("incidents.host_groups && ?", database.Array[string](f.HostGroups)))
 	}
-	return query
+	return conditions
 }
 
-// hasOnlyCounterFields reports whether applyCounterFields covers the whole filter.
+// hasOnlyCounterFields reports whether the severities and listCounterConditions cover the whole filter.
 func (f Filter) hasOnlyCounterFields() bool {
 	return len(f.Hosts) == 0 && len(f.Triggers) == 0 && f.Text == "" && f.Tags == "" &&
 		f.PeriodSeconds == 0 && f.From == nil && f.To == nil && !f.IncludeSuppressed
+}
+
+func (f Filter) buildHostCondition() clause.Expression {
+	return buildObjectCondition(f.Hosts, "incidents.host_ids && ?")
+}
+
+func (f Filter) listSubstringConditions() []clause.Expression {
+	return append(listLikeConditions("incidents.search_text", splitSearchWords(f.Text)),
+		listLikeConditions("incidents.tag_text", parseTagTerms(f.Tags))...)
+}
+
+// listTextConditions covers the words, tags and hosts, whose columns resolved_texts has too.
+func (f Filter) listTextConditions() []clause.Expression {
+	if len(f.Hosts) == 0 {
+		return f.listSubstringConditions()
+	}
+	return append(f.listSubstringConditions(), f.buildHostCondition())
+}
+
+func (f Filter) hasTextConditions() bool {
+	return len(f.listTextConditions()) > 0
 }
 
 // getStatusCondition names each status as a literal, which the partial indexes require.
@@ -63,25 +106,23 @@ func (f Filter) getStatusCondition() string {
 	}
 }
 
-// whereAnyObject requires idCondition, whose parameter is an array of ids, in any source of keys.
-func whereAnyObject(query *gorm.DB, keys []ObjectKey, idCondition string) *gorm.DB {
-	if len(keys) == 0 {
-		return query
-	}
+// buildObjectCondition requires idCondition, whose parameter is an array of ids, in any source of keys.
+func buildObjectCondition(keys []ObjectKey, idCondition string) clause.Expression {
 	var conditions []string
 	var arguments []any
 	for _, group := range groupBySource(keys) {
 		conditions = append(conditions, "(incidents.source_id = ? AND "+idCondition+")")
 		arguments = append(arguments, group.sourceID, database.Array[string](group.objectIDs))
 	}
-	return query.Where("("+strings.Join(conditions, " OR ")+")", arguments...)
+	return gorm.Expr("("+strings.Join(conditions, " OR ")+")", arguments...)
 }
 
-func whereContainsAll(query *gorm.DB, column string, substrings []string) *gorm.DB {
-	for _, substring := range substrings {
-		query = query.Where(column+" LIKE ?", "%"+database.EscapeLike(substring)+"%")
+func listLikeConditions(column string, substrings []string) []clause.Expression {
+	conditions := make([]clause.Expression, len(substrings))
+	for index, substring := range substrings {
+		conditions[index] = gorm.Expr(column+" LIKE ?", "%"+database.EscapeLike(substring)+"%")
 	}
-	return query
+	return conditions
 }
 
 // selectUnion returns the rows of all queries, of which there must be at least one.

@@ -9,13 +9,9 @@ import (
 	"gorm.io/gorm"
 
 	"nocturn/server/internal/account"
-	"nocturn/server/internal/database"
 )
 
-const (
-	listOrder  = "incidents.severity DESC, incidents.started_at DESC, incidents.id DESC"
-	maxIDCount = 10_000
-)
+const maxIDCount = 10_000
 
 // listPosition holds the sort keys of the last row of a page.
 type listPosition struct {
@@ -33,7 +29,12 @@ func (s *Service) List(ctx context.Context, principal account.Principal, filter 
 	if err != nil {
 		return Page[Incident]{}, err
 	}
-	incidents, err := readIncidents(s.selectInListOrder(ctx, principal, filter, position, page.Limit+1))
+	var incidents []Incident
+	list := listQuery{db: s.db, principal: principal, filter: filter, now: s.now(), position: position, limit: page.Limit + 1}
+	err = list.run(ctx, func(query *gorm.DB) (err error) {
+		incidents, err = readIncidents(query)
+		return err
+	})
 	if err != nil {
 		return Page[Incident]{}, fmt.Errorf("list incidents: %w", err)
 	}
@@ -48,40 +49,11 @@ func (s *Service) ListIDs(ctx context.Context, principal account.Principal, filt
 		return nil, false, err
 	}
 	ids = []uuid.UUID{}
-	if err := s.selectInListOrder(ctx, principal, filter, nil, maxIDCount+1).Pluck("incidents.id", &ids).Error; err != nil {
+	list := listQuery{db: s.db, principal: principal, filter: filter, now: s.now(), limit: maxIDCount + 1}
+	if err := list.run(ctx, func(query *gorm.DB) error { return query.Pluck("incidents.id", &ids).Error }); err != nil {
 		return nil, false, fmt.Errorf("list incident ids: %w", err)
 	}
 	return ids[:min(len(ids), maxIDCount)], len(ids) > maxIDCount, nil
-}
-
-// selectInListOrder merges one query per contiguous index range, so that each can stop at limit.
-func (s *Service) selectInListOrder(ctx context.Context, principal account.Principal, filter Filter, position *listPosition, limit int) *gorm.DB {
-	now := s.now()
-	var queries []any
-	for _, status := range []Status{StatusProblem, StatusResolved} {
-		if !filter.hasStatus(status) {
-			continue
-		}
-		statusFilter := filter
-		statusFilter.Status = status
-		query := statusFilter.Apply(s.db.Table("incidents").Scopes(WhereViewableBy(principal)), now)
-		queries = append(queries, splitAfterPosition(query.Order(listOrder).Limit(limit), position)...)
-	}
-	return database.WithCustomPlan(s.db.WithContext(ctx)).Table("(?) AS incidents", selectUnion(s.db, queries)).
-		Order(listOrder).Limit(limit)
-}
-
-// splitAfterPosition returns the rest of the severity at position, and the lower severities.
-func splitAfterPosition(query *gorm.DB, position *listPosition) []any {
-	if position == nil {
-		return []any{query}
-	}
-	query = query.Session(&gorm.Session{})
-	return []any{
-		query.Where("incidents.severity = ? AND (incidents.started_at, incidents.id) < (?, ?)",
-			position.Severity, position.StartedAt, position.ID),
-		query.Where("incidents.severity < ?", position.Severity),
-	}
 }
 
 type historyPosition struct {

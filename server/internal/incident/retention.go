@@ -55,8 +55,8 @@ type expiredIncident struct {
 }
 
 // DeleteExpired deletes the incidents that resolved, or were removed in Zabbix, more than
-// retentionMonths ago, with their history and the filter options that only they named. The next poll
-// adds a host or a group again if Zabbix still has it.
+// retentionMonths ago, with their history and the filter options and search texts that only they had.
+// The next poll adds a host or a group again if Zabbix still has it.
 func (s *Service) DeleteExpired(ctx context.Context, retentionMonths int) error {
 	cutoff := s.now().AddDate(0, -retentionMonths, 0)
 	for {
@@ -71,7 +71,7 @@ func (s *Service) DeleteExpired(ctx context.Context, retentionMonths int) error 
 			return fmt.Errorf("delete incidents that ended before %s: %w", cutoff, err)
 		}
 		if len(expired) < deleteBatchSize {
-			return nil
+			return s.deleteUnusedTexts(ctx)
 		}
 	}
 }
