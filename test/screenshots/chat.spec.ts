@@ -191,6 +191,9 @@ test('long and non-Latin names', async ({ server, openPhone }) => {
   await captureScreen(page, 'chats-long-names');
   await openConversationById(page, conversationId);
   await captureScreen(page, 'conversation-long-names');
+  await pressButton(page, 'Go to the newest message');
+  await expect(getThread(page).getByText('تم حل المشكلة')).toBeInViewport();
+  await captureScreen(page, 'conversation-non-latin');
 });
 
 test('unavailable cards', async ({ server, openPhone }) => {

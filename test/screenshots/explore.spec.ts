@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
 import type { Schemas } from '../../src/api';
+import { openScreen } from '../e2e/support/alerts';
 import { enterCustomRange, getChart, openDiskIncident, openItemChart, searchExplore } from '../e2e/support/explore';
 import { expect, openLink, openTab, OPERATOR, test } from '../e2e/support/fixtures';
 import { ZabbixSimulator } from '../e2e/support/zabbix';
@@ -91,6 +92,15 @@ test.describe('with demo data', () => {
     await stallRequests(page, /\/hosts\/3$/);
     await openLink(page, `nocturn://servers/${serverId}/hosts/3`);
     await captureScreen(page, 'host-loading');
+  });
+
+  test('host while Zabbix is unreachable', async ({ server, openPhone }) => {
+    const zabbix = await ZabbixSimulator.start(server, { mode: 'direct', name: 'Zabbix Bergen' });
+    const { hostId } = await zabbix.raise({ host: 'db-01', name: 'Replication lag is high', severity: 4 });
+    await zabbix.setFault('unreachable');
+    const page = await openPhone({ account: OPERATOR });
+    await openScreen(page, `servers/${zabbix.serverId}/hosts/${hostId}`);
+    await captureWithText(page, 'host-without-zabbix', 'Items and triggers are unavailable');
   });
 
   test('chart', async ({ openPhone }) => {

@@ -16,6 +16,9 @@ test('members', async ({ server, openPhone }) => {
   await pressButton(page, 'Get link');
   await expect(page.getByText('The link is ready')).toBeVisible();
   await captureScreen(page, 'members-invite-link');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'members-invite-link-close');
+  await pressButton(page, 'Go back');
   await pressButton(page, 'Done');
   await expect(page.getByText('Invited · 1')).toBeVisible();
   await captureScreen(page, 'members');

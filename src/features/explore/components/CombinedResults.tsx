@@ -6,10 +6,10 @@ import { ListCard } from '../../../components/ListCard';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { formatResultCount } from '../formatResultCount';
 import { useHostSearch, useItemSearch, useTriggerSearch, type Search } from '../hooks/useSearch';
 import { HostRow } from './HostRow';
 import { ItemValueRow } from './ItemValueRow';
-import { formatResultCount } from './SearchResultList';
 import { StaleDataBanner } from './StaleDataBanner';
 import { TriggerRow } from './TriggerRow';
 

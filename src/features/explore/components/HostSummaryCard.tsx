@@ -51,7 +51,7 @@ export function HostSummaryCard({ serverId, host }: HostSummaryCardProps) {
         {host.availability === 'available' && <StatusBadge tone="success" icon={Check} label="Available" />}
         {host.availability === 'unavailable' && <StatusBadge tone="danger" icon={Unplug} label="Unavailable" />}
         {host.groups.map((group) => (
-          <StatusBadge key={group} label={group} />
+          <StatusBadge key={group} label={group} isMultiline />
         ))}
       </Row>
       <Divider />

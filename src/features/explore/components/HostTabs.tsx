@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useIsNarrow } from '../../../components/useScaledWidth';
 import { formatCount } from '../../../utils/formatCount';
 import { useIncidentCount } from '../../incidents/hooks/useIncidents';
+import { formatResultCount } from '../formatResultCount';
 import { useItemSearch, useSearchText, useTriggerSearch } from '../hooks/useSearch';
 import type { Host } from '../types';
 import { buildHostProblemFilter, HostProblemList } from './HostProblemList';
-import { formatResultCount, ItemResultList, TriggerResultList } from './SearchResultList';
+import { ItemResultList, TriggerResultList } from './SearchResultList';
 
 type HostTab = 'problems' | 'items' | 'triggers';
 
@@ -23,10 +25,12 @@ function useTabOptions(serverId: string, hostId: string): { value: HostTab; labe
   const problems = useIncidentCount(buildHostProblemFilter(serverId, hostId)).data;
   const items = useItemSearch(scope).data;
   const triggers = useTriggerSearch(scope).data;
+  // Three counts would wrap the tabs on a narrow screen.
+  const hasAllCounts = !useIsNarrow();
   return [
     { value: 'problems', label: problems ? `Problems · ${formatCount(problems.totalCount)}` : 'Problems' },
-    { value: 'items', label: items ? `Items · ${formatResultCount(items)}` : 'Items' },
-    { value: 'triggers', label: triggers ? `Triggers · ${formatResultCount(triggers)}` : 'Triggers' },
+    { value: 'items', label: items && hasAllCounts ? `Items · ${formatResultCount(items)}` : 'Items' },
+    { value: 'triggers', label: triggers && hasAllCounts ? `Triggers · ${formatResultCount(triggers)}` : 'Triggers' },
   ];
 }
 

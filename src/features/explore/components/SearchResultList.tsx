@@ -9,14 +9,7 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { loadNextPage } from '../../../utils/pages';
-import {
-  useHostSearch,
-  useItemSearch,
-  useTriggerSearch,
-  type Search,
-  type SearchResults,
-  type SearchScope,
-} from '../hooks/useSearch';
+import { useHostSearch, useItemSearch, useTriggerSearch, type Search, type SearchScope } from '../hooks/useSearch';
 import { CardList } from './CardList';
 import { HostRow } from './HostRow';
 import { ItemValueRow } from './ItemValueRow';
@@ -33,11 +26,6 @@ interface SearchResultListProps<Row extends { id: string }> extends ResultListPr
   search: Search<Row>;
   subject: string;
   renderRow: (row: Row, pageIds: string[]) => ReactElement;
-}
-
-/** "84", or "1,000+" when more matched than can be listed. */
-export function formatResultCount({ totalCount, isTruncated }: Omit<SearchResults<unknown>, 'rows'>): string {
-  return formatCount(totalCount) + (isTruncated ? '+' : '');
 }
 
 function ListFooter<Row extends { id: string }>({ search }: { search: Search<Row> }) {

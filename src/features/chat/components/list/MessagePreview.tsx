@@ -78,5 +78,5 @@ export function MessagePreview({ conversation, message }: { conversation: Conver
 
 const styles = StyleSheet.create({
   author: { maxWidth: '45%', flexShrink: 0 },
-  text: { flex: 1, writingDirection: 'auto' },
+  text: { flex: 1 },
 });

@@ -52,7 +52,7 @@ export function MessageText({ message, members, palette }: MessageTextProps) {
 }
 
 const styles = StyleSheet.create({
-  // Paper's Text forces the direction of the app, which misplaces the punctuation of Arabic and Hebrew.
-  text: { writingDirection: 'auto', textAlign: 'auto' },
+  // Arabic and Hebrew align to the right.
+  text: { textAlign: 'auto' },
   link: { textDecorationLine: 'underline' },
 });
