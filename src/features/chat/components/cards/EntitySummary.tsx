@@ -8,6 +8,7 @@ import { PressableScale } from '../../../../components/PressableScale';
 import { getSeverityAppearance } from '../../../../components/severity';
 import { Column, Row } from '../../../../components/Stack';
 import { StatusBadge } from '../../../../components/StatusBadge';
+import { useIsNarrow } from '../../../../components/useScaledWidth';
 import { spacing } from '../../../../theme';
 
 interface EntitySummaryProps {
@@ -28,6 +29,8 @@ interface EntitySummaryProps {
 export function EntitySummary(props: EntitySummaryProps) {
   const { leading, title, metadata, badges, isLive, isFullWidth, ...pressHandlers } = props;
   const isOnline = useIsOnline();
+  // The pinned card does not scroll, so its height is taken from the messages.
+  const isCondensed = useIsNarrow() && isFullWidth;
   const liveBadge =
     isLive && isOnline ? <StatusBadge label="Live" icon={Radio} tone="accent" /> : <StatusBadge label="Not live" />;
 
@@ -36,13 +39,13 @@ export function EntitySummary(props: EntitySummaryProps) {
       {leading}
       <Column gap="xs" fill>
         <Row style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
+          <AppText variant="bodyStrong" numberOfLines={isCondensed ? 2 : 3} style={styles.title}>
             {title}
           </AppText>
           {isFullWidth && liveBadge}
         </Row>
         <Row gap="xs" wrap>
-          <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.metadata}>
+          <AppText variant="label" color="textSecondary" numberOfLines={isCondensed ? 1 : 2} style={styles.metadata}>
             {metadata}
           </AppText>
           <Row gap="xs" wrap style={styles.badges}>
