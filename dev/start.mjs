@@ -15,7 +15,9 @@ const networkAddress = Object.values(networkInterfaces())
   .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal)?.address;
 const phoneServerUrl = `http://${networkAddress ?? 'localhost'}:${SERVER_PORT}`;
 
-console.log(`Browser preview: http://localhost:${PREVIEW_PORT}. Test logins: dev/README.md. Mail: server/data/mail.log`);
+console.log(
+  `Browser preview: http://localhost:${PREVIEW_PORT}. Test logins: dev/README.md. Mail: server/data/mail.log`,
+);
 
 const { result } = concurrently(
   [
