@@ -20,6 +20,9 @@ CREATE TABLE resolved_texts (
     text_hash uuid NOT NULL
 );
 
+-- Without the lock, an incident that a running replica resolves before the trigger exists would get no row.
+LOCK TABLE incidents;
+
 INSERT INTO resolved_texts (company_id, source_id, severity, host_ids, search_text, tag_text, text_hash)
 SELECT DISTINCT company_id, source_id, severity, host_ids, search_text, tag_text,
     hash_incident_text(source_id, host_ids, search_text, tag_text)
