@@ -47,7 +47,11 @@ func describeAction(entry incident.HistoryEntry) api.TimelineEntry {
 }
 
 func describeNotification(row notification.Notification) api.TimelineEntry {
-	remark, wasDue := deliveryRemarks[row.Status]
+	status := row.Status
+	if row.IsDelivered() {
+		status = notification.StatusSent
+	}
+	remark, wasDue := deliveryRemarks[status]
 	if !wasDue {
 		return api.TimelineEntry{}
 	}

@@ -134,7 +134,7 @@ func (n *Notification) getStatusAfterAttempt(needsRetry bool, now time.Time) Sta
 	switch {
 	case needsRetry && now.Sub(n.CreatedAt) < window:
 		return StatusPending
-	case n.PushedAt != nil || n.MailedAt != nil:
+	case n.IsDelivered():
 		return StatusSent
 	default:
 		return StatusFailed

@@ -14,7 +14,8 @@ import (
 type alertHistory struct {
 	Notification
 	LastPosition int64
-	HasPending   bool
+	// HasUnpushed is true while a pending notification has reached no device.
+	HasUnpushed bool
 }
 
 // endDueMute deletes one ended mute and notifies its user, once, of each incident that it covered,
@@ -46,7 +47,7 @@ func listUnmutedHistories(tx *gorm.DB, ended Mute) ([]alertHistory, error) {
 	var histories []alertHistory
 	err := tx.Raw(`
 		SELECT DISTINCT ON (incident_id) notifications.*, max(position) OVER siblings AS last_position,
-			bool_or(notifications.status = 'pending') OVER siblings AS has_pending
+			bool_or(notifications.status = 'pending' AND pushed_at IS NULL) OVER siblings AS has_unpushed
 		FROM incidents JOIN notifications ON incident_id = incidents.id
 		WHERE incidents.source_id = ? AND incidents.status = 'problem' AND user_id = ?
 		WINDOW siblings AS (PARTITION BY incident_id)
@@ -74,7 +75,7 @@ func (s *Service) notifyOfMuteEnd(tx *gorm.DB, histories []alertHistory) error {
 	var drafts []Draft
 	for _, history := range histories {
 		switch {
-		case history.HasPending:
+		case history.HasUnpushed:
 		case history.Status == StatusMuted && history.DispatchedAt == nil:
 			releasedIDs = append(releasedIDs, history.ID)
 		default:

@@ -92,6 +92,11 @@ type Notification struct {
 	ReceivedAt      *time.Time
 }
 
+// IsDelivered reports whether a device or the SMTP server accepted n, which can still be pending for other devices.
+func (n *Notification) IsDelivered() bool {
+	return n.PushedAt != nil || n.MailedAt != nil
+}
+
 // newDraft returns a notification with the default tone of urgency.
 func newDraft(userID uuid.UUID, kind Kind, urgency push.Urgency) Draft {
 	return Draft{ID: uuid.New(), UserID: userID, Kind: kind, Urgency: urgency, Tone: urgency.GetDefaultTone()}

@@ -64,6 +64,25 @@ func TestAcknowledgmentEndsTheRetriesForOtherDevices(t *testing.T) {
 	require.Equal(t, api.DeliveryStatusSent, getDeliveryLog(t, p.phone, p.incidentID).Items[0].Status)
 }
 
+func TestEndOfAMuteNotifiesWhileAnotherDeviceIsRetried(t *testing.T) {
+	p := startPartialPush(t)
+	require.Len(t, p.Push.TakePayloads(p.tabletToken), 1)
+	mute := p.createMute(t, p.tablet, p.incidentID, api.MuteKindIncident, time.Hour)
+
+	p.tablet.Delete(t, "/mutes/"+mute.ID.String()).RequireSuccess(t)
+	p.waitUntilIdle(t)
+
+	require.Len(t, p.Push.TakePayloads(p.tabletToken), 1)
+}
+
+func TestTimelineShowsAPushThatOneDeviceAcceptedAsDelivered(t *testing.T) {
+	p := startPartialPush(t)
+
+	timeline := testserver.Decode[api.Timeline](t, p.tablet.Get(t, "/incidents/"+p.incidentID.String()+"/timeline"))
+
+	require.Equal(t, "Alerted "+p.tablet.DisplayName, timeline.Entries[1].Summary)
+}
+
 func TestReadinessReportsAFailingPushOnlyOnTheDeviceThatFailed(t *testing.T) {
 	p := startPartialPush(t)
 
