@@ -9,10 +9,11 @@ import { SearchField } from '../../../components/SearchField';
 import { SelectableRow } from '../../../components/SelectableRow';
 import { Column } from '../../../components/Stack';
 import { sizes } from '../../../theme';
-import { ConversationAvatar } from './list/ConversationAvatar';
 import { useConversationSearch } from '../hooks/useConversations';
 import { describeConversation, isPeerRemoved } from '../model/descriptions';
 import type { Conversation } from '../types';
+import { ConversationAvatar } from './list/ConversationAvatar';
+import { OlderConversationsButton } from './list/OlderConversationsButton';
 
 interface ShareTargetListProps {
   target?: Conversation;
@@ -57,6 +58,7 @@ export function ShareTargetList({ target, onSelect, onCreate }: ShareTargetListP
       <QueryStateView query={query} subject="conversations" isCompact>
         {() => (choices.length === 0 ? emptyState : choiceList)}
       </QueryStateView>
+      <OlderConversationsButton query={query} />
     </Column>
   );
 }

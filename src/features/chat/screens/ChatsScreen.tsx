@@ -3,7 +3,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState } from 'react';
 
-import { ActionButton } from '../../../components/ActionButton';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { HeaderIconButton } from '../../../components/HeaderIconButton';
@@ -14,6 +13,7 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SearchField } from '../../../components/SearchField';
 import type { TabProps } from '../../../navigation/types';
 import { ConversationSections } from '../components/list/ConversationSections';
+import { OlderConversationsButton } from '../components/list/OlderConversationsButton';
 import { UnsentMessages } from '../components/list/UnsentMessages';
 import { NewConversationSheet } from '../components/members/NewConversationSheet';
 import { useConversationSearch } from '../hooks/useConversations';
@@ -77,15 +77,7 @@ export function ChatsScreen({ navigation }: TabProps<'Chats'>) {
             )
           }
         </QueryStateView>
-        {query.hasNextPage && (
-          <ActionButton
-            label="Show older conversations"
-            variant="outline"
-            isCompact
-            isBusy={query.isFetchingNextPage}
-            onPress={() => void query.fetchNextPage()}
-          />
-        )}
+        <OlderConversationsButton query={query} />
       </ScreenScrollView>
       {isCreating && (
         <NewConversationSheet
