@@ -33,8 +33,7 @@ export const typography = {
   caption: defineTextStyle('Inter_500Medium', 12, 16),
   overline: { ...defineTextStyle('Inter_600SemiBold', 12, 16, 0.5), textTransform: 'uppercase' },
   badge: defineTextStyle('Inter_600SemiBold', 11, 14),
-  // The font's ligatures would draw "://" and ">=" as other glyphs.
-  code: { ...defineTextStyle('JetBrainsMono_400Regular', 12, 18), fontVariant: ['no-contextual'] },
+  code: defineTextStyle('JetBrainsMono_400Regular', 12, 18),
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
