@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'msw';
 
 import { buildAlertHandlers, buildListener } from '../../../test/buildAlerts';
 import type { EnvironmentOptions } from '../../../test/createTestEnvironment';
 import { createProblemResponse, http } from '../../../test/InMemoryServer';
 import { fillField, pressButton, pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/render';
+import { durationsMs } from '../../theme';
 import { listenersRoutes } from './routes';
 import type { Listener } from './types';
 
@@ -176,6 +178,24 @@ test('pauses the listener until a stated time', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /^Pause until/ }));
 
   expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+});
+
+test('the pause sheet opens again after it was closed with a request in flight', async () => {
+  const app = await renderEditor(buildListener());
+  let releaseResponse = () => {};
+  const responseDelay = new Promise<undefined>((resolve) => (releaseResponse = () => resolve(undefined)));
+  app.server.addHandlers(http.get('/listeners', () => responseDelay));
+  fireEvent.press(screen.getByText('Pause for me'));
+  await pressButton(/^Pause until/);
+  await pressButton('Close');
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Pause until/ })).not.toBeOnTheScreen());
+  releaseResponse();
+  await pressButton('Resume');
+
+  fireEvent.press(await screen.findByText('Pause for me'));
+  await act(() => delay(2 * durationsMs.sheetOut));
+
+  expect(screen.getByRole('button', { name: /^Pause until/ })).toBeOnTheScreen();
 });
 
 test('deletes the listener after a confirmation', async () => {

@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { ListRow } from '../../../components/ListRow';
-import { useSheetCompletion } from '../../../components/useSheetCompletion';
 import { formatTimestamp } from '../../../utils/formatTime';
 import { useChangeSubscription } from '../hooks/useListeners';
 import type { Listener } from '../types';
@@ -22,11 +21,23 @@ export function ResumeButton({ listener }: { listener: Listener }) {
   );
 }
 
+function PauseSheet({ listener, onClose }: { listener: Listener; onClose: () => void }) {
+  const change = useChangeSubscription(listener);
+  return (
+    <EndTimeSheet
+      title={`Pause “${listener.name}”`}
+      verb="Pause"
+      isBusy={change.isPending}
+      isCompleted={change.isSuccess}
+      onConfirm={(pausedUntil) => change.mutate({ pausedUntil })}
+      onClose={onClose}
+    />
+  );
+}
+
 /** Pauses or resumes `listener` for the current user, at once. */
 export function PauseRow({ listener }: { listener: Listener }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const change = useChangeSubscription(listener);
-  const { sheetProps, closeSheet } = useSheetCompletion(() => setIsSheetOpen(false));
 
   return (
     <>
@@ -39,15 +50,7 @@ export function PauseRow({ listener }: { listener: Listener }) {
       ) : (
         <ListRow icon={Pause} title="Pause for me" onPress={() => setIsSheetOpen(true)} />
       )}
-      {isSheetOpen && (
-        <EndTimeSheet
-          title={`Pause “${listener.name}”`}
-          verb="Pause"
-          isBusy={change.isPending}
-          onConfirm={(pausedUntil) => change.mutate({ pausedUntil }, { onSuccess: closeSheet })}
-          {...sheetProps}
-        />
-      )}
+      {isSheetOpen && <PauseSheet listener={listener} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
