@@ -19,6 +19,7 @@ interface ActionButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
+  isIconTrailing?: boolean;
   isCompact?: boolean;
   /** Shows a spinner, keeps the width and ignores presses. */
   isBusy?: boolean;
@@ -32,6 +33,7 @@ export function ActionButton({
   onPress,
   variant = 'primary',
   icon: Icon,
+  isIconTrailing,
   isCompact,
   isBusy,
   disabled,
@@ -60,7 +62,11 @@ export function ActionButton({
         }
         textColor={textColor}
         style={[styles.button, { backgroundColor: disabled ? colors.border : colors[background] }]}
-        contentStyle={[!isCondensed && styles.content, { minHeight: isCompact ? sizes.touchTarget : sizes.button }]}
+        contentStyle={[
+          !isCondensed && styles.content,
+          isIconTrailing && styles.reversed,
+          { minHeight: isCompact ? sizes.touchTarget : sizes.button },
+        ]}
         labelStyle={[isCompact ? typography.labelStrong : typography.heading, styles.label, { color: contentColor }]}
         maxFontSizeMultiplier={1.4}
       >
@@ -75,5 +81,6 @@ const styles = StyleSheet.create({
   container: { borderRadius: radii.button, flexShrink: 1 },
   button: { borderRadius: radii.button },
   content: { paddingHorizontal: spacing.md },
+  reversed: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1 },
 });

@@ -109,7 +109,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   badge: {
     position: 'absolute',
     top: -9,
-    left: 12,
+    left: 14,
     borderRadius: radii.full,
     borderWidth: 2,
     borderColor: colors.surfaceRaised,

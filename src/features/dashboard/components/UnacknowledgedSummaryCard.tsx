@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import type { Schemas } from '../../../api';
@@ -80,6 +81,8 @@ export function UnacknowledgedSummaryCard({ dashboard }: { dashboard: Schemas['D
             flex={1}
             variant="onBrand"
             label="Review"
+            icon={ArrowRight}
+            isIconTrailing
             onPress={() => openIncidents(unacknowledgedCount > 0 ? UNACKNOWLEDGED_FILTER : ACTIVE_FILTER)}
           />
         )}

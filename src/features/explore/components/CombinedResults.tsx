@@ -6,11 +6,11 @@ import { ListCard } from '../../../components/ListCard';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { StaleDataBanner } from '../../../components/StaleDataBanner';
 import { formatResultCount } from '../formatResultCount';
 import { useHostSearch, useItemSearch, useTriggerSearch, type Search } from '../hooks/useSearch';
 import { HostRow } from './HostRow';
 import { ItemValueRow } from './ItemValueRow';
-import { StaleDataBanner } from './StaleDataBanner';
 import { TriggerRow } from './TriggerRow';
 
 export type ResultKind = 'hosts' | 'triggers' | 'items';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { StaleDataBanner } from '../../../components/StaleDataBanner';
 import { StatusBanner } from '../../../components/StatusBanner';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { spacing } from '../../../theme';
@@ -15,7 +16,6 @@ import { ItemShareBar } from './ItemShareBar';
 import { LatestValueHeader } from './LatestValueHeader';
 import { PeriodSelector } from './PeriodSelector';
 import { SeriesStatisticsRow } from './SeriesStatisticsRow';
-import { StaleDataBanner } from './StaleDataBanner';
 
 const CHART_HEIGHT = 236;
 const MAX_LISTED_INCIDENT_COUNT = 10;

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { NextPageStatus } from '../../../components/NextPageStatus';
 import { QueryStateView } from '../../../components/QueryStateView';
+import { StaleDataBanner } from '../../../components/StaleDataBanner';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { loadNextPage } from '../../../utils/pages';
@@ -13,7 +14,6 @@ import { useHostSearch, useItemSearch, useTriggerSearch, type Search, type Searc
 import { CardList } from './CardList';
 import { HostRow } from './HostRow';
 import { ItemValueRow } from './ItemValueRow';
-import { StaleDataBanner } from './StaleDataBanner';
 import { TriggerRow } from './TriggerRow';
 
 interface ResultListProps {

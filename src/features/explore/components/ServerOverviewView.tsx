@@ -7,12 +7,12 @@ import { ListCard } from '../../../components/ListCard';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { StaleDataBanner } from '../../../components/StaleDataBanner';
 import { TextLink } from '../../../components/TextLink';
 import { useServerOverview } from '../hooks/useInventory';
 import type { Host } from '../types';
 import { HostRow } from './HostRow';
 import { MissingHostsBanner } from './MissingHostsBanner';
-import { StaleDataBanner } from './StaleDataBanner';
 
 function HostSection({ title, serverId, hosts }: { title: string; serverId: string; hosts: Host[] }) {
   if (hosts.length === 0) return null;

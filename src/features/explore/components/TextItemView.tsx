@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { Column } from '../../../components/Stack';
+import { StaleDataBanner } from '../../../components/StaleDataBanner';
 import { SurfaceCard } from '../../../components/SurfaceCard';
 import { spacing } from '../../../theme';
 import { formatExactTime } from '../../../utils/formatTime';
@@ -16,7 +17,6 @@ import { ItemShareBar } from './ItemShareBar';
 import { LatestValueHeader } from './LatestValueHeader';
 import type { ItemViewProps } from './NumericItemView';
 import { PeriodSelector } from './PeriodSelector';
-import { StaleDataBanner } from './StaleDataBanner';
 
 /** The history of a character, text or log item, newest first. */
 export function TextItemView({ serverId, item, range, onChangeRange, refetchItem }: ItemViewProps) {

@@ -15,13 +15,13 @@ import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenLayout } from '../../../components/ScreenLayout';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { StackHeader } from '../../../components/StackHeader';
+import { StaleDataBanner } from '../../../components/StaleDataBanner';
 import { StatusBanner } from '../../../components/StatusBanner';
 import { showErrorToast } from '../../../components/toast';
 import { ToggleSwitch } from '../../../components/ToggleSwitch';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { CardList } from '../../explore/components/CardList';
-import { StaleDataBanner } from '../../explore/components/StaleDataBanner';
 import { TimelineEntryRow } from '../components/TimelineEntryRow';
 import { useIncidentTimeline } from '../hooks/useHandover';
 

@@ -1,15 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { useIsOnline, useOutboxEntries } from '../../../api';
+import { useOutboxEntries } from '../../../api';
 import { AppText } from '../../../components/AppText';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
+import { StaleDataBanner, type RefreshableQuery } from '../../../components/StaleDataBanner';
 import { StatusBanner } from '../../../components/StatusBanner';
 import { SurfaceCard } from '../../../components/SurfaceCard';
-import { TextLink } from '../../../components/TextLink';
 import { radii, spacing } from '../../../theme';
 import { formatCount, formatQuantity } from '../../../utils/formatCount';
 import { useFailedActions, type FailedAction } from '../hooks/useIncidentOutbox';
@@ -52,27 +51,12 @@ function FailureBanner({ failures }: { failures: FailedAction[] }) {
   );
 }
 
-interface IncidentBannersProps {
-  query: { data: unknown; dataUpdatedAt: number; isError: boolean; refetch: () => Promise<unknown> };
-}
-
 /** Says why the data of `query` may be old, and what became of the user's queued actions. */
-export function IncidentBanners({ query }: IncidentBannersProps) {
+export function IncidentBanners({ query }: { query: RefreshableQuery }) {
   const failures = useFailedActions();
-  const isOnline = useIsOnline();
-  const hasData = query.data !== undefined;
   return (
     <>
-      <ConnectionBanner asOf={hasData && query.dataUpdatedAt > 0 ? query.dataUpdatedAt : undefined} />
-      {isOnline && hasData && query.isError && (
-        <StatusBanner
-          tone="warning"
-          icon={RefreshCwOff}
-          title="Couldn’t refresh"
-          detail="What you see may be out of date"
-          trailing={<TextLink label="Retry" color="warningText" onPress={() => void query.refetch()} />}
-        />
-      )}
+      {query.data === undefined ? <ConnectionBanner /> : <StaleDataBanner query={query} />}
       <AcknowledgeProgressCard />
       {failures.length > 0 && <FailureBanner failures={failures} />}
     </>

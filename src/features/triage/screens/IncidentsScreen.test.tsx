@@ -82,7 +82,7 @@ describe('live updates', () => {
 
     await socketServer.emit('incident.update', { sourceId: SOURCE_ID, incidents: [], isTruncated: true });
 
-    expect(await screen.findByText('Couldn’t refresh')).toBeVisible();
+    expect(await screen.findByText(/^Not updated since/)).toBeVisible();
     expect(screen.getByText('Disk full')).toBeVisible();
   });
 });
