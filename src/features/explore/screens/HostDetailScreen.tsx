@@ -16,7 +16,13 @@ import { useRecordHostVisit } from '../hooks/useHostFollow';
 import { useHost } from '../hooks/useInventory';
 import { useLinkActions } from '../hooks/useLinkActions';
 
-export function HostDetailScreen({ navigation, route }: ScreenProps<'HostDetail'>) {
+/** A link to another host reuses the screen, so the key discards the previous host's tab and error. */
+export function HostDetailScreen(props: ScreenProps<'HostDetail'>) {
+  const { serverId, hostId } = props.route.params;
+  return <HostDetailView key={`${serverId}:${hostId}`} {...props} />;
+}
+
+function HostDetailView({ navigation, route }: ScreenProps<'HostDetail'>) {
   const { serverId, hostId } = route.params;
   const query = useHost(serverId, hostId);
   const host = getLookupData(query);
@@ -57,7 +63,7 @@ export function HostDetailScreen({ navigation, route }: ScreenProps<'HostDetail'
         title={host.name}
         actions={<HeaderIconButton icon={Share} label="Share" onPress={() => setIsShareOpen(true)} />}
       />
-      <HostTabs key={`${serverId}:${hostId}`} serverId={serverId} host={host} summary={summary} />
+      <HostTabs serverId={serverId} host={host} summary={summary} />
       {isShareOpen && (
         <ActionMenuSheet
           title={`Share ${host.name}`}
