@@ -1,6 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+// The headless shell takes about half the CPU time, because it builds no browser window for each test.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? which.sync('chromium-headless-shell', { nothrow: true }) ?? which.sync('chromium');
+
 export default defineConfig({
   globalSetup: './test/e2e/support/buildProduct.ts',
   fullyParallel: true,
@@ -16,7 +20,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: chromiumPath },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
