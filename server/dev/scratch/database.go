@@ -13,7 +13,9 @@ import (
 	"os"
 	"strings"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"nocturn/server/internal/database"
 	"nocturn/server/migrations"
@@ -56,14 +58,30 @@ func CreateDatabase(ctx context.Context, name string) error {
 // DropDatabase removes the named database and ends its connections.
 func DropDatabase(ctx context.Context, name string) error {
 	return runAsAdministrator(ctx, func(connection *pgx.Conn) error {
-		// WITH (FORCE) would refuse any role but a superuser while an autovacuum worker is in the database.
-		_, err := connection.Exec(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
-		if err != nil {
+		if exists, err := hasDatabase(ctx, connection, name); err != nil || !exists {
 			return err
 		}
-		_, err = connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quote(name))
+		// A running server would otherwise reconnect before the drop.
+		if _, err := connection.Exec(ctx, "ALTER DATABASE "+quote(name)+" ALLOW_CONNECTIONS false"); err != nil {
+			return err
+		}
+		err := terminateAndDrop(ctx, connection, name)
+		// A connection that was still starting is not listed in pg_stat_activity until the second attempt.
+		if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && databaseError.Code == pgerrcode.ObjectInUse {
+			return terminateAndDrop(ctx, connection, name)
+		}
 		return err
 	})
+}
+
+// terminateAndDrop replaces WITH (FORCE), which refuses any role but a superuser while an autovacuum worker is in the database.
+func terminateAndDrop(ctx context.Context, connection *pgx.Conn, name string) error {
+	_, err := connection.Exec(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
+	if err != nil {
+		return err
+	}
+	_, err = connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quote(name))
+	return err
 }
 
 // MigrateDatabase applies pending migrations to the named database.
