@@ -6,8 +6,6 @@ import (
 	"net/http"
 	"slices"
 
-	"github.com/google/uuid"
-
 	"nocturn/server/internal/account"
 	"nocturn/server/internal/apierror"
 )
@@ -70,27 +68,23 @@ func (s Server) UnfollowHost(ctx context.Context, hostID string) error {
 
 // ListFollowers returns the followers of hostID who may still view the server: the principal, then by name.
 func (s Server) ListFollowers(ctx context.Context, hostID string) ([]account.Principal, error) {
-	var userIDs []uuid.UUID
-	err := s.service.db.WithContext(ctx).Table("host_follows").
-		Where("server_id = ? AND host_id = ?", s.id, hostID).Pluck("user_id", &userIDs).Error
+	db := s.service.db
+	followerIDs := db.Table("host_follows").Select("user_id").Where("server_id = ? AND host_id = ?", s.id, hostID)
+	members, err := account.ListPrincipals(ctx, db.Where("users.id IN (?)", followerIDs), s.principal.CompanyID)
 	if err != nil {
 		return nil, fmt.Errorf("list followers of host %s on server %s: %w", hostID, s.id, err)
 	}
-	if len(userIDs) == 0 {
-		return nil, nil
-	}
-	members, err := account.ListPrincipals(ctx, s.service.db, s.principal.CompanyID)
 	var followers []account.Principal
 	for _, member := range members {
 		switch {
-		case !slices.Contains(userIDs, member.UserID) || !member.HasForSource(account.PermissionView, s.id):
+		case !member.HasForSource(account.PermissionView, s.id):
 		case member.UserID == s.principal.UserID:
 			followers = slices.Insert(followers, 0, member)
 		default:
 			followers = append(followers, member)
 		}
 	}
-	return followers, err
+	return followers, nil
 }
 
 func (s Server) listFollowedHostIDs(ctx context.Context) ([]string, error) {
