@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -101,18 +102,22 @@ func (o OptionSet) Add(kind OptionKind, externalID, name, hostName string) {
 	o[id] = optionRow{optionID: id, Name: name, HostName: hostName}
 }
 
-// saveOptionsSQL skips unchanged rows before the insert, since ON CONFLICT would lock them.
+// optionRefreshInterval is the age of reported_at from which Save writes an unchanged option again.
+const optionRefreshInterval = time.Hour
+
+// saveOptionsSQL skips unchanged, recently reported rows before the insert, since ON CONFLICT would lock them.
 const saveOptionsSQL = `
-	INSERT INTO filter_options (source_id, kind, external_id, name, host_name, search_text)
-	SELECT ?, kind, external_id, name, host_name, search_text
+	INSERT INTO filter_options (source_id, kind, external_id, name, host_name, search_text, reported_at)
+	SELECT ?, kind, external_id, name, host_name, search_text, ?
 	FROM json_populate_recordset(NULL::filter_options, ?) AS reported
 	WHERE search_text IS DISTINCT FROM (
 		SELECT search_text FROM filter_options
-		WHERE source_id = ? AND kind = reported.kind AND external_id = reported.external_id)
+		WHERE source_id = ? AND kind = reported.kind AND external_id = reported.external_id AND reported_at > ?)
 	ON CONFLICT (source_id, kind, external_id) DO UPDATE
-	SET name = excluded.name, host_name = excluded.host_name, search_text = excluded.search_text`
+	SET name = excluded.name, host_name = excluded.host_name, search_text = excluded.search_text, reported_at = excluded.reported_at`
 
-// Save adds the new options of sourceID and renames the changed ones.
+// Save adds the new options of sourceID and renames the changed ones. DeleteExpired then keeps them
+// all for nearly optionGracePeriod, so their incidents may commit before or after Save.
 func (o OptionSet) Save(db *gorm.DB, sourceID uuid.UUID) error {
 	if len(o) == 0 {
 		return nil
@@ -126,7 +131,8 @@ func (o OptionSet) Save(db *gorm.DB, sourceID uuid.UUID) error {
 	slices.SortFunc(rows, func(a, b optionRow) int {
 		return cmp.Or(cmp.Compare(a.Kind, b.Kind), cmp.Compare(a.ExternalID, b.ExternalID))
 	})
-	if err := db.Exec(saveOptionsSQL, sourceID, jsonRows{rows}, sourceID).Error; err != nil {
+	now := db.NowFunc()
+	if err := db.Exec(saveOptionsSQL, sourceID, now, jsonRows{rows}, sourceID, now.Add(-optionRefreshInterval)).Error; err != nil {
 		return fmt.Errorf("save %d filter options of source %s: %w", len(rows), sourceID, err)
 	}
 	return nil

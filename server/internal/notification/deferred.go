@@ -19,26 +19,15 @@ type deferredMatch struct {
 	IsRepeat   bool      `json:"is_repeat"`
 }
 
-// ObserveListener is the listener.ChangeObserver that makes the listener's deferred matches due,
-// since the change may have ended a pause or moved the active hours.
+// ObserveListener is the listener.ChangeObserver. It records new pauses, and makes the listener's
+// deferred matches due, since the change may have ended a pause or moved the active hours.
 func (s *Service) ObserveListener(tx *gorm.DB, listenerID uuid.UUID) error {
+	// Pauses are locked before deferred matches, as in evaluateDeferredMatches.
+	if err := recordPauses(tx, listenerID, s.getTime()); err != nil {
+		return err
+	}
 	if err := tx.Exec("UPDATE deferred_matches SET due_at = ? WHERE listener_id = ?", s.getTime(), listenerID).Error; err != nil {
 		return fmt.Errorf("reschedule deferred matches of listener %s: %w", listenerID, err)
-	}
-	return deferRepeats(tx, listenerID, s.getTime())
-}
-
-// deferRepeats makes the end of each pause of listenerID evaluate the open incidents that have
-// already notified the paused user.
-func deferRepeats(tx *gorm.DB, listenerID uuid.UUID, now time.Time) error {
-	err := tx.Exec(`
-		INSERT INTO deferred_matches (incident_id, listener_id, user_id, due_at, is_repeat)
-		SELECT DISTINCT incident_id, listener_id, user_id, paused_until, true
-		FROM listener_subscriptions JOIN notifications USING (user_id) JOIN incidents ON incidents.id = incident_id
-		WHERE listener_id = ? AND paused_until > ? AND incidents.status = 'problem' AND dispatched_at IS NOT NULL
-		ON CONFLICT DO NOTHING`, listenerID, now).Error
-	if err != nil {
-		return fmt.Errorf("defer repeated notifications of listener %s: %w", listenerID, err)
 	}
 	return nil
 }
@@ -56,6 +45,9 @@ func insertDeferredMatches(tx *gorm.DB, matches []deferredMatch) error {
 // evaluateDeferredMatches runs the rules again for the due matches of open incidents.
 func (s *Service) evaluateDeferredMatches(tx *gorm.DB) (hasWorked bool, err error) {
 	now := s.getTime()
+	if err := endDuePauses(tx, now); err != nil {
+		return false, err
+	}
 	var dueMatches []deferredMatch
 	err = tx.Raw(`
 		DELETE FROM deferred_matches WHERE (incident_id, listener_id, user_id) IN (

@@ -41,6 +41,70 @@ func TestEndOfAPauseRepeatsAnAlertThatPrecededIt(t *testing.T) {
 	require.Equal(t, []string{"incident", "incident", "mute_end"}, f.listKinds(t, user))
 }
 
+func TestPauseStoresNoRowPerIncident(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	f.openIncident(t)
+
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+
+	var matchCount int64
+	require.NoError(t, f.DB.Table("deferred_matches").Count(&matchCount).Error)
+	require.Zero(t, matchCount)
+}
+
+func TestEndingAPauseEarlyRepeatsAnAlertThatPrecededIt(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	f.openIncident(t)
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{Active: new(true)})
+
+	require.Equal(t, []string{"incident", "mute_end"}, f.listKinds(t, user))
+}
+
+func TestEndOfAPauseRepeatsAnAlertWhoseSeverityRoseDuringIt(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	problem := f.buildProblem(severityHigh)
+	f.applyProblem(t, problem)
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+	problem.Severity = severityDisaster
+	f.applyProblem(t, problem)
+
+	f.advanceClock(t, time.Hour)
+
+	require.Equal(t, []string{"incident", "mute_end"}, f.listKinds(t, user))
+}
+
+func TestEndOfAPauseDoesNotRepeatAnotherListenersAlertDuringIt(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	user.CreateListener(t, api.ListenerInput{})
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))})
+	f.openIncident(t)
+
+	f.advanceClock(t, time.Hour)
+
+	require.Equal(t, []string{"incident"}, f.listKinds(t, user))
+}
+
+func TestMigrationKeepsTheRepeatsOfAnEarlierPause(t *testing.T) {
+	const listenerPausesVersion = 15
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	incidentID, pausedUntil := f.openIncident(t), f.getTime().Add(time.Hour)
+	changeSubscription(t, user, created.ID, api.ListenerSubscriptionChange{PausedUntil: &pausedUntil})
+	applyMigration := f.RevertMigration(t, listenerPausesVersion)
+	require.NoError(t, f.DB.Exec("INSERT INTO deferred_matches VALUES (?, ?, ?, ?, true)", incidentID, created.ID, user.ID, pausedUntil).Error)
+
+	require.NoError(t, applyMigration())
+	f.advanceClock(t, time.Hour)
+
+	require.Equal(t, []string{"incident", "mute_end"}, f.listKinds(t, user))
+}
+
 func TestAcknowledgmentThatIsUndoneDuringAPauseLosesNoAlert(t *testing.T) {
 	f := startFixture(t)
 	user, created := f.createListeningUser(t, api.ListenerInput{})

@@ -7,14 +7,12 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/pressly/goose/v3"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"nocturn/server/internal/change"
 	"nocturn/server/internal/incident"
-	"nocturn/server/migrations"
 	"nocturn/server/test/testserver"
 )
 
@@ -132,21 +130,7 @@ func TestRetentionKeepsTheTextOfAnIncidentThatIsBeingResolved(t *testing.T) {
 	require.Equal(t, []uuid.UUID{recurrence.ID}, getIDs(f.listAllPages(t, incident.Filter{Text: "recurring"})))
 }
 
-// revertResolvedTexts reverts the migration that creates resolved_texts, and returns a function that applies it again.
-func (f fixture) revertResolvedTexts(t *testing.T) (applyMigration func() error) {
-	t.Helper()
-	const resolvedTextsVersion = 14
-	pool, err := f.DB.DB()
-	require.NoError(t, err)
-	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
-	require.NoError(t, err)
-	_, err = provider.ApplyVersion(t.Context(), resolvedTextsVersion, false)
-	require.NoError(t, err)
-	return func() error {
-		_, err := provider.ApplyVersion(t.Context(), resolvedTextsVersion, true)
-		return err
-	}
-}
+const resolvedTextsVersion = 14
 
 func (f fixture) waitUntilIncidentsLockIsRequested(t *testing.T) {
 	t.Helper()
@@ -160,7 +144,7 @@ func (f fixture) waitUntilIncidentsLockIsRequested(t *testing.T) {
 
 func TestMigrationMakesEarlierResolvedIncidentsSearchable(t *testing.T) {
 	f := startFixture(t)
-	applyMigration := f.revertResolvedTexts(t)
+	applyMigration := f.RevertMigration(t, resolvedTextsVersion)
 	f.resolveProblems(t, f.Clock.Now(), change.Problem{Name: "Disk full"})
 
 	require.NoError(t, applyMigration())
@@ -170,7 +154,7 @@ func TestMigrationMakesEarlierResolvedIncidentsSearchable(t *testing.T) {
 
 func TestMigrationMakesAnIncidentThatIsBeingResolvedSearchable(t *testing.T) {
 	f := startFixture(t)
-	applyMigration := f.revertResolvedTexts(t)
+	applyMigration := f.RevertMigration(t, resolvedTextsVersion)
 	opened := f.source.OpenIncident(t, change.Problem{Name: "Disk full"})
 	resolution := f.beginResolution(t, opened.ID)
 

@@ -1,0 +1,25 @@
+package testserver
+
+import (
+	"testing"
+
+	"github.com/pressly/goose/v3"
+	"github.com/stretchr/testify/require"
+
+	"nocturn/server/migrations"
+)
+
+// RevertMigration reverts the migration with the given version, and returns a function that applies it again.
+func (s *Server) RevertMigration(t testing.TB, version int64) (applyMigration func() error) {
+	t.Helper()
+	pool, err := s.DB.DB()
+	require.NoError(t, err)
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files)
+	require.NoError(t, err)
+	_, err = provider.ApplyVersion(t.Context(), version, false)
+	require.NoError(t, err)
+	return func() error {
+		_, err := provider.ApplyVersion(t.Context(), version, true)
+		return err
+	}
+}
