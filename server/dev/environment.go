@@ -47,16 +47,13 @@ func runEnvironment(ctx context.Context, flags options) (err error) {
 	if flags.isEphemeral {
 		name = scratch.GenerateName()
 		attachmentDirectory = filepath.Join(os.TempDir(), name)
-	}
-	if err := scratch.CreateDatabase(ctx, name); err != nil {
-		return err
-	}
-	if flags.isEphemeral {
+		if err := scratch.AcquireDatabase(ctx, name); err != nil {
+			return err
+		}
 		defer func() {
-			err = errors.Join(err, scratch.Remove(context.WithoutCancel(ctx), name), os.RemoveAll(attachmentDirectory))
+			err = errors.Join(err, scratch.Release(context.WithoutCancel(ctx), name), os.RemoveAll(attachmentDirectory))
 		}()
-	}
-	if err := scratch.MigrateDatabase(ctx, name); err != nil {
+	} else if err := prepareDevelopmentDatabase(ctx); err != nil {
 		return err
 	}
 
@@ -72,6 +69,13 @@ func runEnvironment(ctx context.Context, flags options) (err error) {
 		return err
 	}
 	return errors.Join(e.serve(ctx, listener), e.app.Close())
+}
+
+func prepareDevelopmentDatabase(ctx context.Context) error {
+	if err := scratch.CreateDatabase(ctx, developmentDatabaseName); err != nil {
+		return err
+	}
+	return scratch.MigrateDatabase(ctx, developmentDatabaseName)
 }
 
 func (e *environment) buildApp(ctx context.Context, name, attachmentDirectory string) error {

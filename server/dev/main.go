@@ -24,7 +24,7 @@ func main() {
 	flag.StringVar(&flags.listenAddress, "listen", "127.0.0.1:8080", "address to listen on")
 	flag.StringVar(&flags.publicURL, "public-url", "", "address that links and the app use (default: the listen address)")
 	flag.StringVar(&flags.previewDirectory, "preview-directory", "", "exported browser preview to serve")
-	flag.BoolVar(&flags.isEphemeral, "ephemeral", false, "use a new database, drop it on exit, and serve the /dev control routes")
+	flag.BoolVar(&flags.isEphemeral, "ephemeral", false, "use an empty database, discard its data on exit, and serve the /dev control routes")
 	flag.BoolVar(&flags.hasDemoData, "demo-data", true, "add sources, incidents, listeners and chats to the demo company")
 	flag.Parse()
 

@@ -29,3 +29,8 @@ func GetEnvironment(name string, overrides map[string]string) (map[string]string
 func Remove(ctx context.Context, name string) error {
 	return errors.Join(DropDatabase(ctx, name), FlushNamespace(ctx, name))
 }
+
+// Release returns the named database to the pool and deletes the Redis namespace.
+func Release(ctx context.Context, name string) error {
+	return errors.Join(ReleaseDatabase(ctx, name), FlushNamespace(ctx, name))
+}

@@ -61,26 +61,30 @@ func DropDatabase(ctx context.Context, name string) error {
 		if exists, err := hasDatabase(ctx, connection, name); err != nil || !exists {
 			return err
 		}
-		// A running server would otherwise reconnect before the drop.
-		if _, err := connection.Exec(ctx, "ALTER DATABASE "+quote(name)+" ALLOW_CONNECTIONS false"); err != nil {
-			return err
-		}
-		err := terminateAndDrop(ctx, connection, name)
-		// A connection that was still starting is not listed in pg_stat_activity until the second attempt.
-		if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && databaseError.Code == pgerrcode.ObjectInUse {
-			return terminateAndDrop(ctx, connection, name)
-		}
-		return err
+		return disconnectAndExecute(ctx, connection, name, "DROP DATABASE IF EXISTS "+quote(name))
 	})
 }
 
-// terminateAndDrop replaces WITH (FORCE), which refuses any role but a superuser while an autovacuum worker is in the database.
-func terminateAndDrop(ctx context.Context, connection *pgx.Conn, name string) error {
-	_, err := connection.Exec(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
-	if err != nil {
+// disconnectAndExecute ends the connections of the named database, and executes a statement that requires it to have none.
+// DROP DATABASE WITH (FORCE) refuses any role but a superuser while an autovacuum worker is in the database.
+func disconnectAndExecute(ctx context.Context, connection *pgx.Conn, name, statement string) error {
+	// A running server would otherwise reconnect before the statement.
+	if _, err := connection.Exec(ctx, "ALTER DATABASE "+quote(name)+" ALLOW_CONNECTIONS false"); err != nil {
 		return err
 	}
-	_, err = connection.Exec(ctx, "DROP DATABASE IF EXISTS "+quote(name))
+	terminateAndExecute := func() error {
+		_, err := connection.Exec(ctx, "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user", name)
+		if err != nil {
+			return err
+		}
+		_, err = connection.Exec(ctx, statement)
+		return err
+	}
+	err := terminateAndExecute()
+	// A connection that was still starting is not listed in pg_stat_activity until the second attempt.
+	if hasErrorCode(err, pgerrcode.ObjectInUse) {
+		return terminateAndExecute()
+	}
 	return err
 }
 
@@ -100,10 +104,11 @@ func MigrateDatabase(ctx context.Context, name string) error {
 
 // createTemplate migrates one database per version of the migrations; copying it is much faster than migrating.
 func createTemplate(ctx context.Context, connection *pgx.Conn) (string, error) {
-	name, err := getTemplateName(connection.Config().User)
+	version, err := hashSchema(connection.Config().User)
 	if err != nil {
 		return "", err
 	}
+	name := "nocturn_template_" + version
 	if _, err := connection.Exec(ctx, "SELECT pg_advisory_lock($1)", templateLockID); err != nil {
 		return "", err
 	}
@@ -119,18 +124,18 @@ func createTemplate(ctx context.Context, connection *pgx.Conn) (string, error) {
 	if err := MigrateDatabase(ctx, draft); err != nil {
 		return "", errors.Join(err, DropDatabase(ctx, draft))
 	}
-	_, err = connection.Exec(ctx, "ALTER DATABASE "+quote(draft)+" RENAME TO "+quote(name))
+	_, err = connection.Exec(ctx, formatRename(draft, name))
 	return name, err
 }
 
-// getTemplateName depends on roleName, because a role may copy only its own database.
-func getTemplateName(roleName string) (string, error) {
+// hashSchema versions the cached databases. It depends on roleName, because a role may copy or rename only its own database.
+func hashSchema(roleName string) (string, error) {
 	fileNames, err := fs.Glob(migrations.Files, "*.sql")
 	if err != nil {
 		return "", err
 	}
 	hash := sha256.New()
-	hash.Write([]byte(roleName))
+	hash.Write([]byte(roleName + resetSQL))
 	for _, fileName := range fileNames {
 		content, err := migrations.Files.ReadFile(fileName)
 		if err != nil {
@@ -138,11 +143,15 @@ func getTemplateName(roleName string) (string, error) {
 		}
 		hash.Write(content)
 	}
-	return fmt.Sprintf("nocturn_template_%x", hash.Sum(nil)[:6]), nil
+	return fmt.Sprintf("%x", hash.Sum(nil)[:6]), nil
 }
 
 func runAsAdministrator(ctx context.Context, action func(*pgx.Conn) error) error {
-	databaseURL, err := GetDatabaseURL("postgres")
+	return runInDatabase(ctx, "postgres", action)
+}
+
+func runInDatabase(ctx context.Context, name string, action func(*pgx.Conn) error) error {
+	databaseURL, err := GetDatabaseURL(name)
 	if err != nil {
 		return err
 	}
@@ -156,6 +165,15 @@ func runAsAdministrator(ctx context.Context, action func(*pgx.Conn) error) error
 func hasDatabase(ctx context.Context, connection *pgx.Conn, name string) (exists bool, err error) {
 	err = connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
 	return exists, err
+}
+
+func hasErrorCode(err error, code string) bool {
+	databaseError, isDatabaseError := errors.AsType[*pgconn.PgError](err)
+	return isDatabaseError && databaseError.Code == code
+}
+
+func formatRename(oldName, newName string) string {
+	return "ALTER DATABASE " + quote(oldName) + " RENAME TO " + quote(newName)
 }
 
 func quote(name string) string {

@@ -62,9 +62,9 @@ func Start(t testing.TB, options ...Options) *Server {
 		Clock: &clock.Clock{}, Push: pushrecorder.New(), Mail: mailrecorder.New(), Log: &LogBuffer{},
 		name: scratch.GenerateName(), attachmentDirectory: t.TempDir(),
 	}
-	require.NoError(t, scratch.CreateDatabase(t.Context(), installation.name))
+	require.NoError(t, scratch.AcquireDatabase(t.Context(), installation.name))
 	t.Cleanup(func() {
-		assert.NoError(t, scratch.Remove(context.Background(), installation.name))
+		assert.NoError(t, scratch.Release(context.Background(), installation.name))
 		if t.Failed() {
 			t.Log("server log:\n" + installation.Log.String())
 		}
