@@ -6,6 +6,7 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"nocturn/server/internal/account"
 	"nocturn/server/internal/database"
@@ -13,6 +14,15 @@ import (
 
 // maxBadgeCount bounds the cost of the count during a storm.
 const maxBadgeCount = 99
+
+// hasLongHistorySQL is true when a user has more notifications than half of the company's unanswered
+// incidents. From there, a lookup per incident costs less than one per notification.
+// The order selects an index scan, which stops at the offset.
+const hasLongHistorySQL = `
+	SELECT EXISTS (
+		SELECT FROM notifications WHERE user_id = ? AND dispatched_at IS NOT NULL ORDER BY dispatched_at
+		OFFSET (SELECT coalesce(sum(incident_count), 0) / 2 FROM incident_count_deltas
+			WHERE company_id = ? AND status = 'problem' AND NOT acknowledged))`
 
 // Unanswered tells a phone what to show on the app's icon and which notifications to clear.
 type Unanswered struct {
@@ -40,11 +50,30 @@ func (s *Service) GetUnanswered(ctx context.Context, principal account.Principal
 }
 
 func (s *Service) countUnanswered(ctx context.Context, principal account.Principal) (int, error) {
-	alerted := s.selectUnanswered(s.getDB(ctx), principal).Select("1").Limit(maxBadgeCount).Where(`EXISTS (
-		SELECT FROM notifications WHERE incident_id = incidents.id AND user_id = ? AND dispatched_at IS NOT NULL)`, principal.UserID)
+	alerted, err := s.selectAlerted(ctx, principal)
+	if err != nil {
+		return 0, err
+	}
 	var count int64
-	if err := s.getDB(ctx).Table("(?) AS alerted", alerted).Count(&count).Error; err != nil {
+	if err := s.getDB(ctx).Table("(?) AS alerted", alerted.Select("1").Limit(maxBadgeCount)).Count(&count).Error; err != nil {
 		return 0, fmt.Errorf("count unanswered incidents of user %s: %w", principal.UserID, err)
 	}
 	return int(count), nil
+}
+
+// selectAlerted queries the unanswered incidents that alerted principal. It chooses whether to start from
+// the incidents or the notifications, because a cached plan assumes the history of an average user.
+func (s *Service) selectAlerted(ctx context.Context, principal account.Principal) (*gorm.DB, error) {
+	var hasLongHistory bool
+	if err := s.getDB(ctx).Raw(hasLongHistorySQL, principal.UserID, principal.CompanyID).Scan(&hasLongHistory).Error; err != nil {
+		return nil, fmt.Errorf("measure the notification history of user %s: %w", principal.UserID, err)
+	}
+	unanswered := s.selectUnanswered(s.getDB(ctx), principal)
+	if !hasLongHistory {
+		return unanswered.Where(`EXISTS (
+			SELECT FROM notifications WHERE incident_id = incidents.id AND user_id = ? AND dispatched_at IS NOT NULL)`, principal.UserID), nil
+	}
+	// The aggregate prevents a join, and the order selects a scan of incidents_open_order that a limit stops.
+	return unanswered.Order("severity DESC, started_at DESC").
+		Where("(SELECT count(dispatched_at) > 0 FROM notifications WHERE incident_id = incidents.id AND user_id = ?)", principal.UserID), nil
 }

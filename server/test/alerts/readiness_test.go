@@ -2,12 +2,15 @@ package alerts_test
 
 import (
 	"net/http"
+	"slices"
+	"strconv"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"nocturn/server/api"
+	"nocturn/server/internal/change"
 	"nocturn/server/test/testserver"
 )
 
@@ -109,4 +112,22 @@ func TestAnsweredIncidentsLeaveTheBadgeAndAreReportedForClearing(t *testing.T) {
 
 	response := user.Get(t, "/notifications/unanswered?incidentIds="+openID.String()+"&incidentIds="+acknowledgedID.String())
 	require.Equal(t, api.UnansweredAlerts{Count: 1, AnsweredIncidentIds: []uuid.UUID{acknowledgedID}}, testserver.Decode[api.UnansweredAlerts](t, response))
+}
+
+func TestBadgeOmitsOtherUsersAlertsWhateverTheirNumber(t *testing.T) {
+	// With 1 the count starts from the incidents, and with 10 from the user's notifications.
+	for _, otherCount := range []int{1, 10} {
+		t.Run(strconv.Itoa(otherCount), func(t *testing.T) {
+			f := startFixture(t)
+			f.createListeningUser(t, api.ListenerInput{})
+			f.source.OpenIncidents(t, slices.Repeat([]change.Problem{{Severity: severityHigh}}, otherCount)...)
+			user, _ := f.createListeningUser(t, api.ListenerInput{})
+			f.openIncident(t)
+			user.Acknowledge(t, "", f.openIncident(t))
+
+			unanswered := testserver.Decode[api.UnansweredAlerts](t, user.Get(t, "/notifications/unanswered"))
+
+			require.Equal(t, 1, unanswered.Count)
+		})
+	}
 }
