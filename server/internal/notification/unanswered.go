@@ -70,8 +70,10 @@ func (s *Service) selectAlerted(ctx context.Context, principal account.Principal
 	}
 	unanswered := s.selectUnanswered(s.getDB(ctx), principal)
 	if !hasLongHistory {
-		return unanswered.Where(`EXISTS (
-			SELECT FROM notifications WHERE incident_id = incidents.id AND user_id = ? AND dispatched_at IS NOT NULL)`, principal.UserID), nil
+		// OFFSET 0 hides the other conditions, for which the planner could scan every open incident.
+		return unanswered.Table(`(
+			SELECT * FROM incidents WHERE id = ANY(ARRAY(
+				SELECT incident_id FROM notifications WHERE user_id = ? AND dispatched_at IS NOT NULL)) OFFSET 0) AS incidents`, principal.UserID), nil
 	}
 	// The aggregate prevents a join, and the order selects a scan of incidents_open_order that a limit stops.
 	return unanswered.Order("severity DESC, started_at DESC").
