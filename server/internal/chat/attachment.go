@@ -17,7 +17,7 @@ import (
 func (s *Service) UploadAttachment(
 	ctx context.Context, principal account.Principal, conversationID uuid.UUID, fileName string, content io.Reader,
 ) (api.Attachment, error) {
-	if _, err := s.readConversation(ctx, principal, conversationID); err != nil {
+	if err := s.checkParticipant(ctx, principal, conversationID); err != nil {
 		return api.Attachment{}, err
 	}
 	stored, err := s.attachments.Save(ctx, attachment.Upload{
@@ -33,7 +33,7 @@ func (s *Service) OpenAttachment(ctx context.Context, principal account.Principa
 	if err := s.db.WithContext(ctx).Take(&stored, "id = ? AND expires_at IS NULL", attachmentID).Error; err != nil {
 		return attachment.Attachment{}, nil, fmt.Errorf("load attachment %s: %w", attachmentID, err)
 	}
-	if _, err := s.readConversation(ctx, principal, stored.ConversationID); err != nil {
+	if err := s.checkParticipant(ctx, principal, stored.ConversationID); err != nil {
 		return attachment.Attachment{}, nil, err
 	}
 	file, err := s.attachments.Open(attachmentID)

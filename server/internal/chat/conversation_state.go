@@ -49,6 +49,15 @@ func lockState(tx *gorm.DB, conversationID uuid.UUID) (*conversationState, error
 	return loadState(tx, conversationID, clause.Locking{Strength: "NO KEY UPDATE"})
 }
 
+// checkParticipant returns ErrNotFound unless principal takes part in the conversation. It loads no other participant.
+func (s *Service) checkParticipant(ctx context.Context, principal account.Principal, conversationID uuid.UUID) error {
+	matches, err := listParticipants(s.db.WithContext(ctx).Where("user_id = ?", principal.UserID), conversationID)
+	if err == nil && len(matches) == 0 {
+		return fmt.Errorf("user %s is not in conversation %s: %w", principal.UserID, conversationID, apierror.ErrNotFound)
+	}
+	return err
+}
+
 // readConversation returns ErrNotFound unless principal takes part in the conversation.
 func (s *Service) readConversation(ctx context.Context, principal account.Principal, conversationID uuid.UUID) (*conversationState, error) {
 	state, err := loadState(s.db.WithContext(ctx), conversationID)

@@ -21,7 +21,7 @@ type MessageQuery struct {
 
 // ListMessages returns one page of messages, newest first.
 func (s *Service) ListMessages(ctx context.Context, principal account.Principal, query MessageQuery) (api.MessageList, error) {
-	if _, err := s.readConversation(ctx, principal, query.ConversationID); err != nil {
+	if err := s.checkParticipant(ctx, principal, query.ConversationID); err != nil {
 		return api.MessageList{}, err
 	}
 	selection := selectMessages(s.db.WithContext(ctx)).Where("conversation_id = ?", query.ConversationID)
@@ -42,8 +42,11 @@ func (s *Service) ListMessages(ctx context.Context, principal account.Principal,
 
 // ListMessageChanges returns what a client missed whose last message is messageID.
 func (s *Service) ListMessageChanges(ctx context.Context, principal account.Principal, messageID uuid.UUID, limit int) (api.MessageChanges, error) {
-	lastSeen, _, err := s.readMessage(ctx, principal, messageID)
+	lastSeen, err := loadMessage(s.db.WithContext(ctx), messageID)
 	if err != nil {
+		return api.MessageChanges{}, err
+	}
+	if err := s.checkParticipant(ctx, principal, lastSeen.ConversationID); err != nil {
 		return api.MessageChanges{}, err
 	}
 	var laterMessages, updatedMessages []Message

@@ -77,7 +77,7 @@ func (s *Service) RemoveMember(ctx context.Context, principal account.Principal,
 
 // checkInvitees requires each user to be an active member of the company who may view sourceID, if that is set.
 func (s *Service) checkInvitees(ctx context.Context, companyID uuid.UUID, userIDs []uuid.UUID, sourceID *uuid.UUID) error {
-	colleagues, err := account.ListPrincipals(ctx, s.db, companyID)
+	colleagues, err := account.ListPrincipals(ctx, s.db.Where("users.id = ANY(?)", database.Array[uuid.UUID](userIDs)), companyID)
 	if err != nil {
 		return err
 	}
