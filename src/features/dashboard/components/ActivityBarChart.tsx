@@ -2,13 +2,14 @@ import { scaleBand, scaleLinear } from 'd3-scale';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 
 import type { Schemas } from '../../../api';
+import { useChartFontScale } from '../../../components/useChartFontScale';
 import { typography, useAppTheme } from '../../../theme';
 import { formatCount } from '../../../utils/formatCount';
 import { formatClockTime } from '../../../utils/formatTime';
 
 export const CHART_HEIGHT = 100;
 const PLOT_TOP = 8;
-const PLOT_BOTTOM = 80;
+const TIME_AXIS_HEIGHT = 20;
 const DIGIT_WIDTH = 7;
 const MIN_BAR_HEIGHT = 3;
 const SEGMENT_GAP = 1.5;
@@ -18,19 +19,21 @@ const TIME_LABEL_HALF_WIDTH = 16;
 /** Draws the incidents opened in each hour, with the High and Disaster part on top. */
 export function ActivityBarChart({ activity, width }: { activity: Schemas['HourlyActivity'][]; width: number }) {
   const { colors } = useAppTheme();
+  const fontScale = useChartFontScale();
+  const plotBottom = CHART_HEIGHT - TIME_AXIS_HEIGHT * fontScale;
   // An even maximum keeps the middle tick an integer.
   const maxCount = Math.ceil(Math.max(2, ...activity.map((hour) => hour.openedCount)) / 2) * 2;
-  const plotWidth = width - (formatCount(maxCount).length + 1) * DIGIT_WIDTH;
-  const getY = scaleLinear([0, maxCount], [PLOT_BOTTOM, PLOT_TOP]);
+  const plotWidth = width - (formatCount(maxCount).length + 1) * DIGIT_WIDTH * fontScale;
+  const getY = scaleLinear([0, maxCount], [plotBottom, PLOT_TOP]);
   const getX = scaleBand(
     activity.map((hour) => hour.startsAt),
     [0, plotWidth],
   ).paddingInner(0.25);
-  const getHeight = (count: number) => (count === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, PLOT_BOTTOM - getY(count)));
+  const getHeight = (count: number) => (count === 0 ? 0 : Math.max(MIN_BAR_HEIGHT, plotBottom - getY(count)));
   const labelProps = {
     fill: colors.textSecondary,
     fontFamily: typography.caption.fontFamily,
-    fontSize: typography.badge.fontSize,
+    fontSize: typography.badge.fontSize * fontScale,
   };
 
   return (
@@ -38,7 +41,7 @@ export function ActivityBarChart({ activity, width }: { activity: Schemas['Hourl
       {[0, maxCount / 2, maxCount].map((tick) => (
         <G key={tick}>
           <Line x1={0} x2={plotWidth} y1={getY(tick)} y2={getY(tick)} stroke={colors.border} />
-          <Text {...labelProps} x={width} y={getY(tick) + 4} textAnchor="end">
+          <Text {...labelProps} x={width} y={getY(tick) + 4 * fontScale} textAnchor="end">
             {formatCount(tick)}
           </Text>
         </G>
@@ -47,15 +50,15 @@ export function ActivityBarChart({ activity, width }: { activity: Schemas['Hourl
         const barProps = { x: getX(startsAt) ?? 0, width: getX.bandwidth(), rx: 2 };
         const lowerHeight = getHeight(openedCount - openedHighCount);
         const upperHeight = getHeight(openedHighCount);
-        const upperY = PLOT_BOTTOM - lowerHeight - upperHeight - (lowerHeight > 0 ? SEGMENT_GAP : 0);
+        const upperY = plotBottom - lowerHeight - upperHeight - (lowerHeight > 0 ? SEGMENT_GAP : 0);
         return (
           <G key={startsAt}>
-            <Rect {...barProps} y={PLOT_BOTTOM - lowerHeight} height={lowerHeight} fill={colors.chartLine} />
+            <Rect {...barProps} y={plotBottom - lowerHeight} height={lowerHeight} fill={colors.chartLine} />
             <Rect {...barProps} y={upperY} height={upperHeight} fill={colors.danger} />
             {new Date(startsAt).getHours() % LABEL_INTERVAL_HOURS === 0 && (
               <Text
                 {...labelProps}
-                x={Math.max(TIME_LABEL_HALF_WIDTH, barProps.x)}
+                x={Math.max(TIME_LABEL_HALF_WIDTH * fontScale, barProps.x)}
                 y={CHART_HEIGHT - 3}
                 textAnchor="middle"
               >

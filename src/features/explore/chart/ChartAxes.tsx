@@ -4,12 +4,12 @@ import { typography, useAppTheme } from '../../../theme';
 import type { ChartLayout } from './chartLayout';
 
 const LABEL_BASELINE_OFFSET = 4;
-const axisFont = { fontFamily: typography.caption.fontFamily, fontSize: typography.badge.fontSize };
-const annotationFont = { fontFamily: typography.badge.fontFamily, fontSize: typography.badge.fontSize };
+const TIME_LABEL_BASELINE_OFFSET = 19;
 
 export function ChartAxes({ layout }: { layout: ChartLayout }) {
   const { colors } = useAppTheme();
-  const { getY, width, right, bottom } = layout;
+  const { getY, width, right, bottom, fontScale } = layout;
+  const axisFont = { fontFamily: typography.caption.fontFamily, fontSize: typography.badge.fontSize * fontScale };
 
   return (
     <G>
@@ -19,7 +19,7 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
           <Text
             {...axisFont}
             x={width}
-            y={getY(value) + LABEL_BASELINE_OFFSET}
+            y={getY(value) + LABEL_BASELINE_OFFSET * fontScale}
             textAnchor="end"
             fill={colors.textSecondary}
           >
@@ -28,7 +28,14 @@ export function ChartAxes({ layout }: { layout: ChartLayout }) {
         </G>
       ))}
       {layout.timeTicks.map(({ x, label }) => (
-        <Text key={x} {...axisFont} x={x} y={bottom + 19} textAnchor="middle" fill={colors.textSecondary}>
+        <Text
+          key={x}
+          {...axisFont}
+          x={x}
+          y={bottom + TIME_LABEL_BASELINE_OFFSET * fontScale}
+          textAnchor="middle"
+          fill={colors.textSecondary}
+        >
           {label}
         </Text>
       ))}
@@ -42,11 +49,13 @@ interface ChartAnnotationProps {
   textAnchor?: 'start' | 'end';
   label: string;
   color: string;
+  fontScale: number;
 }
 
 /** A label inside the plot. Its outline keeps it readable where the line crosses it. */
-export function ChartAnnotation({ label, color, ...position }: ChartAnnotationProps) {
+export function ChartAnnotation({ label, color, fontScale, ...position }: ChartAnnotationProps) {
   const { colors } = useAppTheme();
+  const annotationFont = { fontFamily: typography.badge.fontFamily, fontSize: typography.badge.fontSize * fontScale };
   return (
     <G>
       <Text

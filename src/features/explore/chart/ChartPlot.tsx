@@ -46,7 +46,13 @@ function OnsetMarker({ layout, onsetAt }: { layout: ChartLayout; onsetAt: string
   return (
     <G>
       <Line x1={x} x2={x} y1={layout.top} y2={layout.bottom} stroke={colors.borderStrong} strokeDasharray="2 3" />
-      <ChartAnnotation {...labelPosition} y={layout.bottom - 5} label="Started" color={colors.textSecondary} />
+      <ChartAnnotation
+        {...labelPosition}
+        y={layout.bottom - 5}
+        label="Started"
+        color={colors.textSecondary}
+        fontScale={layout.fontScale}
+      />
     </G>
   );
 }

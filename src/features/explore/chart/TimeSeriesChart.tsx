@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { useChartFontScale } from '../../../components/useChartFontScale';
 import { buildChartLayout } from './chartLayout';
 import { ChartPlot, type ChartContent } from './ChartPlot';
 import { ChartTouchLayer } from './ChartTouchLayer';
@@ -16,7 +17,11 @@ interface TimeSeriesChartProps extends ChartContent {
 export function TimeSeriesChart({ name, height, hasTooltip, ...content }: TimeSeriesChartProps) {
   const { series, units } = content;
   const [width, setWidth] = useState(0);
-  const layout = useMemo(() => buildChartLayout(series, units, width, height), [series, units, width, height]);
+  const fontScale = useChartFontScale();
+  const layout = useMemo(
+    () => buildChartLayout(series, units, width, height, fontScale),
+    [series, units, width, height, fontScale],
+  );
 
   return (
     <View

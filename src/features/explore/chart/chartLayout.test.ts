@@ -58,6 +58,20 @@ test('positions every finite value inside the plot', () => {
   );
 });
 
+test('widens the value axis for large text', () => {
+  const series = buildSeries([60, 70]);
+
+  expect(buildChartLayout(series, '%', 326, 250, 1.5).right).toBeLessThan(buildLayout(series, '%').right);
+});
+
+test('shows fewer time labels with large text', () => {
+  const series = buildSeries([60, 70]);
+
+  const { timeTicks } = buildChartLayout(series, '%', 326, 250, 1.5);
+
+  expect(timeTicks.length).toBeLessThan(buildLayout(series, '%').timeTicks.length);
+});
+
 test('splits the line at a gap', () => {
   const runs = splitAtGaps(buildSeries([1, 2, null, 3]).points);
 

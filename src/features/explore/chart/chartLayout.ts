@@ -6,6 +6,8 @@ import { buildValueAxis, type ValueAxis } from './valueAxis';
 
 /** Positions are in points from the chart's top left corner. The plot spans 0 to `right`. */
 export interface ChartLayout extends ValueAxis {
+  /** The factor of all label sizes. */
+  fontScale: number;
   width: number;
   top: number;
   right: number;
@@ -28,19 +30,34 @@ function formatTimeTick(tick: Date, rangeHours: number): string {
   return format(tick, tick.getSeconds() === 0 ? 'HH:mm' : 'HH:mm:ss');
 }
 
-export function buildChartLayout(series: Series, units: string, width: number, height: number): ChartLayout {
-  const bottom = height - TIME_AXIS_HEIGHT;
+export function buildChartLayout(
+  series: Series,
+  units: string,
+  width: number,
+  height: number,
+  fontScale = 1,
+): ChartLayout {
+  const bottom = height - TIME_AXIS_HEIGHT * fontScale;
   const valueAxis = buildValueAxis(series, units, TOP_INSET, bottom);
   const labelLength = Math.max(...valueAxis.ticks.map(({ label }) => label.length), 3);
-  const right = width - VALUE_AXIS_MARGIN - labelLength * AXIS_CHARACTER_WIDTH;
+  const right = width - VALUE_AXIS_MARGIN - labelLength * AXIS_CHARACTER_WIDTH * fontScale;
   const timeScale = scaleTime([new Date(series.from), new Date(series.to)], [0, right]).clamp(true);
   const rangeHours = differenceInHours(series.to, series.from);
   const timeTicks = timeScale
-    .ticks(right / TIME_TICK_SPACING)
+    .ticks(right / (TIME_TICK_SPACING * fontScale))
     .map((tick) => ({ x: timeScale(tick), label: formatTimeTick(tick, rangeHours) }))
-    .filter(({ x }) => x >= TIME_LABEL_HALF_WIDTH);
+    .filter(({ x }) => x >= TIME_LABEL_HALF_WIDTH * fontScale);
 
-  return { ...valueAxis, width, top: TOP_INSET, right, bottom, getX: (time) => timeScale(new Date(time)), timeTicks };
+  return {
+    ...valueAxis,
+    fontScale,
+    width,
+    top: TOP_INSET,
+    right,
+    bottom,
+    getX: (time) => timeScale(new Date(time)),
+    timeTicks,
+  };
 }
 
 /** Splits `points` into runs that are drawn as connected lines. */
