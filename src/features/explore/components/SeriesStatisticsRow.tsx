@@ -3,7 +3,7 @@ import { Column, Row } from '../../../components/Stack';
 import { createStyles, spacing } from '../../../theme';
 import { findBreachedThreshold } from '../chart/thresholds';
 import type { Series } from '../types';
-import { formatMeasurement } from '../values/formatValue';
+import { formatAlignedMeasurements } from '../values/formatValue';
 
 const STATISTICS = [
   { key: 'min', label: 'Minimum' },
@@ -13,10 +13,13 @@ const STATISTICS = [
 
 export function SeriesStatisticsRow({ series, units }: { series: Series | undefined; units: string }) {
   const styles = useStyles();
+  const statistics = series?.statistics;
+  const values = statistics ? STATISTICS.map(({ key }) => statistics[key]) : [];
+  const formattedValues = formatAlignedMeasurements(values, units);
   return (
     <Row style={styles.row}>
       {STATISTICS.map(({ key, label }, index) => {
-        const value = series?.statistics?.[key];
+        const value = values[index];
         const isBreached = value !== undefined && findBreachedThreshold(series?.thresholds ?? [], value) !== undefined;
         return (
           <Column key={key} accessible fill style={[styles.cell, index > 0 && styles.divided]}>
@@ -28,7 +31,7 @@ export function SeriesStatisticsRow({ series, units }: { series: Series | undefi
               adjustsFontSizeToFit
               numberOfLines={1}
             >
-              {value === undefined ? '–' : formatMeasurement(value, units)}
+              {formattedValues[index] ?? '–'}
             </AppText>
             <AppText variant="caption" color="textSecondary" isCentered>
               {label}

@@ -2,7 +2,7 @@ import { getUnixTime } from 'date-fns';
 import fc from 'fast-check';
 
 import type { ValueMapping } from '../types';
-import { formatItemValue } from './formatValue';
+import { formatAlignedMeasurements, formatItemValue } from './formatValue';
 
 function formatFloat(value: number | string, units: string, valueMappings: ValueMapping[] = []): string {
   return formatItemValue(value, { units, valueType: 'float', valueMappings });
@@ -89,5 +89,25 @@ describe('value maps', () => {
     ['200', 'Other (200)'],
   ])('maps the text %s to %s', (value, expected) => {
     expect(formatItemValue(value, { units: '', valueType: 'character', valueMappings: mappings })).toBe(expected);
+  });
+});
+
+describe('formatAlignedMeasurements', () => {
+  test.each([
+    [[68, 73.456, 96.4], '%', ['68.00%', '73.46%', '96.40%']],
+    [[60, 75, 95], '%', ['60%', '75%', '95%']],
+    [[1024, 1536, 2048], 'B', ['1.0 KB', '1.5 KB', '2.0 KB']],
+    [[0.0012, 0.03456, 1.23456], '', ['0.0012', '0.0346', '1.2346']],
+    [[0.04, 0.0425, 0.12025], 's', ['40.00ms', '42.50ms', '120.25ms']],
+  ])('gives %j in "%s" one number of decimals', (values, units, expected) => {
+    expect(formatAlignedMeasurements(values, units)).toEqual(expected);
+  });
+
+  test('keeps the parts of a duration', () => {
+    expect(formatAlignedMeasurements([0, 90], 's')).toEqual(['0', '1m 30s']);
+  });
+
+  test('does not round a very small value to zero', () => {
+    expect(formatAlignedMeasurements([0.0000012, 5], '')).toEqual(['0.0000012', '5']);
   });
 });

@@ -17,6 +17,7 @@ const UNIT_PREFIXES = ['', 'K', 'M', 'G', 'T', 'P', 'E', 'Z', 'Y'];
 const UNPREFIXED_UNITS = ['', '%', 'ms', 'rpm', 'RPM'];
 const PREFIXED_DECIMAL_COUNT = 2;
 const UNPREFIXED_DECIMAL_COUNT = 4;
+const ALIGNABLE_AMOUNT = /^-?\d+(\.\d{1,4})?$/;
 
 export function isNumericItem({ valueType }: Pick<Item, 'valueType'>): boolean {
   return valueType === 'float' || valueType === 'unsigned';
@@ -66,6 +67,26 @@ function joinParts({ amount, suffix }: ValueParts): string {
 /** Formats a computed number, such as an average or an axis tick, to which no value map applies. */
 export function formatMeasurement(value: number, units: string, decimalCount = PREFIXED_DECIMAL_COUNT): string {
   return joinParts(splitMeasurement(value, units, decimalCount));
+}
+
+/**
+ * Formats numbers that are read side by side with one number of decimals, the largest that any of them needs.
+ * Times, durations from one second and numbers with over four decimals keep the format of `formatMeasurement`.
+ */
+export function formatAlignedMeasurements(values: number[], units: string): string[] {
+  if (units === 's' && values.every((value) => Math.abs(value) < 1)) {
+    const milliseconds = values.map((value) => value * 1000);
+    return formatAlignedMeasurements(milliseconds, 'ms').map((text) => text.replace(' ', ''));
+  }
+  const amounts = values.map((value) => splitMeasurement(value, units, PREFIXED_DECIMAL_COUNT).amount);
+  if (!amounts.every((amount) => ALIGNABLE_AMOUNT.test(amount))) {
+    return values.map((value) => formatMeasurement(value, units));
+  }
+  const decimalCount = Math.max(...amounts.map((amount) => amount.split('.')[1]?.length ?? 0));
+  return values.map((value) => {
+    const { amount, suffix } = splitMeasurement(value, units, Math.max(decimalCount, PREFIXED_DECIMAL_COUNT));
+    return Number(amount).toFixed(decimalCount) + suffix;
+  });
 }
 
 /** Formats a stored value as Zabbix does, with its unit and its value map. */
