@@ -3,13 +3,15 @@ import { View } from 'react-native';
 
 import { createStyles, radii, useAppTheme, type Tone } from '../theme';
 import { AppIcon } from './AppIcon';
+import { useIsNarrow } from './useScaledWidth';
 
-/** An icon on a tile inside two tinted circles. */
+/** An icon on a tile inside two tinted circles. With large text the outer one gives its room to the actions below. */
 export function StateIllustration({ icon, tone = 'accent' }: { icon: LucideIcon; tone?: Tone }) {
   const styles = useStyles();
   const { tint } = useAppTheme().tones[tone];
+  const isNarrow = useIsNarrow();
   return (
-    <View style={[styles.centered, styles.ring, { borderColor: tint }]}>
+    <View style={[styles.centered, !isNarrow && styles.ring, { borderColor: tint }]}>
       <View style={[styles.centered, styles.disc, { backgroundColor: tint }]}>
         <View style={[styles.centered, styles.tile]}>
           <AppIcon icon={icon} tone={tone} size={34} />

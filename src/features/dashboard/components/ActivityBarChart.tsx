@@ -51,17 +51,14 @@ export function ActivityBarChart({ activity, width }: { activity: Schemas['Hourl
         const lowerHeight = getHeight(openedCount - openedHighCount);
         const upperHeight = getHeight(openedHighCount);
         const upperY = plotBottom - lowerHeight - upperHeight - (lowerHeight > 0 ? SEGMENT_GAP : 0);
+        const hasLabel =
+          new Date(startsAt).getHours() % LABEL_INTERVAL_HOURS === 0 && barProps.x >= TIME_LABEL_HALF_WIDTH * fontScale;
         return (
           <G key={startsAt}>
             <Rect {...barProps} y={plotBottom - lowerHeight} height={lowerHeight} fill={colors.chartLine} />
             <Rect {...barProps} y={upperY} height={upperHeight} fill={colors.danger} />
-            {new Date(startsAt).getHours() % LABEL_INTERVAL_HOURS === 0 && (
-              <Text
-                {...labelProps}
-                x={Math.max(TIME_LABEL_HALF_WIDTH * fontScale, barProps.x)}
-                y={CHART_HEIGHT - 3}
-                textAnchor="middle"
-              >
+            {hasLabel && (
+              <Text {...labelProps} x={barProps.x} y={CHART_HEIGHT - 3} textAnchor="middle">
                 {formatClockTime(startsAt)}
               </Text>
             )}

@@ -24,7 +24,9 @@ export function ThresholdLines({ layout, thresholds, units }: ThresholdLinesProp
     .map((value) => {
       const y = layout.getY(value);
       const isVisible = layout.includesValue(value);
-      const position = isVisible ? '' : `, ${y < top ? 'above' : 'below'} this chart`;
+      const direction = y < top ? 'above' : 'below';
+      // With large text, the full phrase would run into the value axis.
+      const position = isVisible ? '' : `, ${direction}${fontScale > 1 ? '' : ' this chart'}`;
       const labelY = y < top + labelHeight / 2 ? top + labelHeight : Math.min(y, bottom) - 5;
       return { value, y, isVisible, labelY, label: `Threshold ${formatMeasurement(value, units)}${position}` };
     });

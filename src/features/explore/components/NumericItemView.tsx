@@ -1,5 +1,5 @@
 import Scissors from 'lucide-react-native/icons/scissors';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -18,6 +18,9 @@ import { PeriodSelector } from './PeriodSelector';
 import { SeriesStatisticsRow } from './SeriesStatisticsRow';
 
 const CHART_HEIGHT = 236;
+/** The header leaves room for the tooltip, except the part that overlaps the card's gap and the chart's top inset. */
+const TOOLTIP_TEXT_HEIGHT = 34;
+const TOOLTIP_OVERLAP = 10;
 const MAX_LISTED_INCIDENT_COUNT = 10;
 
 export interface ItemViewProps {
@@ -29,6 +32,7 @@ export interface ItemViewProps {
 }
 
 export function NumericItemView({ serverId, item, range, onChangeRange, refetchItem }: ItemViewProps) {
+  const { fontScale } = useWindowDimensions();
   const seriesQuery = useItemSeries(serverId, item.id, range);
   const incidentsQuery = useItemIncidents(serverId, item.id, range);
   const series = seriesQuery.data;
@@ -41,7 +45,7 @@ export function NumericItemView({ serverId, item, range, onChangeRange, refetchI
       <ScreenScrollView onRefresh={() => Promise.all([refetchItem(), seriesQuery.refetch(), incidentsQuery.refetch()])}>
         <StaleDataBanner query={seriesQuery} />
         <SurfaceCard style={styles.card}>
-          <View style={styles.header}>
+          <View style={{ paddingBottom: TOOLTIP_TEXT_HEIGHT * fontScale - TOOLTIP_OVERLAP }}>
             <LatestValueHeader item={item} thresholds={series?.thresholds} />
           </View>
           <SeriesView
@@ -81,7 +85,5 @@ export function NumericItemView({ serverId, item, range, onChangeRange, refetchI
 }
 
 const styles = StyleSheet.create({
-  // Leaves room for the tooltip above the chart.
-  header: { paddingBottom: spacing.xxxl },
   card: { gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -107,6 +107,10 @@ describe('formatAlignedMeasurements', () => {
     expect(formatAlignedMeasurements([0, 90], 's')).toEqual(['0', '1m 30s']);
   });
 
+  test('rounds a duration over a second to whole milliseconds', () => {
+    expect(formatAlignedMeasurements([1.6, 2.42667], 's')).toEqual(['1s 600ms', '2s 427ms']);
+  });
+
   test('does not round a very small value to zero', () => {
     expect(formatAlignedMeasurements([0.0000012, 5], '')).toEqual(['0.0000012', '5']);
   });

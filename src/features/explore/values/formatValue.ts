@@ -69,6 +69,11 @@ export function formatMeasurement(value: number, units: string, decimalCount = P
   return joinParts(splitMeasurement(value, units, decimalCount));
 }
 
+/** Drops the fractions of a millisecond from one second up: an average reads "2s 427ms", not "2s 426.67ms". */
+function roundDuration(seconds: number): number {
+  return Math.abs(seconds) < 1 ? seconds : Number(seconds.toFixed(3));
+}
+
 /**
  * Formats numbers that are read side by side with one number of decimals, the largest that any of them needs.
  * Times, durations from one second and numbers with over four decimals keep the format of `formatMeasurement`.
@@ -80,7 +85,7 @@ export function formatAlignedMeasurements(values: number[], units: string): stri
   }
   const amounts = values.map((value) => splitMeasurement(value, units, PREFIXED_DECIMAL_COUNT).amount);
   if (!amounts.every((amount) => ALIGNABLE_AMOUNT.test(amount))) {
-    return values.map((value) => formatMeasurement(value, units));
+    return values.map((value) => formatMeasurement(units === 's' ? roundDuration(value) : value, units));
   }
   const decimalCount = Math.max(...amounts.map((amount) => amount.split('.')[1]?.length ?? 0));
   return values.map((value) => {
