@@ -27,6 +27,16 @@ function ScreenSheet(props: ModalSheetProps) {
   return useIsFocused() ? <SheetOverlay {...props} /> : null;
 }
 
+/** The library's handle announces a slider that a screen reader cannot adjust. Close does what the drag does. */
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
 function SheetOverlay(props: ModalSheetProps) {
   const { title, onClose } = props;
   const styles = useStyles();
@@ -59,7 +69,7 @@ function SheetOverlay(props: ModalSheetProps) {
           animatedIndex={sheetIndex}
           animationConfigs={OPENING_TIMING}
           backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handleIndicator}
+          handleComponent={SheetHandle}
           enableContentPanningGesture={false}
           enableOverDrag={false}
           overDragResistanceFactor={0}
@@ -89,5 +99,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  handleIndicator: { width: 40, backgroundColor: colors.border },
+  handle: { alignItems: 'center', padding: 10 },
+  handleIndicator: { width: 40, height: 4, borderRadius: radii.full, backgroundColor: colors.border },
 }));

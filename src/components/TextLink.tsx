@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type Insets } from 'react-native';
 
 import { sizes, spacing, type ColorName } from '../theme';
 import { AppIcon } from './AppIcon';
@@ -13,11 +13,21 @@ interface TextLinkProps {
   color?: ColorName;
   isLarge?: boolean;
   accessibilityLabel?: string;
+  /** The default needs 13 pt of free space above and below: a later view takes the touches on its area. */
+  hitSlop?: Insets | number;
 }
 
-export function TextLink({ label, onPress, icon, color = 'accentText', isLarge, accessibilityLabel }: TextLinkProps) {
+export function TextLink({
+  label,
+  onPress,
+  icon,
+  color = 'accentText',
+  isLarge,
+  accessibilityLabel,
+  hitSlop = 13,
+}: TextLinkProps) {
   return (
-    <PressableScale aria-label={accessibilityLabel} hitSlop={13} onPress={onPress} style={styles.link}>
+    <PressableScale aria-label={accessibilityLabel} hitSlop={hitSlop} onPress={onPress} style={styles.link}>
       {icon && <AppIcon icon={icon} size={sizes.iconSmall} color={color} />}
       <AppText variant={isLarge ? 'bodyStrong' : 'labelStrong'} color={color}>
         {label}

@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { ControlledField } from '../../../components/ControlledField';
 import { Row } from '../../../components/Stack';
 import { TextLink } from '../../../components/TextLink';
-import { sizes } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import type { SignInFormState } from '../hooks/useSignInForm';
 
 /** Shows a known address as one line, and as an input once it is missing, rejected or being changed. */
@@ -32,7 +32,7 @@ export function ServerAddressField({ control }: { control: SignInFormState['form
     );
   }
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={styles.row}>
       <AppIcon icon={Server} size={sizes.iconSmall} />
       <AppText variant="label" color="textSecondary" numberOfLines={1} ellipsizeMode="middle" style={styles.address}>
         {field.value}
@@ -42,4 +42,4 @@ export function ServerAddressField({ control }: { control: SignInFormState['form
   );
 }
 
-const styles = StyleSheet.create({ address: { flex: 1 } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.xxs }, address: { flex: 1 } });

@@ -34,7 +34,7 @@ export function VoiceNotePlayer({ note, palette }: VoiceNotePlayerProps) {
   const seekWithinNote = (targetMs: number) => seek(Math.min(Math.max(targetMs, 0), durationMs));
 
   return (
-    <Row gap="lg">
+    <Row gap="lg" style={styles.row}>
       <PressableScale
         aria-label={isPlaying ? 'Pause voice note' : 'Play voice note'}
         hitSlop={spacing.sm}
@@ -79,6 +79,7 @@ export function VoiceNotePlayer({ note, palette }: VoiceNotePlayerProps) {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
   button: {
     width: BUTTON_SIZE,
     height: BUTTON_SIZE,

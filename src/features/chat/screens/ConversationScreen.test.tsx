@@ -193,6 +193,14 @@ test('names the member who confirmed a mention', async () => {
   expect(await screen.findByText('Acknowledged by Tomás')).toBeOnTheScreen();
 });
 
+test('opens the menu on a press anywhere on a message', async () => {
+  await renderConversation({ messages: [buildMessage(1)] });
+
+  fireEvent.press(await screen.findByText('Message 1'));
+
+  expect(await screen.findByRole('button', { name: 'Copy text' })).toBeOnTheScreen();
+});
+
 test('offers no deletion of another member’s message', async () => {
   await renderConversation({ messages: [buildMessage(1)] });
 

@@ -1,12 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { EmptyStateView } from '../../../components/EmptyStateView';
 import { ListCard } from '../../../components/ListCard';
 import { QueryStateView } from '../../../components/QueryStateView';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { Column } from '../../../components/Stack';
 import { StaleDataBanner } from '../../../components/StaleDataBanner';
+import { spacing } from '../../../theme';
 import { formatResultCount } from '../formatResultCount';
 import { useHostSearch, useItemSearch, useTriggerSearch, type Search } from '../hooks/useSearch';
 import { HostRow } from './HostRow';
@@ -77,7 +80,7 @@ export function CombinedResults({ serverId, text, onSeeAll }: CombinedResultsPro
       return <EmptyStateView icon={SearchX} title="No matches" message={message} />;
     }
     return (
-      <>
+      <Column gap="lg" style={styles.sections}>
         <ResultSection
           kind="hosts"
           search={hosts}
@@ -96,7 +99,7 @@ export function CombinedResults({ serverId, text, onSeeAll }: CombinedResultsPro
           onSeeAll={onSeeAll}
           renderRow={(item, pageIds) => <ItemValueRow scope={scope} item={item} pageIds={pageIds} />}
         />
-      </>
+      </Column>
     );
   };
 
@@ -107,3 +110,8 @@ export function CombinedResults({ serverId, text, onSeeAll }: CombinedResultsPro
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // The scroll view would clip the touch target of the first "See all".
+  sections: { paddingTop: spacing.md },
+});

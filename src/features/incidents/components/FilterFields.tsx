@@ -1,5 +1,5 @@
 import { addMinutes, startOfMinute, subDays } from 'date-fns';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DateRangeField } from '../../../components/DateRangeField';
 import { FieldGroup } from '../../../components/FieldGroup';
@@ -7,7 +7,6 @@ import { FilterChip } from '../../../components/FilterChip';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { getSeverityAppearance, SEVERITIES_DESCENDING } from '../../../components/severity';
 import { SeverityIcon } from '../../../components/SeverityIcon';
-import { Row } from '../../../components/Stack';
 import { useScaledWidth } from '../../../components/useScaledWidth';
 import { spacing } from '../../../theme';
 import { toggleItem } from '../../../utils/toggleItem';
@@ -73,7 +72,7 @@ export function SeverityField({ filter, onChange }: FilterFieldProps) {
   const columnStyle = useScaledWidth() < MIN_THREE_COLUMN_WIDTH ? styles.twoColumns : styles.threeColumns;
   return (
     <FieldGroup label="Severity">
-      <Row wrap gap="sm" style={styles.chips}>
+      <View style={styles.chips}>
         {SEVERITIES_DESCENDING.map((severity) => (
           <FilterChip
             key={severity}
@@ -85,7 +84,7 @@ export function SeverityField({ filter, onChange }: FilterFieldProps) {
             style={[styles.chip, columnStyle]}
           />
         ))}
-      </Row>
+      </View>
     </FieldGroup>
   );
 }
@@ -119,7 +118,7 @@ export function PeriodField({ filter, onChange }: FilterFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: spacing.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   chip: { flexGrow: 1, maxWidth: '100%', paddingLeft: spacing.sm, paddingRight: spacing.md },
   twoColumns: { flexBasis: '45%' },
   threeColumns: { minWidth: '27%' },

@@ -18,6 +18,7 @@ import { useHost, useItem, useTrigger } from '../../../explore/hooks/useInventor
 import { useItemSeries } from '../../../explore/hooks/useItemHistory';
 import { formatItemValue } from '../../../explore/values/formatValue';
 import type { CardRef } from '../../types';
+import { PressBoundary } from '../PressBoundary';
 import { CardAccessGuard, CardStateView } from './CardStateView';
 import { EntitySummary, SeverityAndHost } from './EntitySummary';
 import { IncidentCard } from './IncidentCard';
@@ -106,7 +107,9 @@ function ChartCard({ card: { sourceId: serverId, targetId: itemId, from = '', to
             onPress={() => navigation.navigate('ItemChart', { serverId, itemId, from, to })}
             onLongPress={onLongPress}
           />
-          <SeriesView query={seriesQuery} name={item.name} units={item.units} height={CHART_HEIGHT} hasTooltip />
+          <PressBoundary>
+            <SeriesView query={seriesQuery} name={item.name} units={item.units} height={CHART_HEIGHT} hasTooltip />
+          </PressBoundary>
           <AppText variant="caption" color="textSecondary">
             {formatChartRange({ from, to })}
           </AppText>

@@ -19,6 +19,8 @@ import { VoiceNotePlayer } from '../VoiceNotePlayer';
 const PREVIEW_HEIGHT = 64;
 const PREVIEW_WIDTH = 250;
 const REMOVE_BUTTON_SIZE = 22;
+/** Extends over the preview, because the strip clips the top and the next item takes the right. */
+const REMOVE_BUTTON_SLOP = sizes.touchTarget - REMOVE_BUTTON_SIZE;
 
 interface DraftAttachmentsProps {
   attachments: DraftAttachment[];
@@ -41,7 +43,7 @@ export function DraftAttachments({ attachments, onRemove }: DraftAttachmentsProp
           {attachment.kind === 'photo' ? <PhotoPreview file={attachment.file} /> : <FilePreview {...attachment} />}
           <PressableScale
             aria-label={`Remove ${attachment.file.name}`}
-            hitSlop={(sizes.touchTarget - REMOVE_BUTTON_SIZE) / 2}
+            hitSlop={{ left: REMOVE_BUTTON_SLOP, bottom: REMOVE_BUTTON_SLOP, right: spacing.xs }}
             onPress={() => onRemove(attachment)}
             style={styles.removeButton}
           >

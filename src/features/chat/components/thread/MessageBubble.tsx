@@ -16,6 +16,7 @@ import { LiveEntityCard } from '../cards/LiveEntityCard';
 import { DocumentAttachment } from '../DocumentAttachment';
 import { getPalette, SURFACE_PALETTE, type BubblePalette } from '../palette';
 import { PhotoAttachment } from '../PhotoAttachment';
+import { PressBoundary } from '../PressBoundary';
 import { getReceiptStatus } from '../receiptStatus';
 import { VoiceNotePlayer } from '../VoiceNotePlayer';
 import { MentionConfirmations } from './MentionConfirmations';
@@ -65,6 +66,7 @@ export function MessageBubble(props: MessageBubbleProps) {
   return (
     <Pressable
       accessible={false}
+      onPress={showMenu}
       onLongPress={showMenu}
       style={[
         styles.bubble,
@@ -87,7 +89,11 @@ export function MessageBubble(props: MessageBubbleProps) {
         </Row>
       )}
       {kind === 'document' && <DocumentAttachment message={message} palette={palette} onLongPress={showMenu} />}
-      {kind === 'voice' && <VoiceNotePlayer note={message} palette={palette} />}
+      {kind === 'voice' && (
+        <PressBoundary onLongPress={showMenu}>
+          <VoiceNotePlayer note={message} palette={palette} />
+        </PressBoundary>
+      )}
       {message.cardRef && <LiveEntityCard card={message.cardRef} onLongPress={showMenu} />}
       {message.body !== '' && <MessageText message={message} members={members} palette={palette} />}
       {message.deleted && (
@@ -108,7 +114,7 @@ export function MessageBubble(props: MessageBubbleProps) {
   );
 }
 
-/** The sender, time and receipt. It also opens the menu, for users who cannot long-press. */
+/** The sender, time and receipt. It is the menu's button for a screen reader; a finger can press the whole bubble. */
 function MessageMeta({
   message,
   members,
@@ -121,7 +127,7 @@ function MessageMeta({
   const time = message.outgoing ? undefined : formatClockTime(message.sentAt);
 
   return (
-    <PressableScale accessibilityHint="Shows message options" hitSlop={14} onPress={onPress} style={styles.meta}>
+    <PressableScale accessibilityHint="Shows message options" onPress={onPress} style={styles.meta}>
       {hasSenderName && (
         <AppText variant="caption" tone={getAvatarTone(message.senderName)} numberOfLines={1} style={styles.sender}>
           {getHandle({ userId: message.senderId ?? '', displayName: message.senderName }, members)}

@@ -11,7 +11,7 @@ import { copyText } from '../../../../components/copyText';
 import { Column, Row } from '../../../../components/Stack';
 import { TextLink } from '../../../../components/TextLink';
 import { useServices } from '../../../../services/ServicesContext';
-import { radii, spacing, useAppTheme } from '../../../../theme';
+import { radii, sizes, spacing, useAppTheme } from '../../../../theme';
 import { useChatState } from '../../store/chatStore';
 import type { ThreadMessage } from '../../types';
 
@@ -71,7 +71,7 @@ export function SendFailure({ message }: { message: ThreadMessage }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingVertical: spacing.xs },
+  progress: { minHeight: sizes.touchTarget },
   bar: { borderRadius: radii.full },
   failure: { alignItems: 'flex-end', padding: spacing.xs, paddingBottom: spacing.md },
   reason: { textAlign: 'right' },
