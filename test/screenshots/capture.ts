@@ -1,9 +1,11 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { findControlDefects } from './findControlDefects';
 import { scaleText } from './scaleText';
 
 /** Covers the longest animation, a sheet's. */
 const ANIMATION_DURATION_MS = 450;
+const MIN_TARGET_SIZE_PT = 44;
 
 interface Variant {
   name: string;
@@ -32,7 +34,10 @@ async function applyVariant(page: Page, { colorScheme, viewport, fontScale }: Va
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
-/** Writes screenshots/NAME.light.png, NAME.dark.png and NAME.large.png, a small phone with 130% text. */
+/**
+ * Writes screenshots/NAME.light.png, NAME.dark.png and NAME.large.png, a small phone with 130% text.
+ * A control with a defect in any of them fails the test, which still captures its remaining states.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.mouse.move(0, 0);
   for (const variant of VARIANTS) {
@@ -41,6 +46,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     // Sheets and selection indicators move to fit the larger text.
     if (variant.fontScale > 1) await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: `screenshots/${name}.${variant.name}.png` });
+    const defects = await page.evaluate(findControlDefects, MIN_TARGET_SIZE_PT);
+    expect.soft(defects, `controls of ${name}.${variant.name}`).toEqual([]);
     await undoScaling.evaluate((undo) => undo());
   }
   await applyVariant(page, DEFAULT_VARIANT);
