@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
 
 	"nocturn/server/api"
 	"nocturn/server/internal/account"
@@ -17,6 +18,11 @@ import (
 
 // Password is the password of every test user.
 const Password = "correct horse battery"
+
+// hashPassword runs once, because bcrypt is slow under the race detector even at its minimum cost.
+var hashPassword = sync.OnceValues(func() ([]byte, error) {
+	return bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+})
 
 type accountState struct {
 	defaultCompany     *Company
@@ -155,11 +161,11 @@ func (s *Server) AdvanceClock(t testing.TB, duration time.Duration, users ...*Us
 
 func (c *Company) createUser(t testing.TB, role account.Role, permissions []account.Permission) *User {
 	t.Helper()
-	passwordHash, err := c.Server.App.Services().Auth.HashNewPassword(c.Company, Password)
+	passwordHash, err := hashPassword()
 	require.NoError(t, err)
 	number := c.Server.sequence.Add(1)
 	user := account.User{
-		ID: uuid.New(), CompanyID: c.ID, Role: role, PasswordHash: passwordHash,
+		ID: uuid.New(), CompanyID: c.ID, Role: role, PasswordHash: string(passwordHash),
 		Email: fmt.Sprintf("member%d@%s", number, c.EmailDomain), DisplayName: fmt.Sprintf("Member %02d", number),
 	}
 	require.NoError(t, account.CreateUser(c.Server.DB, user, permissions))
