@@ -1,6 +1,6 @@
 version: '2'
 run:
-  build-tags: [alertmanager, faults]
+  build-tags: [alertmanager, faults, nomsgpack]
 linters:
   default: standard
   enable: [bodyclose, depguard, errorlint, nilnesserr, rowserrcheck, sqlclosecheck, unconvert, usetesting]
