@@ -47,6 +47,8 @@ test.describe('with demo data', () => {
     await expect(page.getByRole('group', { name: 'Viewed' })).toBeVisible();
     await captureScreen(page, 'conversation-receipts');
     await pressButton(page, 'Close');
+    // Playwright scrolls the thread when it retries a click that the closing sheet intercepts.
+    await expect(page.getByRole('dialog')).toHaveCount(0);
 
     await getThread(page).getByText('Replica is ready').click({ delay: 1000 });
     await captureScreen(page, 'conversation-message-menu');
