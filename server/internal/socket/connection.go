@@ -2,6 +2,7 @@ package socket
 
 import (
 	"context"
+	"encoding/json"
 	"sync"
 	"sync/atomic"
 	"time"
@@ -29,6 +30,16 @@ type frame struct {
 	Error     *apierror.Error `json:"error,omitempty"`
 	// sourceID is checked when the frame is written, after every earlier change of access.
 	sourceID *uuid.UUID
+
+	encodeOnce  sync.Once
+	encoded     []byte
+	encodeError error
+}
+
+// encode does its work once, since the connections of a company share the frame of an event.
+func (f *frame) encode() ([]byte, error) {
+	f.encodeOnce.Do(func() { f.encoded, f.encodeError = json.Marshal(f) })
+	return f.encoded, f.encodeError
 }
 
 // connection has one reading and one writing goroutine, as gorilla/websocket requires.

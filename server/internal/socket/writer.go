@@ -82,8 +82,12 @@ func (c *connection) reloadPrincipal(ctx context.Context) error {
 }
 
 func (c *connection) writeJSON(outgoing *frame) error {
+	encoded, err := outgoing.encode()
+	if err != nil {
+		return err
+	}
 	if err := c.socket.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
 		return err
 	}
-	return c.socket.WriteJSON(outgoing)
+	return c.socket.WriteMessage(websocket.TextMessage, encoded)
 }
