@@ -8,6 +8,7 @@ import (
 	"strconv"
 
 	"github.com/go-json-experiment/json/jsontext"
+	"github.com/sourcegraph/conc/iter"
 
 	"nocturn/server/internal/change"
 )
@@ -31,10 +32,11 @@ type groupedAlert struct {
 	PanelURL     text            `json:"panelURL"`
 }
 
-// alertStates holds the last state of each fingerprint, which a payload can repeat.
-type alertStates struct {
-	problems    map[string]change.Problem
-	resolutions map[string]change.Resolution
+// parsedAlert has at most one field. A test alert has none.
+type parsedAlert struct {
+	problem    *change.Problem
+	resolution *change.Resolution
+	err        *FieldError
 }
 
 func parseAlertGroup(body []byte, defaults Defaults) (Delivery, *FieldError) {
@@ -49,49 +51,74 @@ func parseAlertGroup(body []byte, defaults Defaults) (Delivery, *FieldError) {
 		return Delivery{}, &FieldError{Field: "alerts", Reason: fmt.Sprintf("must have at most %d entries", maxAlertCount)}
 	}
 
-	truncatedCount, _ := strconv.Atoi(string(group.TruncatedAlerts.toInteger()))
-	delivery := Delivery{TruncatedAlertCount: truncatedCount}
-	states := alertStates{problems: map[string]change.Problem{}, resolutions: map[string]change.Resolution{}}
-	for index, encoded := range group.Alerts {
-		if err := states.addAlert(encoded, fmt.Sprintf("alerts[%d]", index), defaults); err != nil {
-			delivery.SkippedAlerts = append(delivery.SkippedAlerts, err)
-		}
-	}
-	if skippedCount := len(delivery.SkippedAlerts); skippedCount > 0 && skippedCount == len(group.Alerts) {
+	alerts := parseAlerts(group.Alerts, defaults)
+	delivery := collectAlerts(alerts)
+	if skippedCount := len(delivery.SkippedAlerts); skippedCount > 0 && skippedCount == len(alerts) {
 		return Delivery{}, delivery.SkippedAlerts[0]
 	}
-	delivery.Batch = change.Batch{Problems: listByKey(states.problems), Resolutions: listByKey(states.resolutions)}
+	delivery.TruncatedAlertCount, _ = strconv.Atoi(string(group.TruncatedAlerts.toInteger()))
 	return delivery, nil
 }
 
-func (s alertStates) addAlert(encoded []byte, path string, defaults Defaults) *FieldError {
+// collectAlerts keeps the last state of each fingerprint, which a payload can repeat.
+func collectAlerts(alerts []parsedAlert) Delivery {
+	var delivery Delivery
+	problems, resolutions := make(map[string]*change.Problem, len(alerts)), map[string]*change.Resolution{}
+	for _, alert := range alerts {
+		switch {
+		case alert.err != nil:
+			delivery.SkippedAlerts = append(delivery.SkippedAlerts, alert.err)
+		case alert.problem != nil:
+			problems[alert.problem.ExternalID] = alert.problem
+			delete(resolutions, alert.problem.ExternalID)
+		case alert.resolution != nil:
+			resolutions[alert.resolution.ExternalID] = alert.resolution
+		}
+	}
+	delivery.Batch = change.Batch{Problems: listByKey(problems), Resolutions: listByKey(resolutions)}
+	return delivery
+}
+
+// parseAlerts uses every core. For one alert, starting a goroutine would take longer than parsing.
+func parseAlerts(encodedAlerts []jsontext.Value, defaults Defaults) []parsedAlert {
+	alerts := make([]parsedAlert, len(encodedAlerts))
+	parseAt := func(index int, encoded *jsontext.Value) {
+		alerts[index] = parseAlert(*encoded, "alerts["+strconv.Itoa(index)+"]", defaults)
+	}
+	if len(encodedAlerts) == 1 {
+		parseAt(0, &encodedAlerts[0])
+	} else {
+		iter.ForEachIdx(encodedAlerts, parseAt)
+	}
+	return alerts
+}
+
+func parseAlert(encoded []byte, path string, defaults Defaults) parsedAlert {
 	var alert groupedAlert
 	if err := cmp.Or(decodeJSON(encoded, &alert, path), checkDedupKey(alert.Fingerprint, path+".fingerprint")); err != nil {
-		return err
+		return parsedAlert{err: err}
 	}
 	if alert.isTestOrWatchdog() {
-		return nil
+		return parsedAlert{}
 	}
 	switch alert.Status.toKeyword() {
 	case "firing":
 		problem, err := alert.toProblem(path, defaults)
 		if err != nil {
-			return err
+			return parsedAlert{err: err}
 		}
-		s.problems[problem.ExternalID] = problem
-		delete(s.resolutions, problem.ExternalID)
+		return parsedAlert{problem: &problem}
 	case "resolved":
 		endedAt, err := parseTime(alert.EndsAt, path+".endsAt")
 		if err != nil {
-			return err
+			return parsedAlert{err: err}
 		}
 		resolution := newResolution(alert.getDedupKey(), endedAt, defaults)
 		resolution.Reason = alert.describeResolution()
-		s.resolutions[resolution.ExternalID] = resolution
+		return parsedAlert{resolution: &resolution}
 	default:
-		return &FieldError{Field: path + ".status", Reason: "must be firing or resolved"}
+		return parsedAlert{err: &FieldError{Field: path + ".status", Reason: "must be firing or resolved"}}
 	}
-	return nil
 }
 
 func (a groupedAlert) toProblem(path string, defaults Defaults) (change.Problem, *FieldError) {
@@ -156,10 +183,10 @@ func (a groupedAlert) describeResolution() string {
 	return reason.truncate(maxLabelLength)
 }
 
-func listByKey[Value any](valuesByKey map[string]Value) []Value {
-	var values []Value
+func listByKey[Value any](valuesByKey map[string]*Value) []Value {
+	values := slices.Grow([]Value(nil), len(valuesByKey))
 	for _, key := range slices.Sorted(maps.Keys(valuesByKey)) {
-		values = append(values, valuesByKey[key])
+		values = append(values, *valuesByKey[key])
 	}
 	return values
 }
