@@ -3,6 +3,8 @@ package incident
 import (
 	"fmt"
 
+	"gorm.io/gorm"
+
 	"nocturn/server/internal/database"
 )
 
@@ -15,12 +17,12 @@ var insertedColumns = []string{
 	"started_at", "latest_started_at", "last_event_at", "acknowledged_at", "resolved_at",
 }
 
-func insertIncidents(insert database.InsertFunc, incidents []*Incident) error {
+func insertIncidents(tx *gorm.DB, incidents []*Incident) error {
 	rows := make([][]any, len(incidents))
 	for index, added := range incidents {
 		rows[index] = listInsertedValues(added)
 	}
-	if err := insert("incidents", insertedColumns, rows); err != nil {
+	if err := database.InsertRows(tx, "incidents", insertedColumns, rows); err != nil {
 		return fmt.Errorf("insert %d incidents: %w", len(incidents), err)
 	}
 	return nil
@@ -29,7 +31,7 @@ func insertIncidents(insert database.InsertFunc, incidents []*Incident) error {
 // listInsertedValues converts named types to their underlying ones, which pgx encodes without reflection.
 func listInsertedValues(i *Incident) []any {
 	return []any{
-		[16]byte(i.ID), [16]byte(i.CompanyID), [16]byte(i.SourceID), string(i.SourceKind), i.ExternalEventID, i.Name, i.Description,
+		i.ID, i.CompanyID, i.SourceID, string(i.SourceKind), i.ExternalEventID, i.Name, i.Description,
 		i.Severity, i.InitialSeverity, string(i.Status), i.Acknowledged, i.Suppressed, string(i.HiddenReason), i.AllowsClose,
 		i.HostIDs.ToSlice(), i.HostNames.ToSlice(), i.HostGroups.ToSlice(), i.TriggerID, i.Tags, i.Links, i.Details, i.TagText, i.SearchText,
 		i.SourceAcknowledged, i.SourceSeverity, i.SourceEntryCount,

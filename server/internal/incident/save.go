@@ -42,7 +42,7 @@ const updateEntriesSQL = `
 	FROM json_populate_recordset(NULL::history_entries, ?) AS revised
 	WHERE history_entries.id = revised.id`
 
-func saveIncidents(db *gorm.DB, insert database.InsertFunc, revisions []*Revision) error {
+func saveIncidents(db *gorm.DB, revisions []*Revision) error {
 	var states []stateRow
 	var updatedIncidents, addedIncidents []*Incident
 	for _, revision := range revisions {
@@ -61,7 +61,7 @@ func saveIncidents(db *gorm.DB, insert database.InsertFunc, revisions []*Revisio
 	if err := writeRows(db, updateIncidentsSQL, updatedIncidents); err != nil {
 		return err
 	}
-	return insertIncidents(insert, addedIncidents)
+	return insertIncidents(db, addedIncidents)
 }
 
 func saveEntries(db *gorm.DB, revisions []*Revision) error {
@@ -80,7 +80,7 @@ func writeRows[T any](db *gorm.DB, statement string, rows []T) error {
 	if len(rows) == 0 {
 		return nil
 	}
-	if err := db.Exec(statement, jsonRows{rows}).Error; err != nil {
+	if err := database.Queue(db, statement, jsonRows{rows}); err != nil {
 		return fmt.Errorf("write %d rows of type %T: %w", len(rows), rows[0], err)
 	}
 	return nil

@@ -2,18 +2,13 @@ package incident
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
-	"github.com/jackc/pgerrcode"
-	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 
 	"nocturn/server/internal/database"
 	"nocturn/server/internal/event"
 )
-
-const maxWriteAttemptCount = 10
 
 // Writer is the one path on which incidents and their history change.
 type Writer struct {
@@ -28,25 +23,16 @@ func NewWriter(db *gorm.DB, events *event.Bus, observers []Observer) *Writer {
 }
 
 // Write commits the changes that edit makes, with those of the observers, and publishes them.
-// It calls edit again when a concurrent transaction opened the same incident or caused a deadlock.
+// It calls edit again after a conflict, as database.RunOptimistically describes.
 func (w *Writer) Write(ctx context.Context, edit func(*Transaction) error) error {
-	for attemptCount := 1; ; attemptCount++ {
-		err := w.writeOnce(ctx, edit)
-		if !isConflict(err) || attemptCount == maxWriteAttemptCount {
-			return err
-		}
-	}
-}
-
-func (w *Writer) writeOnce(ctx context.Context, edit func(*Transaction) error) error {
 	var transaction Transaction
 	var callbacks []func(context.Context)
-	err := database.TransactWithBulkInsert(ctx, w.db, func(tx *gorm.DB, insert database.InsertFunc) (err error) {
-		transaction.DB = tx
+	err := database.RunOptimistically(ctx, w.db, func(tx *gorm.DB) (err error) {
+		transaction = Transaction{DB: tx}
 		if err := edit(&transaction); err != nil {
 			return err
 		}
-		if err := saveIncidents(tx, insert, transaction.revisions); err != nil {
+		if err := saveIncidents(tx, transaction.revisions); err != nil {
 			return err
 		}
 		if err := saveEntries(tx, transaction.revisions); err != nil {
@@ -86,12 +72,4 @@ func (w *Writer) callObservers(transaction *Transaction) (callbacks []func(conte
 		}
 	}
 	return callbacks, nil
-}
-
-func isConflict(err error) bool {
-	databaseError, isDatabaseError := errors.AsType[*pgconn.PgError](err)
-	if isDatabaseError {
-		return databaseError.Code == pgerrcode.UniqueViolation || databaseError.Code == pgerrcode.DeadlockDetected
-	}
-	return errors.Is(err, gorm.ErrDuplicatedKey)
 }

@@ -1,9 +1,20 @@
 package ingest
 
 import (
+	"context"
+
 	"nocturn/server/internal/change"
 	"nocturn/server/internal/incident"
 )
+
+func (s *Service) saveOptions(ctx context.Context, source Source, batch change.Batch) error {
+	db, options := s.db.WithContext(ctx), listOptions(batch)
+	// A webhook's host is identified by its name, so it is never renamed.
+	if source.Kind == incident.SourceKindWebhook {
+		return s.webhookOptions.Save(db, source.ID, options)
+	}
+	return options.Save(db, source.ID)
+}
 
 // listOptions returns the host groups, hosts and triggers that batch names.
 func listOptions(batch change.Batch) incident.OptionSet {

@@ -129,7 +129,9 @@ func listGroupNames(groups []change.HostGroup) []string {
 
 // sortTags returns a sorted copy: sources report tags in no defined order.
 func sortTags(tags []change.Tag) []change.Tag {
-	return slices.SortedFunc(slices.Values(tags), func(a, b change.Tag) int {
+	sorted := append([]change.Tag(nil), tags...)
+	slices.SortFunc(sorted, func(a, b change.Tag) int {
 		return cmp.Or(cmp.Compare(a.Key, b.Key), cmp.Compare(a.Value, b.Value))
 	})
+	return sorted
 }

@@ -12,7 +12,6 @@ import (
 	"gorm.io/gorm"
 
 	"nocturn/server/internal/change"
-	"nocturn/server/internal/database"
 	"nocturn/server/internal/incident"
 )
 
@@ -21,14 +20,16 @@ const chunkSize = 1000
 
 // Service is the one ingestion path of polls, connectors and webhooks.
 type Service struct {
-	db     *gorm.DB
-	writer *incident.Writer
-	now    func() time.Time
+	db             *gorm.DB
+	writer         *incident.Writer
+	now            func() time.Time
+	recentAlerts   *recentAlerts
+	webhookOptions *incident.OptionCache
 }
 
 // NewService returns a Service that saves its changes through writer.
 func NewService(db *gorm.DB, writer *incident.Writer, now func() time.Time) *Service {
-	return &Service{db: db, writer: writer, now: now}
+	return &Service{db: db, writer: writer, now: now, recentAlerts: newRecentAlerts(), webhookOptions: incident.NewOptionCache()}
 }
 
 // Source is a row of sources.
@@ -55,22 +56,25 @@ func (s *Service) Apply(ctx context.Context, sourceID uuid.UUID, batch change.Ba
 	if err := s.db.WithContext(ctx).Where("id = ?", sourceID).Take(&source).Error; err != nil {
 		return fmt.Errorf("load source %s: %w", sourceID, err)
 	}
-	return s.ApplyToSource(ctx, source, batch)
+	return s.ApplyToSource(ctx, source, batch, nil)
 }
 
-// ApplyToSource is Apply for a caller that has already loaded the source.
-func (s *Service) ApplyToSource(ctx context.Context, source Source, batch change.Batch) error {
+// ApplyToSource is Apply for a caller that has already loaded the source. precondition, unless nil,
+// starts each transaction that changes incidents, and its error rolls that transaction back.
+func (s *Service) ApplyToSource(ctx context.Context, source Source, batch change.Batch, precondition func(tx *gorm.DB) error) error {
 	if err := s.followGroupRenames(ctx, source, batch); err != nil {
 		return err
 	}
-	batchOrigin := origin{Source: source, now: s.now()}
-	reports := groupByExternalID(batch)
+	pending := pendingBatch{
+		origin:        origin{Source: source, now: s.now()},
+		reports:       groupByExternalID(batch),
+		precondition:  precondition,
+		isFirstImport: batch.IsFirstImport,
+		isLikelyNew:   s.recentAlerts.recordSingleAlert(source, batch),
+	}
 	// Sorted ids keep concurrent batches from deadlocking on the unique index.
-	for externalIDs := range slices.Chunk(slices.Sorted(maps.Keys(reports)), chunkSize) {
-		err := s.writer.Write(ctx, func(transaction *incident.Transaction) error {
-			transaction.IsInitialImport = batch.IsFirstImport
-			return applyReports(transaction, batchOrigin, externalIDs, reports)
-		})
+	for externalIDs := range slices.Chunk(slices.Sorted(maps.Keys(pending.reports)), chunkSize) {
+		err := s.writer.Write(ctx, func(transaction *incident.Transaction) error { return pending.applyReports(transaction, externalIDs) })
 		if err != nil {
 			return fmt.Errorf("apply a batch to source %s: %w", source.ID, err)
 		}
@@ -79,7 +83,7 @@ func (s *Service) ApplyToSource(ctx context.Context, source Source, batch change
 		return err
 	}
 	// Options are saved last and on their own, so that they delay no event and no transaction holds their locks.
-	return listOptions(batch).Save(s.db.WithContext(ctx), source.ID)
+	return s.saveOptions(ctx, source, batch)
 }
 
 // ListKnownProblems returns the incidents of sourceID that are neither resolved nor removed.
@@ -102,45 +106,4 @@ func (s *Service) ListKnownProblems(ctx context.Context, sourceID uuid.UUID) (ch
 		problems[externalID] = problem
 	}
 	return problems, rows.Err()
-}
-
-func applyReports(transaction *incident.Transaction, source origin, externalIDs []string, reports map[string]report) error {
-	revisions, err := lockByExternalID(transaction, source, externalIDs)
-	if err != nil {
-		return err
-	}
-	for _, externalID := range externalIDs {
-		report, revision := reports[externalID], revisions[externalID]
-		if revision != nil && report.problem != nil && isOtherProblem(&revision.Incident, report.problem) {
-			releaseExternalID(&revision.Incident, source.now)
-			revision = nil
-		}
-		if revision == nil && report.problem != nil {
-			revision = transaction.Add(newIncident(source, report.problem))
-		}
-		if revision != nil {
-			report.apply(revision, source)
-		}
-	}
-	return nil
-}
-
-// lockByExternalID omits resolved webhook incidents, whose dedup keys open new incidents.
-func lockByExternalID(transaction *incident.Transaction, source origin, externalIDs []string) (map[string]*incident.Revision, error) {
-	revisions, err := transaction.Lock(func(query *gorm.DB) *gorm.DB {
-		return query.Where("source_id = ? AND (status = 'problem' OR source_kind = 'monitor')", source.ID).
-			// The subquery hides the number of ids from the planner, which would otherwise plan each small batch anew.
-			Where("external_event_id = ANY(ARRAY(SELECT unnest(?::text[])))", database.Array[string](externalIDs))
-	})
-	if err != nil {
-		return nil, err
-	}
-	revisionsByExternalID := make(map[string]*incident.Revision, len(revisions))
-	for _, revision := range revisions {
-		revisionsByExternalID[revision.ExternalEventID] = revision
-	}
-	if source.Kind == incident.SourceKindMonitor {
-		err = transaction.LoadHistory()
-	}
-	return revisionsByExternalID, err
 }

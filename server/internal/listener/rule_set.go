@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"nocturn/server/internal/database"
 	"nocturn/server/internal/incident"
 )
 
@@ -72,16 +73,22 @@ type RuleCache struct {
 
 // LoadRuleSet returns the current rules of companyID.
 func (c *RuleCache) LoadRuleSet(db *gorm.DB, companyID uuid.UUID) (*RuleSet, error) {
+	cached, _ := c.ruleSetsByCompany.Load(companyID)
+	if ruleSet, isCached := cached.(*RuleSet); isCached {
+		isCurrent, err := database.CheckCondition(db, "(SELECT value FROM listener_revision) = ?", ruleSet.revision)
+		if err != nil {
+			return nil, fmt.Errorf("check listener revision: %w", err)
+		}
+		if isCurrent {
+			return ruleSet, nil
+		}
+	}
+
 	// The revision is read first, so a concurrent write can only cause a needless reload.
 	var revision int64
 	if err := db.Raw("SELECT value FROM listener_revision").Row().Scan(&revision); err != nil {
 		return nil, fmt.Errorf("read listener revision: %w", err)
 	}
-	cached, _ := c.ruleSetsByCompany.Load(companyID)
-	if ruleSet, isCached := cached.(*RuleSet); isCached && ruleSet.revision == revision {
-		return ruleSet, nil
-	}
-
 	ruleSet, err := buildRuleSet(db, companyID)
 	if err != nil {
 		return nil, err

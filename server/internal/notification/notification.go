@@ -137,5 +137,5 @@ func executeWithRows[Row any](tx *gorm.DB, statement string, rows []Row, leading
 	if err != nil {
 		return fmt.Errorf("encode rows: %w", err)
 	}
-	return tx.Exec(statement, append(leadingArguments, string(encodedRows))...).Error
+	return database.Queue(tx, statement, append(leadingArguments, string(encodedRows))...)
 }

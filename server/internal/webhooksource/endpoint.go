@@ -6,11 +6,12 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
-	"io"
 	"net/http"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"nocturn/server/internal/apierror"
 	"nocturn/server/internal/database"
@@ -19,7 +20,10 @@ import (
 	"nocturn/server/internal/webhook"
 )
 
-var errWrongSecret = apierror.New(http.StatusUnauthorized, "wrong_secret", "The secret is missing, wrong or expired.")
+var (
+	errWrongSecret   = apierror.New(http.StatusUnauthorized, "wrong_secret", "The secret is missing, wrong or expired.")
+	errStaleEndpoint = errors.New("the cached webhook source is stale")
+)
 
 // endpoint is what a request needs to know of its source.
 type endpoint struct {
@@ -27,6 +31,7 @@ type endpoint struct {
 	Format          webhook.Format
 	DefaultSeverity int
 	SecretHashes    database.Array[[]byte]
+	isCached        bool
 }
 
 const selectEndpointSQL = `
@@ -34,6 +39,12 @@ const selectEndpointSQL = `
 		ARRAY(SELECT secret_hash FROM webhook_secrets WHERE source_id = id AND (expires_at IS NULL OR expires_at > ?))
 	FROM webhook_sources JOIN sources USING (id)
 	WHERE id = ?`
+
+// isCurrentSQL is true while a secret works and its source has the given settings.
+const isCurrentSQL = `EXISTS (
+	SELECT FROM webhook_secrets JOIN webhook_sources ON id = source_id JOIN sources USING (id)
+	WHERE source_id = ? AND secret_hash = ? AND (expires_at IS NULL OR expires_at > ?)
+		AND name = ? AND format = ? AND default_severity = ?)`
 
 // loadEndpoint answers an unknown source like a wrong secret, so that ids cannot be probed.
 func (r *Receiver) loadEndpoint(ctx context.Context, sourceID uuid.UUID) (endpoint, error) {
@@ -49,27 +60,38 @@ func (r *Receiver) loadEndpoint(ctx context.Context, sourceID uuid.UUID) (endpoi
 	return target, nil
 }
 
-// readAuthenticatedBody reads the body before authentication only for the format that carries its secret there.
-func (e endpoint) readAuthenticatedBody(headerSecret string, body io.Reader) ([]byte, error) {
-	isAuthenticated := e.acceptsSecret(headerSecret)
-	if !isAuthenticated && e.Format != webhook.FormatEventsV2 {
-		return nil, errWrongSecret
+// requireCurrent returns errStaleEndpoint when e is cached, and its source no longer accepts secret or has other settings.
+func (e endpoint) requireCurrent(tx *gorm.DB, secret string, now time.Time) error {
+	if !e.isCached {
+		return nil
 	}
-	content, err := io.ReadAll(body)
+	isCurrent, err := database.CheckCondition(tx, isCurrentSQL, e.ID, encryption.HashToken(secret), now, e.Name, e.Format, e.DefaultSeverity)
+	if err == nil && !isCurrent {
+		return errStaleEndpoint
+	}
+	return err
+}
+
+// authenticate returns the accepted secret. It reads the body only for the format that carries its secret there.
+func (e endpoint) authenticate(incoming incomingRequest) (secret string, err error) {
+	if e.acceptsSecret(incoming.headerSecret) {
+		return incoming.headerSecret, nil
+	}
+	if e.Format != webhook.FormatEventsV2 {
+		return "", errWrongSecret
+	}
+	body, err := incoming.readBody()
 	if err != nil {
-		return nil, fmt.Errorf("read the request body: %w", err)
+		return "", fmt.Errorf("read the request body: %w", err)
 	}
-	if isAuthenticated {
-		return content, nil
-	}
-	routingKey, fieldError := webhook.ReadRoutingKey(content)
+	routingKey, fieldError := webhook.ReadRoutingKey(body)
 	if fieldError != nil {
-		return nil, e.describeMalformedBody(fieldError)
+		return "", e.describeMalformedBody(fieldError)
 	}
 	if !e.acceptsSecret(routingKey) {
-		return nil, errWrongSecret
+		return "", errWrongSecret
 	}
-	return content, nil
+	return routingKey, nil
 }
 
 func (e endpoint) acceptsSecret(secret string) bool {

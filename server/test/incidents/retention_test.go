@@ -166,3 +166,15 @@ func TestMigrationKeepsEarlierOptions(t *testing.T) {
 
 	f.requireOptions(t, "earlier")
 }
+
+func TestOptionsThatRetentionDeletedReturnWithTheNextIncident(t *testing.T) {
+	f := startFixture(t)
+	f.addResolvedIncident(t, buildNamedProblem("expired", "db-01"), 3)
+	f.AdvanceClock(t, beyondGracePeriod, f.operator)
+	runRetention(t, f.Server)
+	f.requireOptions(t)
+
+	f.source.OpenIncident(t, buildNamedProblem("new", "db-01"))
+
+	f.requireOptions(t, "db-01")
+}
