@@ -4,11 +4,6 @@ import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-documents/viewer', () => ({
-  viewDocument: jest.fn(),
-  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
-  isErrorWithCode: (error: unknown) => error instanceof Error && 'code' in error,
-}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );

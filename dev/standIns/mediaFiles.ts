@@ -35,11 +35,6 @@ function uploadFile({ file, url, headers, signal, onProgress }: UploadRequest) {
   });
 }
 
-function downloadFile(file: FileRef): Promise<void> {
-  Object.assign(document.createElement('a'), { href: getStoredFile(file).uri, download: file.name }).click();
-  return Promise.resolve();
-}
-
 export const previewMediaFiles: MediaFiles = {
   findUri: (file) => storedFiles.get(getKey(file))?.uri ?? null,
   writeFile: async (file, content) => storeBlob(file, await new Response(content).blob()),
@@ -47,6 +42,8 @@ export const previewMediaFiles: MediaFiles = {
   deleteFile: (file) => void storedFiles.delete(getKey(file)),
   eraseFiles: () => storedFiles.clear(),
   uploadFile,
-  openFile: downloadFile,
-  shareFile: downloadFile,
+  openFile: (file) => {
+    Object.assign(document.createElement('a'), { href: getStoredFile(file).uri, download: file.name }).click();
+    return Promise.resolve();
+  },
 };

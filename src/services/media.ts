@@ -58,10 +58,8 @@ export interface MediaFiles {
   eraseFiles(): void;
   /** Streams the file as the request body. Resolves for every HTTP status; rejects when the connection fails. */
   uploadFile(request: UploadRequest): Promise<{ status: number; body: string }>;
-  /** Shows the file in Quick Look on iOS and in a viewer app on Android, or shares it if nothing can show it. */
+  /** Hands the file to the system, which previews, saves or shares it. */
   openFile(file: FileRef, contentType: string): Promise<void>;
-  /** Opens the system's share sheet, which also saves the file. */
-  shareFile(file: FileRef, contentType: string): Promise<void>;
 }
 
 /** Each picker resolves to an empty list when the user dismisses it. */

@@ -38,7 +38,6 @@ export function createFakeMedia() {
     eraseFiles: () => uris.clear(),
     uploadFile: jest.fn<ReturnType<MediaService['uploadFile']>, Parameters<MediaService['uploadFile']>>(),
     openFile: jest.fn((_file: FileRef, _contentType: string) => Promise.resolve()),
-    shareFile: jest.fn((_file: FileRef, _contentType: string) => Promise.resolve()),
     pickPhotos: jest.fn<ReturnType<MediaService['pickPhotos']>, []>(() => Promise.resolve([])),
     takePhoto: jest.fn<ReturnType<MediaService['takePhoto']>, []>(() => Promise.resolve([])),
     pickDocuments: jest.fn<ReturnType<MediaService['pickDocuments']>, []>(() => Promise.resolve([])),

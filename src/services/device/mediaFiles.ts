@@ -1,4 +1,3 @@
-import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -50,19 +49,6 @@ async function writeFile(fileRef: FileRef, content: Uint8Array | ByteStream): Pr
   await partialFile.move(resolveFile(fileRef), { overwrite: true });
 }
 
-function shareFile(fileRef: FileRef, contentType: string): Promise<void> {
-  return shareAsync(resolveFile(fileRef).uri, { mimeType: contentType, dialogTitle: fileRef.name });
-}
-
-async function openFile(fileRef: FileRef, contentType: string): Promise<void> {
-  try {
-    await viewDocument({ uri: resolveFile(fileRef).uri, mimeType: contentType, headerTitle: fileRef.name });
-  } catch (error) {
-    if (!isErrorWithCode(error) || error.code !== errorCodes.UNABLE_TO_OPEN_FILE_TYPE) throw error;
-    await shareFile(fileRef, contentType);
-  }
-}
-
 export const deviceMediaFiles: MediaFiles = {
   findUri: (fileRef) => {
     const file = resolveFile(fileRef);
@@ -83,6 +69,6 @@ export const deviceMediaFiles: MediaFiles = {
       sessionType: 'foreground',
       onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
     }),
-  openFile,
-  shareFile,
+  openFile: (fileRef, contentType) =>
+    shareAsync(resolveFile(fileRef).uri, { mimeType: contentType, dialogTitle: fileRef.name }),
 };

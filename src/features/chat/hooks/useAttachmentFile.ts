@@ -43,19 +43,11 @@ export function useFileUri(source: FileSource) {
   });
 }
 
-function useFileAction(source: FileSource, action: 'openFile' | 'shareFile', failureTitle: string) {
+export function useOpenFile(source: FileSource) {
   const { media } = useServices();
   const loadFile = useFileLoader(source);
   return useMutation({
-    mutationFn: async () => media[action]((await loadFile()).file, source.attachment?.contentType ?? '*/*'),
-    onError: (error) => showErrorToast(failureTitle, error),
+    mutationFn: async () => media.openFile((await loadFile()).file, source.attachment?.contentType ?? '*/*'),
+    onError: (error) => showErrorToast('Couldn’t open the file', error),
   });
-}
-
-export function useOpenFile(source: FileSource) {
-  return useFileAction(source, 'openFile', 'Couldn’t open the file');
-}
-
-export function useShareFile(source: FileSource) {
-  return useFileAction(source, 'shareFile', 'Couldn’t share the file');
 }

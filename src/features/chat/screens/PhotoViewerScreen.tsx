@@ -13,13 +13,13 @@ import type { ScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/formatTime';
 import { ZoomableImage } from '../components/ZoomableImage';
-import { useFileUri, useShareFile } from '../hooks/useAttachmentFile';
+import { useFileUri, useOpenFile } from '../hooks/useAttachmentFile';
 
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
   const { message } = route.params;
   const insets = useSafeAreaInsets();
   const query = useFileUri(message);
-  const sharing = useShareFile(message);
+  const sharing = useOpenFile(message);
 
   return (
     <ScreenLayout>
