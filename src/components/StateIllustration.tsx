@@ -5,7 +5,7 @@ import { createStyles, radii, useAppTheme, type Tone } from '../theme';
 import { AppIcon } from './AppIcon';
 import { useIsNarrow } from './useScaledWidth';
 
-/** An icon on a tile inside two tinted circles. With large text the outer one gives its room to the actions below. */
+/** An icon on a tile inside two tinted circles. On a narrow screen the outer one is omitted, so that the actions fit. */
 export function StateIllustration({ icon, tone = 'accent' }: { icon: LucideIcon; tone?: Tone }) {
   const styles = useStyles();
   const { tint } = useAppTheme().tones[tone];

@@ -18,8 +18,9 @@ import { PeriodSelector } from './PeriodSelector';
 import { SeriesStatisticsRow } from './SeriesStatisticsRow';
 
 const CHART_HEIGHT = 236;
-/** The header leaves room for the tooltip, except the part that overlaps the card's gap and the chart's top inset. */
+/** The header is padded by this height, so that the tooltip does not cover it. */
 const TOOLTIP_TEXT_HEIGHT = 34;
+/** The part of the tooltip that fits in the card's gap and the chart's top inset. */
 const TOOLTIP_OVERLAP = 10;
 const MAX_LISTED_INCIDENT_COUNT = 10;
 

@@ -19,8 +19,8 @@ import { VoiceNotePlayer } from '../VoiceNotePlayer';
 const PREVIEW_HEIGHT = 64;
 const PREVIEW_WIDTH = 250;
 const REMOVE_BUTTON_SIZE = 22;
-/** Extends over the preview, because the strip clips the top and the next item takes the right. */
-const REMOVE_BUTTON_SLOP = sizes.touchTarget - REMOVE_BUTTON_SIZE;
+/** The item is padded by this much, because Android clips a target to its parent. */
+const REMOVE_BUTTON_SLOP = (sizes.touchTarget - REMOVE_BUTTON_SIZE) / 2;
 
 interface DraftAttachmentsProps {
   attachments: DraftAttachment[];
@@ -43,7 +43,7 @@ export function DraftAttachments({ attachments, onRemove }: DraftAttachmentsProp
           {attachment.kind === 'photo' ? <PhotoPreview file={attachment.file} /> : <FilePreview {...attachment} />}
           <PressableScale
             aria-label={`Remove ${attachment.file.name}`}
-            hitSlop={{ left: REMOVE_BUTTON_SLOP, bottom: REMOVE_BUTTON_SLOP, right: spacing.xs }}
+            hitSlop={REMOVE_BUTTON_SLOP}
             onPress={() => onRemove(attachment)}
             style={styles.removeButton}
           >
@@ -89,14 +89,14 @@ function FilePreview({ kind, file, media }: DraftAttachment) {
 const useStyles = createStyles(({ colors }) => ({
   strip: { flexGrow: 0, marginHorizontal: -spacing.xl },
   stripContent: { paddingHorizontal: spacing.xl },
-  item: { paddingTop: spacing.md, paddingRight: spacing.md, marginRight: spacing.xs },
+  item: { paddingTop: spacing.md + REMOVE_BUTTON_SLOP, paddingRight: spacing.md + REMOVE_BUTTON_SLOP },
   preview: { minHeight: PREVIEW_HEIGHT, borderRadius: radii.input, backgroundColor: colors.surfaceMuted },
   photo: { width: PREVIEW_HEIGHT, height: PREVIEW_HEIGHT },
   file: { width: PREVIEW_WIDTH, paddingHorizontal: spacing.lg },
   removeButton: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: REMOVE_BUTTON_SLOP,
+    right: REMOVE_BUTTON_SLOP,
     width: REMOVE_BUTTON_SIZE,
     height: REMOVE_BUTTON_SIZE,
     borderRadius: radii.full,

@@ -66,10 +66,12 @@ export function MessageBubble(props: MessageBubbleProps) {
   return (
     <Pressable
       accessible={false}
+      focusable={false}
       onPress={showMenu}
       onLongPress={showMenu}
-      style={[
+      style={({ pressed }) => [
         styles.bubble,
+        pressed && styles.pressed,
         { width: getWidth(message), backgroundColor: colors[palette.background] },
         palette === SURFACE_PALETTE && { boxShadow: shadows.card },
         hasTail && (isOwn ? styles.ownTail : styles.tail),
@@ -88,7 +90,11 @@ export function MessageBubble(props: MessageBubbleProps) {
           {message.teamCall && <StatusBadge label="Team call-out" icon={Megaphone} tone="warning" />}
         </Row>
       )}
-      {kind === 'document' && <DocumentAttachment message={message} palette={palette} onLongPress={showMenu} />}
+      {kind === 'document' && (
+        <PressBoundary onLongPress={showMenu}>
+          <DocumentAttachment message={message} palette={palette} onLongPress={showMenu} />
+        </PressBoundary>
+      )}
       {kind === 'voice' && (
         <PressBoundary onLongPress={showMenu}>
           <VoiceNotePlayer note={message} palette={palette} />
@@ -149,6 +155,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.message,
   },
+  pressed: { opacity: 0.75 },
   tail: { borderBottomLeftRadius: radii.badge },
   ownTail: { borderBottomRightRadius: radii.badge },
   photo: { marginHorizontal: -spacing.md, marginTop: -spacing.xs, marginBottom: spacing.xs },
