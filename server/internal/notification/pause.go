@@ -8,12 +8,13 @@ import (
 	"gorm.io/gorm"
 )
 
-// recordPauses stores the start of each new pause of listenerID. An extended pause keeps its start.
+// recordPauses stores the start of each pause of listenerID. It replaces an earlier start, whose pause
+// may have ended without a sweep, and the row lock makes a concurrent sweep wait for this pause.
 func recordPauses(tx *gorm.DB, listenerID uuid.UUID, now time.Time) error {
 	err := tx.Exec(`
 		INSERT INTO listener_pauses (listener_id, user_id)
 		SELECT listener_id, user_id FROM listener_subscriptions WHERE listener_id = ? AND paused_until > ?
-		ON CONFLICT DO NOTHING`, listenerID, now).Error
+		ON CONFLICT (listener_id, user_id) DO UPDATE SET notification_position = excluded.notification_position`, listenerID, now).Error
 	if err != nil {
 		return fmt.Errorf("record pauses of listener %s: %w", listenerID, err)
 	}

@@ -64,6 +64,21 @@ func TestEndingAPauseEarlyRepeatsAnAlertThatPrecededIt(t *testing.T) {
 	require.Equal(t, []string{"incident", "mute_end"}, f.listKinds(t, user))
 }
 
+func TestEndOfAPauseRepeatsAnAlertThatFollowedAnEarlierPause(t *testing.T) {
+	f := startFixture(t)
+	user, created := f.createListeningUser(t, api.ListenerInput{})
+	pause := api.ListenerSubscriptionChange{PausedUntil: new(f.getTime().Add(time.Hour))}
+	f.openIncident(t)
+	// This is the row of a pause that began before the incident and that no sweep has deleted.
+	require.NoError(t, f.DB.Exec("UPDATE listener_subscriptions SET paused_until = ?", pause.PausedUntil).Error)
+	require.NoError(t, f.DB.Exec("INSERT INTO listener_pauses VALUES (?, ?, 0)", created.ID, user.ID).Error)
+	changeSubscription(t, user, created.ID, pause)
+
+	f.advanceClock(t, time.Hour)
+
+	require.Equal(t, []string{"incident", "mute_end"}, f.listKinds(t, user))
+}
+
 func TestEndOfAPauseRepeatsAnAlertWhoseSeverityRoseDuringIt(t *testing.T) {
 	f := startFixture(t)
 	user, created := f.createListeningUser(t, api.ListenerInput{})
