@@ -27,7 +27,7 @@ const deleteExpiredSQL = `
 const deleteUnusedOptionsSQL = `
 	WITH unreported AS MATERIALIZED (
 		SELECT source_id, kind, external_id FROM filter_options LEFT JOIN monitoring_servers AS servers ON servers.id = source_id
-		WHERE reported_at < least(?, last_inventory_at) - make_interval(secs => ?)
+		WHERE reported_at < least(?, last_inventory_at) - make_interval(secs => ?) AND (servers.id IS NULL OR last_inventory_at IS NOT NULL)
 	), unused AS MATERIALIZED (
 		SELECT * FROM unreported
 		EXCEPT

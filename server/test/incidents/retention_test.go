@@ -116,6 +116,17 @@ func TestRetentionKeepsTheHostsOfAnUnreachableZabbix(t *testing.T) {
 	require.Equal(t, []string{"zabbix-server"}, listOptionNames(t, f.operator, "host"))
 }
 
+func TestRetentionKeepsTheHostsOfAZabbixThatAwaitsANewInventory(t *testing.T) {
+	f := startZabbixFixture(t)
+	f.zabbix.SetInterceptor(func(string, func()) {})
+	require.NoError(t, f.DB.Exec("UPDATE monitoring_servers SET last_inventory_at = NULL").Error)
+	f.AdvanceClock(t, beyondGracePeriod, f.operator)
+
+	runRetention(t, f.Server)
+
+	require.Equal(t, []string{"zabbix-server"}, listOptionNames(t, f.operator, "host"))
+}
+
 func TestRetentionKeepsTheOptionsOfAnUncommittedIncident(t *testing.T) {
 	f := startFixture(t)
 	f.addResolvedIncident(t, buildNamedProblem("1", "recurring"), 3)
