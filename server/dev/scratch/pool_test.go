@@ -46,6 +46,16 @@ func TestResetRestoresTheMigratedRowsAndSequences(t *testing.T) {
 	require.Equal(t, expectedDump, queryValue[string](t, name, dumpQuery))
 }
 
+func TestAcquiredDatabaseHasNoRowOfItsPreviousUser(t *testing.T) {
+	previousName := acquireTestDatabase(t)
+	executeStatement(t, previousName, "UPDATE listener_revision SET value = 7")
+	require.NoError(t, ReleaseDatabase(t.Context(), previousName))
+
+	name := acquireTestDatabase(t)
+
+	require.Zero(t, queryValue[int](t, name, "SELECT value FROM listener_revision"))
+}
+
 func TestResetRefusesAChangedSchema(t *testing.T) {
 	for _, statement := range []string{
 		"ALTER TABLE sessions RENAME TO renamed_sessions",
