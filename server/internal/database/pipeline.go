@@ -15,8 +15,8 @@ import (
 	"gorm.io/gorm"
 )
 
-// endTimeout bounds a rollback, or a commit with the statements that are sent with it. The caller's context cancels neither.
-const endTimeout = time.Minute
+// transactionEndTimeout bounds a rollback, or a commit with the statements that are sent with it. The caller's context cancels neither.
+const transactionEndTimeout = time.Minute
 
 var errPrepareUnsupported = errors.New("a pipeline does not support PrepareContext")
 
@@ -104,7 +104,7 @@ func (p *pipeline) flush(ctx context.Context) error {
 
 // commit outlives ctx: PostgreSQL would commit what was sent, and the caller would not learn of it.
 func (p *pipeline) commit(ctx context.Context) error {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), endTimeout)
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), transactionEndTimeout)
 	defer cancel()
 	// Without BEGIN, the batch is one implicit transaction.
 	if p.hasBegun {
@@ -122,7 +122,7 @@ func (p *pipeline) commit(ctx context.Context) error {
 // rollback ignores an error, because the pool discards a connection that is broken or still in a transaction.
 func (p *pipeline) rollback(ctx context.Context) {
 	if p.hasBegun {
-		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), endTimeout)
+		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), transactionEndTimeout)
 		defer cancel()
 		_, _ = p.connection.ExecContext(ctx, "ROLLBACK")
 	}

@@ -82,13 +82,13 @@ func collectAlerts(alerts []parsedAlert) Delivery {
 // parseAlerts uses every core. For one alert, starting a goroutine would take longer than parsing.
 func parseAlerts(encodedAlerts []jsontext.Value, defaults Defaults) []parsedAlert {
 	alerts := make([]parsedAlert, len(encodedAlerts))
-	parseAt := func(index int, encoded *jsontext.Value) {
+	parseAlertAtIndex := func(index int, encoded *jsontext.Value) {
 		alerts[index] = parseAlert(*encoded, "alerts["+strconv.Itoa(index)+"]", defaults)
 	}
 	if len(encodedAlerts) == 1 {
-		parseAt(0, &encodedAlerts[0])
+		parseAlertAtIndex(0, &encodedAlerts[0])
 	} else {
-		iter.ForEachIdx(encodedAlerts, parseAt)
+		iter.ForEachIdx(encodedAlerts, parseAlertAtIndex)
 	}
 	return alerts
 }
