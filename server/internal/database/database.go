@@ -24,7 +24,7 @@ func Open(ctx context.Context, databaseURL string, connectionLimit int) (*sql.DB
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	connectionConfig.ConnectTimeout = connectTimeout
-	// JIT compilation and the start of parallel workers each take longer than any of these queries.
+	// JIT compilation and the start of parallel workers each take longer than nearly all of these queries.
 	connectionConfig.RuntimeParams["jit"] = "off"
 	connectionConfig.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 	// A plan that was cached while a table was small would scan it throughout a storm, until the next

@@ -3,6 +3,7 @@ package incident
 import (
 	"context"
 	"fmt"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -65,8 +66,8 @@ func (s *Service) CountEach(ctx context.Context, principal account.Principal, fi
 	if len(filters) == 0 {
 		return counts, nil
 	}
-	var rows []countRow
-	if err := selectUnion(database.WithCustomPlan(s.db.WithContext(ctx)), s.listCountQueries(principal, filters)).Scan(&rows).Error; err != nil {
+	rows, err := s.readCountRows(ctx, principal, filters)
+	if err != nil {
 		return nil, fmt.Errorf("count incidents for %d filters: %w", len(filters), err)
 	}
 	for _, row := range rows {
@@ -75,9 +76,32 @@ func (s *Service) CountEach(ctx context.Context, principal account.Principal, fi
 	return counts, nil
 }
 
+// allowParallelScanSQL enables parallel workers for a company with enough open incidents to repay their start.
+// The planner cannot decide that, since it goes by the size of the whole table.
+const allowParallelScanSQL = `
+	SELECT set_config('max_parallel_workers_per_gather', '2', true)
+	FROM incident_count_deltas WHERE company_id = ? AND status = 'problem' HAVING sum(incident_count) >= 30000`
+
+func (s *Service) readCountRows(ctx context.Context, principal account.Principal, filters []Filter) (rows []countRow, err error) {
+	read := func(db *gorm.DB) error {
+		return selectUnion(database.WithCustomPlan(db), s.listCountQueries(principal, filters)).Scan(&rows).Error
+	}
+	if !slices.ContainsFunc(filters, Filter.hasTextConditions) {
+		err = read(s.db.WithContext(ctx))
+		return rows, err
+	}
+	err = database.RunPipeline(ctx, s.db, func(tx *gorm.DB) error {
+		if err := database.Queue(tx, allowParallelScanSQL, principal.CompanyID); err != nil {
+			return err
+		}
+		return read(tx)
+	})
+	return rows, err
+}
+
 // listCountQueries reads the counters where they cover a filter, and the incidents otherwise.
 func (s *Service) listCountQueries(principal account.Principal, filters []Filter) (queries []any) {
-	// No index has the text of open incidents, so the filters with text conditions share one scan.
+	// Open incidents have an index of hosts but none of texts, so the filters that name no host share one scan.
 	var openSearches []openSearch
 	for index, filter := range filters {
 		keyColumn := strconv.Itoa(index) + " AS filter_index"
@@ -89,8 +113,12 @@ func (s *Service) listCountQueries(principal account.Principal, filters []Filter
 			queries = append(queries, filter.Apply(s.countIncidents(principal, keyColumn), s.now()))
 			continue
 		}
-		if filter.hasStatus(StatusProblem) {
-			openSearches = append(openSearches, openSearch{index, filter.withStatus(StatusProblem).buildCondition(s.now())})
+		switch openFilter := filter.withStatus(StatusProblem); {
+		case !filter.hasStatus(StatusProblem):
+		case len(filter.Hosts) > 0:
+			queries = append(queries, openFilter.Apply(s.countIncidents(principal, keyColumn), s.now()))
+		default:
+			openSearches = append(openSearches, openSearch{index, openFilter.buildCondition(s.now())})
 		}
 		if filter.hasStatus(StatusResolved) {
 			queries = append(queries, filter.withStatus(StatusResolved).Apply(s.countIncidents(principal, keyColumn), s.now()).
