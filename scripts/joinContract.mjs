@@ -36,4 +36,6 @@ for (const fileName of readdirSync(RESOURCE_DIRECTORY).sort()) {
 }
 
 const header = '# Generated from resources/ by `npm run generate`. Do not edit.\n';
-writeFileSync(OUTPUT_PATH, header + stringify(contract, { lineWidth: 120, aliasDuplicateObjects: false }));
+// compat quotes strings such as "off", which a YAML 1.1 parser would read as a boolean.
+const content = stringify(contract, { lineWidth: 120, aliasDuplicateObjects: false, compat: 'yaml-1.1' });
+writeFileSync(OUTPUT_PATH, header + content);

@@ -4239,7 +4239,7 @@ components:
       type: string
       enum:
         - listening
-        - off
+        - "off"
         - paused
         - outside_hours
     ListenerRule:
