@@ -85,7 +85,7 @@ func (s *session) loadPrincipal(context.Context, uuid.UUID) (account.Principal, 
 	return current.principal, current.err
 }
 
-func (s *session) readFrame(t *testing.T) (received frame) {
+func (s *session) readFrame(t *testing.T) (received *frame) {
 	t.Helper()
 	require.NoError(t, s.client.ReadJSON(&received))
 	return received
@@ -104,7 +104,7 @@ func TestRecheckClosesTheSocketOfAnEndedSessionAfter30Seconds(t *testing.T) {
 
 			s.access.Store(&access{err: apierror.New(status, reason, "")})
 
-			require.Equal(t, frame{Type: event.TypeSessionRevoked, Data: map[string]any{"reason": reason}}, s.readFrame(t))
+			require.Equal(t, &frame{Type: event.TypeSessionRevoked, Data: map[string]any{"reason": reason}}, s.readFrame(t))
 			s.requireClosed(t)
 			require.Equal(t, 30*time.Second, time.Since(startTime), "on the synthetic clock")
 		})
