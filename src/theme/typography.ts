@@ -1,8 +1,8 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
 import type { TextStyle } from 'react-native';
 
 /** The argument for `useFonts` of expo-font. */
@@ -10,8 +10,8 @@ export const fontAssets = {
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
+  JetBrainsMono_400Regular,
   PlusJakartaSans_700Bold,
-  RobotoMono_400Regular,
 };
 
 // Each weight is its own font family. A fontWeight above 400 would make Android select a system font.
@@ -33,8 +33,7 @@ export const typography = {
   caption: defineTextStyle('Inter_500Medium', 12, 16),
   overline: { ...defineTextStyle('Inter_600SemiBold', 12, 16, 0.5), textTransform: 'uppercase' },
   badge: defineTextStyle('Inter_600SemiBold', 11, 14),
-  // The font must have no ligatures for operators such as ">=". React Native's renderer ignores `no-contextual`.
-  code: defineTextStyle('RobotoMono_400Regular', 12, 18),
+  code: defineTextStyle('JetBrainsMono_400Regular', 12, 18),
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
